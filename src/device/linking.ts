@@ -1,0 +1,5 @@
+export interface Linking {
+  /** Resolves to false when the scheme of `url` is not https, tel or mailto, or when no app can open it. */
+  openUrl: (url: string) => Promise<boolean>;
+  openSettings: () => Promise<void>;
+}
