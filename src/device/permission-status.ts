@@ -1,2 +1,2 @@
-/** `denied` means that the user refused; `undetermined` means that the user has not been asked. */
+/** `undetermined` means that the system prompt can still be shown; a request never resolves to it. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';

@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { PermissionStatus } from './permission-status';
 
-/** A JPEG whose longest side is at most 1600 px. `base64` has no data URI prefix. */
+/** A JPEG whose longest side is at most 1600 px. `uri` is a data URI for display; `base64` has no prefix. */
 export interface Photo {
   uri: string;
   base64: string;

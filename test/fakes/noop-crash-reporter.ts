@@ -1,0 +1,3 @@
+import type { CrashReporter } from '@/device/crash-reporter';
+
+export const noopCrashReporter: CrashReporter = { recordError: () => undefined };

@@ -1,0 +1,2 @@
+// Jest resolves every `.css` import to this empty module.
+export {};
