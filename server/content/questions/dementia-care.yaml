@@ -322,7 +322,7 @@ questions:
   - id: dementia-memory-care-resident-definition
     stem: When is a resident with dementia a "memory care resident" under the law?
     choices:
-      - Only when the resident's signed contract lists the specialized dementia care
+      - Only when the signed contract with the resident lists the specialized dementia care
       - When the facility represents that it gives specialized care for the dementia
       - Only when the resident lives in a locked or secured part of the building
       - When a court has found the resident unable to manage personal affairs
@@ -444,8 +444,8 @@ questions:
     choices:
       - '1'
       - '2'
-      - '4'
       - '6'
+      - '12'
     answerIndex: 1
     explanation: A facility holds at least two a year, and all administrators and direct care staff take part. Six is the number of fire drills in a legacy facility with sprinklers.
     isFree: true

@@ -5,8 +5,8 @@ questions:
     choices:
       - 2 days
       - 3 days
-      - 5 days
       - 7 days
+      - 14 days
     answerIndex: 1
     explanation: The rule requires a 3-day supply all year round. A week of food may be wise, but it is not the minimum.
     isFree: true
@@ -67,10 +67,10 @@ questions:
     stem: Dinner ends at 5 p.m., a snack is served at 8 p.m., and breakfast starts at 8 a.m. Does this meet the rule?
     choices:
       - Yes, because only 12 hours pass after the snack
-      - No, because the snack does not count as a meal
       - No, because breakfast must always start by 7 a.m.
       - Yes, as long as the snack includes a protein food
-    answerIndex: 1
+      - No, because the snack does not count as a meal
+    answerIndex: 3
     explanation: Snacks are ignored when you measure the gap, so it is 15 hours, which is over the 14-hour limit. Adding protein does not turn a snack into a meal.
     citations: ['59A-36.012(2)(f)']
     reviewedOn: 2027-01-10
@@ -301,10 +301,10 @@ questions:
     stem: Who does the rule name as qualified to train staff in nutrition and food service?
     choices:
       - A cook with 5 years of experience
-      - A health department sanitarian
       - A certified nursing assistant
       - A licensed consultant pharmacist
-    answerIndex: 1
+      - A health department sanitarian
+    answerIndex: 3
     explanation: Certified food managers, licensed dietitians, registered dietary technicians and health department sanitarians qualify. Years of cooking alone do not.
     citations: ['59A-36.011(7)']
     reviewedOn: 2027-01-10
@@ -409,11 +409,11 @@ questions:
   - id: food-time-out-of-temperature
     stem: In a 5-resident home, chicken is thawed, prepared, served and cooled. What is the most total time it may be outside safe temperatures?
     choices:
-      - 1 hour
       - 2 hours
       - 4 hours
       - 6 hours
-    answerIndex: 2
+      - 12 hours
+    answerIndex: 1
     explanation: The limit is 4 hours in total. The clock adds up across all the steps and does not restart at each one, so 6 hours is too long.
     citations: ['64E-12.004(1)(c)']
     reviewedOn: 2027-01-10
@@ -421,11 +421,11 @@ questions:
   - id: food-home-canned-food
     stem: A neighbor gives a 4-resident home several jars of home-canned beans. May they be served?
     choices:
+      - No, home-canned food may not be used
       - Yes, if they are boiled before serving
       - Yes, if each jar has a label and a date
       - No, unless the residents agree in writing
-      - No, home-canned food may not be used
-    answerIndex: 3
+    answerIndex: 0
     explanation: Home-canned food is banned, and canned food must come from an approved source. Boiling or labeling it makes no difference.
     isFree: true
     citations: ['64E-12.004(1)(a)']
@@ -435,10 +435,10 @@ questions:
     stem: In a small home, how accurate must the thermometer be in a refrigerator that holds potentially hazardous food?
     choices:
       - Within 1°F
-      - Within 2°F
       - Within 3°F
       - Within 5°F
-    answerIndex: 2
+      - Within 10°F
+    answerIndex: 1
     explanation: It must be accurate to plus or minus 3°F and be easy to read. One that can be off by 5°F is not good enough.
     citations: ['64E-12.004(1)(e)']
     reviewedOn: 2027-01-10
@@ -484,9 +484,9 @@ questions:
     choices:
       - Letting it sleep in the kitchen once dinner is finished
       - Storing its food on a low shelf in the kitchen pantry
-      - Feeding it in a corner of the dining room after meals
       - Keeping it out of the kitchen while food is prepared
-    answerIndex: 3
+      - Feeding it in a corner of the dining room after meals
+    answerIndex: 2
     explanation: Pets must stay out while food is prepared or served. They may not be fed or bedded in the kitchen or dining area at any time, even after meals.
     citations: ['64E-12.004(2)(m)']
     reviewedOn: 2027-01-10
@@ -495,10 +495,10 @@ questions:
     stem: Residents of a 6-bed home want to bake bread as an organized activity. What is required?
     choices:
       - A separate kitchen that is never used for regular meals
+      - Direct supervision by the staff person in charge of food
       - A food handler certificate for each resident who joins
       - Written permission from the county health department
-      - Direct supervision by the staff person in charge of food
-    answerIndex: 3
+    answerIndex: 1
     explanation: Residents may help if the staff person in charge of food service, who knows food hygiene, directly supervises. They need no certificates.
     citations: ['64E-12.004(2)(n)']
     reviewedOn: 2027-01-10
@@ -519,10 +519,10 @@ questions:
     stem: A facility that cooks its own meals orders pizza for an occasional party. Which catering paperwork is required?
     choices:
       - A catering agreement, but no temperature log
-      - Neither an agreement nor a temperature log
       - A temperature log, but no catering agreement
       - Both an agreement and a temperature log
-    answerIndex: 1
+      - Neither an agreement nor a temperature log
+    answerIndex: 3
     explanation: Occasional takeout or delivery is exempt from both. The agreement and the log apply when catering is the main source of food.
     citations: ['64E-12.004(4)(c)']
     reviewedOn: 2027-01-10
@@ -542,11 +542,11 @@ questions:
   - id: food-dietary-consultant
     stem: After a class II deficiency in dietary standards, whom must the facility employ or contract with?
     choices:
-      - A dietitian or licensed nutritionist
       - A county health department sanitarian
       - A consultant pharmacist or a nurse
+      - A dietitian or licensed nutritionist
       - A certified food protection manager
-    answerIndex: 0
+    answerIndex: 2
     explanation: The facility must bring in a registered or licensed dietitian, or a licensed nutritionist. A pharmacist or registered nurse is the consultant for medication deficiencies.
     citations: ['59A-36.023(3)(b)1.']
     reviewedOn: 2027-01-10

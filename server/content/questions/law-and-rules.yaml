@@ -81,10 +81,10 @@ questions:
     stem: You are reviewing this month's events. Which one is an adverse incident?
     choices:
       - A resident goes to the hospital because heart disease got worse
+      - A resident breaks a hip after staff leave a spill on the floor
       - A resident gets a small bruise that needs no medical care
       - A resident dies in hospice care from a long-term illness
-      - A resident breaks a hip after staff leave a spill on the floor
-    answerIndex: 3
+    answerIndex: 1
     explanation: A broken bone from an event that staff could control is an adverse incident. A hospital transfer caused only by the resident's own illness is not.
     citations: ['429.23(2)']
     reviewedOn: 2027-01-10
@@ -276,11 +276,11 @@ questions:
   - id: law-contract-retention
     stem: How long must a facility keep a resident's contract after it expires?
     choices:
-      - 1 year
       - 2 years
       - 3 years
       - 5 years
-    answerIndex: 3
+      - 10 years
+    answerIndex: 2
     explanation: Contracts stay on file for 5 years after they expire. The 2-year period covers a former resident's other records.
     isFree: true
     citations: ['429.24(1)', '59A-36.015(3)(q)']
@@ -326,10 +326,10 @@ questions:
     stem: You are printing a flyer for your licensed facility, which is not part of a continuing care community. What must it show?
     choices:
       - The licensed number of beds and the lowest monthly rate offered
-      - The words "assisted living facility" and the license number
       - The administrator's full name and core training certificate number
       - The date of the last inspection and the number of deficiencies
-    answerIndex: 1
+      - The words "assisted living facility" and the license number
+    answerIndex: 3
     explanation: Every advertisement needs the license number, with the words "assisted living facility" before it. Inspection results are public, but need not appear in advertising.
     citations: ['429.47(4)']
     reviewedOn: 2027-01-10
@@ -339,9 +339,9 @@ questions:
     choices:
       - One license that lists both addresses
       - One license if both are in one county
-      - A separate license for each of the homes
       - One license if both have under 17 beds
-    answerIndex: 2
+      - A separate license for each of the homes
+    answerIndex: 3
     explanation: Separate premises need separate licenses, even with the same management. One license covers several buildings only when they share the same grounds.
     citations: ['429.07(2)']
     reviewedOn: 2027-01-10
@@ -349,11 +349,11 @@ questions:
   - id: law-facility-definition
     stem: Which home meets the definition of an assisted living facility?
     choices:
-      - It gives housing, meals and personal services to unrelated adults for over 24 hours
       - It gives housing and meals to unrelated adults all year, with no personal services
       - It gives meals and personal services to unrelated adults during daytime hours only
       - It gives housing, meals and personal services to the owner's own mother and father
-    answerIndex: 0
+      - It gives housing, meals and personal services to unrelated adults for over 24 hours
+    answerIndex: 3
     explanation: The definition needs housing, meals and at least one personal service, for more than 24 hours, for an adult who is not a relative. Housing and meals alone do not meet it.
     citations: ['429.02(5)']
     reviewedOn: 2027-01-10
@@ -361,9 +361,9 @@ questions:
   - id: law-inspection-report-retention
     stem: Under the assisted living statute, how long must a facility keep copies of AHCA's inspection reports?
     choices:
+      - 6 months
       - 1 year
       - 2 years
-      - 4 years
       - 5 years
     answerIndex: 3
     explanation: AHCA's reports stay on file, open to the public, for 5 years. Two years is the period for fire and sanitation inspection reports.
@@ -505,11 +505,11 @@ questions:
   - id: law-mandatory-revocation
     stem: In which case must AHCA deny or revoke a facility's license?
     choices:
+      - Two class I violations from separate surveys within 2 years
       - One moratorium imposed by final order within the last 2 years
       - Two class II violations from separate surveys within 2 years
       - Five class IV violations found in a single renewal survey
-      - Two class I violations from separate surveys within 2 years
-    answerIndex: 3
+    answerIndex: 0
     explanation: Two class I violations in separate surveys within 2 years leave AHCA no choice. With moratoriums, it takes two in 2 years, not one.
     citations: ['429.14(4)']
     reviewedOn: 2027-01-10

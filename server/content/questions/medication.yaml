@@ -4,10 +4,10 @@ questions:
     stem: How many hours of medication training must unlicensed staff finish before they assist with self-administration?
     choices:
       - 2 hours
-      - 3 hours
       - 4 hours
       - 6 hours
-    answerIndex: 3
+      - 12 hours
+    answerIndex: 2
     explanation: Staff need at least 6 hours before they assist anyone. Two hours is the continuing education that follows each year.
     isFree: true
     citations: ['429.52(6)']
@@ -386,11 +386,11 @@ questions:
   - id: medication-destruction-witness
     stem: An administrator decides to destroy abandoned medication at the facility. Who else must be there?
     choices:
+      - One witness
       - A pharmacist
       - Two witnesses
-      - One witness
       - A police officer
-    answerIndex: 2
+    answerIndex: 0
     explanation: The administrator or a designee may destroy it with one witness. Taking it to a pharmacist is another option, but a pharmacist need not attend.
     citations: ['59A-36.008(6)(f)']
     reviewedOn: 2027-01-10
@@ -530,11 +530,11 @@ questions:
   - id: medication-administration-staff
     stem: A facility offers medication administration, not only assistance. Whom must it have available?
     choices:
-      - A staff member licensed to administer medications
       - An administrator who passed the core competency test
       - An aide who finished the 6-hour medication course
       - A caregiver with a current first aid and CPR card
-    answerIndex: 0
+      - A staff member licensed to administer medications
+    answerIndex: 3
     explanation: Administration requires licensed staff. The 6-hour course allows only assistance with self-administration.
     citations: ['59A-36.008(4)(a)']
     reviewedOn: 2027-01-10

@@ -473,7 +473,7 @@ questions:
       - Green
       - White
       - Yellow
-      - Orange
+      - Light blue
     answerIndex: 2
     explanation: The record must hold a yellow copy. An ordinary white photocopy does not meet the rule.
     citations: ['59A-36.009(1)(b)']

@@ -190,10 +190,10 @@ questions:
     stem: A mental health resident refuses to sign the community living support plan. What must happen?
     choices:
       - The administrator signs in the place of the resident
-      - The case manager asks a court to approve the plan
       - The case manager adds a statement about the refusal
+      - The case manager asks a court to approve the plan
       - The facility gives the resident a notice of discharge
-    answerIndex: 2
+    answerIndex: 1
     explanation: The case manager notes that the resident was asked and refused. The administrator signs for the facility, not in the resident's place.
     citations: ['59A-36.020(2)(c)3.g.']
     reviewedOn: 2027-01-10
@@ -250,10 +250,10 @@ questions:
     stem: A state mental hospital's discharge evaluation can serve as the placement assessment. How recent must it be at admission?
     choices:
       - Within 14 days
-      - Within 30 days
       - Within 60 days
       - Within 90 days
-    answerIndex: 3
+      - Within 180 days
+    answerIndex: 2
     explanation: It counts if it was completed in the 90 days before admission. Thirty days after admission is the deadline for giving the documentation to the administrator.
     citations: ['394.4574(2)(a)']
     reviewedOn: 2027-01-10
@@ -382,11 +382,11 @@ questions:
   - id: needs-hospice-continued-residency
     stem: A terminally ill resident no longer meets the residency criteria but wants to stay. Which is one of the conditions?
     choices:
-      - AHCA grants a written waiver for that one resident
       - A licensed hospice sets up a care plan with the facility
+      - AHCA grants a written waiver for that one resident
       - The facility gets an extended congregate care license
       - The resident signs a Do Not Resuscitate Order form
-    answerIndex: 1
+    answerIndex: 0
     explanation: The resident may stay if admitted to a licensed hospice, both sides agree, and an interdisciplinary care plan is in place and on file. No specialty license is needed.
     isFree: true
     citations: ['59A-36.006(4)(c)']
@@ -407,11 +407,11 @@ questions:
   - id: needs-supervision-definition
     stem: An aide reminds a resident to brush his teeth and gives spoken cues while he does it himself. What does the law call this?
     choices:
-      - Supervision
       - Respite care
       - Limited nursing
       - Total help
-    answerIndex: 0
+      - Supervision
+    answerIndex: 3
     explanation: Reminding, watching and giving spoken cues are supervision. It is not total help, because the resident does the task himself.
     isFree: true
     citations: ['429.02(27)']
