@@ -187,7 +187,7 @@ items:
     title: Keep pet health records
     summary: Pets need current rabies shots and flea control, and a yearly parasite check if they go in and out.
     body: |
-      Dogs, cats and other animals that need a rabies shot must be up to date, with proof kept on site.
+      Any dog, cat or other animal that by law needs a rabies shot must be up to date, with proof kept on site.
 
       An indoor pet that goes outside needs a vet's parasite check **every year**. Treat indoor animals for fleas all year. Keep dangerous animals away from residents.
 

@@ -84,13 +84,15 @@ items:
 
       To deduct for damage or other claims, write first and allow at least **14 calendar days** to answer. Breaking the refund rules brings a fine of **3 times** the amount owed.
 
+      A facility with **60 or more** apartments may use other refund and notice terms, within limits.
+
       ## Have on hand
 
       - Your refund math and proof of payment
       - Any claim letter
     appliesTo: When a resident moves out or dies
     tier: member
-    citations: ['429.24(3)(a)']
+    citations: ['429.24(3)(a)', '429.24(7)']
     reviewedOn: 2027-01-10
 
   - id: belongings-left-behind

@@ -40,7 +40,7 @@ items:
     title: Offer 12 hours of activities a week
     summary: Schedule activities on at least 6 days a week, ask residents what they like, and post the calendar.
     body: |
-      Offer group and individual activities at least **6 days** a week, for a total of **12 hours** or more. Post the calendar where residents gather.
+      Each week, offer **12 hours** or more of group and individual activities, spread over at least **6 days**. Post the calendar where residents gather.
 
       Ordinary TV does not count. Hours at an adult day care or senior center that residents choose do count. So do up to **3 hours** when residents help plan a special event.
 
@@ -185,7 +185,7 @@ items:
       - The elopement response policy
       - Drill records that name who took part
     appliesTo: Every facility
-    recurrence: { count: 6, unit: month }
+    recurrence: { count: 1, unit: year }
     tier: member
     citations: ['429.41(1)(k)', '59A-36.007(7)(b)', '59A-36.007(7)(c)']
     reviewedOn: 2027-01-10

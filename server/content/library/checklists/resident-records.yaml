@@ -55,7 +55,7 @@ items:
       - The medication consent and records
       - The DNRO and the hospice care plan
       - Statements for money you handle
-      - The state's certification form for an OSS resident
+      - The state's form for a resident on optional state supplementation (OSS)
 
       ## Have on hand
 

@@ -119,7 +119,7 @@ items:
 
       - The certificate
       - A record of names and course dates
-    appliesTo: All employees, except those covered by their professional license law
+    appliesTo: All employees, except those who fall under section 456.033, Florida Statutes
     tier: member
     citations: ['59A-36.011(4)', '381.0035(1)', '381.0035(2)']
     reviewedOn: 2027-01-10
