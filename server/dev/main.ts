@@ -1,0 +1,27 @@
+import { ConfigError, loadEnvironment } from '../src/config/config.js';
+import { createDevServer } from './create-dev-server.js';
+import { createDatabaseIfMissing } from './databases.js';
+import { buildDevConfig } from './dev-config.js';
+import { addFaultInjection } from './fake-server.js';
+import { InboxTransport } from './inbox-transport.js';
+import { prepareDatabase } from './prepare-database.js';
+
+async function bootstrap(): Promise<void> {
+  const config = buildDevConfig(loadEnvironment());
+  await createDatabaseIfMissing(config.DATABASE_URL);
+  await prepareDatabase(config.DATABASE_URL);
+
+  const inbox = new InboxTransport(({ to, subject, text }) => console.log(`Mail to ${to}: ${subject}\n${text}\n`));
+  const app = await createDevServer(config, inbox);
+  addFaultInjection(app);
+  app.enableShutdownHooks();
+  await app.listen(config.PORT, config.HOST);
+  console.log(`The API is at ${await app.getUrl()}`);
+}
+
+try {
+  await bootstrap();
+} catch (error) {
+  console.error(error instanceof ConfigError ? error.message : error);
+  process.exit(1);
+}

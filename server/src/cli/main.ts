@@ -1,0 +1,15 @@
+import { program } from 'commander';
+import { migrateCommand } from './migrate.command.js';
+import { updateUserCommand } from './update-user.command.js';
+
+program.name('sabal').description('Operator commands. They need only DATABASE_URL.');
+program.addCommand(migrateCommand);
+program.addCommand(updateUserCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A refused connection is an AggregateError with an empty message.
+  console.error(error instanceof Error && error.message ? error.message : error);
+  process.exitCode = 1;
+}

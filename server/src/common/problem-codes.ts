@@ -1,0 +1,38 @@
+/** The stable codes of error responses and of their field errors. The app has a translation for each. */
+export const PROBLEM_CODES = [
+  // Any route
+  'malformed_request',
+  'unauthenticated',
+  'forbidden',
+  'not_found',
+  'id_conflict',
+  'payload_too_large',
+  'validation_failed',
+  'rate_limited',
+  'internal_error',
+  'service_unavailable',
+  // Any field
+  'required',
+  'invalid',
+  'too_small',
+  'too_large',
+  // Auth
+  'wrong_code',
+  'too_many_codes',
+  'registration_required',
+  'account_suspended',
+  // Account
+  'deletion_pending',
+  // Directory and listings
+  // Claims and moderation
+  // Members
+  // Rooms
+  // Network and messages
+  // Blocks and reports
+  // Library and sources
+  // Training
+  // Study
+  // Assistant
+] as const;
+
+export type ProblemCode = (typeof PROBLEM_CODES)[number];

@@ -1,0 +1,35 @@
+import { DraftTemplate } from '../assistant/draft-template.entity.js';
+import { Session } from '../auth/session.entity.js';
+import { SignInCode } from '../auth/sign-in-code.entity.js';
+import { Block } from '../blocks/block.entity.js';
+import { Claim } from '../claims/claim.entity.js';
+import { Facility } from '../directory/facility.entity.js';
+import { LibraryItem } from '../library/library-item.entity.js';
+import { Membership } from '../members/membership.entity.js';
+import { Workspace } from '../members/workspace.entity.js';
+import { Report } from '../reports/report.entity.js';
+import { RoomPost } from '../rooms/room-post.entity.js';
+import { Question } from '../study/question.entity.js';
+import { Recording } from '../study/recording.entity.js';
+import { TrainingModule } from '../training/training-module.entity.js';
+import { Purchase } from '../users/purchase.entity.js';
+import { User } from '../users/user.entity.js';
+
+export const ENTITIES = [
+  Block,
+  Claim,
+  DraftTemplate,
+  Facility,
+  LibraryItem,
+  Membership,
+  Purchase,
+  Question,
+  Recording,
+  Report,
+  RoomPost,
+  Session,
+  SignInCode,
+  TrainingModule,
+  User,
+  Workspace,
+];

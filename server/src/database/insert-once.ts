@@ -1,0 +1,26 @@
+import type { EntityManager, EntityTarget, FindOptionsWhere, QueryDeepPartialEntity } from 'typeorm';
+import { ConflictError } from '../common/api-error.js';
+
+/**
+ * Inserts a row with a client-generated id, so that a retry is safe. A replay returns the stored row only when it
+ * matches `creatorCondition`, such as `{ authorId: user.id }`.
+ */
+export async function insertOnce<Row extends { id: string }>(
+  manager: EntityManager,
+  entity: EntityTarget<Row>,
+  values: QueryDeepPartialEntity<Row> & { id: string },
+  creatorCondition: FindOptionsWhere<Row>,
+): Promise<{ row: Row; isCreated: boolean }> {
+  const result = await manager
+    .createQueryBuilder()
+    .insert()
+    .into(entity)
+    .values(values)
+    .orIgnore()
+    .returning('id')
+    .updateEntity(false)
+    .execute();
+  const row = await manager.findOneBy(entity, { ...creatorCondition, id: values.id });
+  if (!row) throw new ConflictError('id_conflict', `id ${values.id} conflicts with an existing row`);
+  return { row, isCreated: (result.raw as unknown[]).length > 0 };
+}

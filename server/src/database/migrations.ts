@@ -1,0 +1,9 @@
+import { CreateExtensions1799500000000 } from './migrations/1799500000000-create-extensions.js';
+import { CreateSchema1799500001000 } from './migrations/1799500001000-create-schema.js';
+
+/** Every migration, oldest first. TypeORM runs them in the order of their timestamps. */
+export const MIGRATIONS = [
+  // A released migration is never edited; a later one changes what it created.
+  CreateExtensions1799500000000,
+  CreateSchema1799500001000,
+];

@@ -1,0 +1,370 @@
+import type { MigrationInterface, QueryRunner } from 'typeorm';
+
+export class CreateSchema1799500001000 implements MigrationInterface {
+  async up(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`CREATE TABLE "draft_templates" (
+      "id" text NOT NULL,
+      "citations" text array NOT NULL,
+      "reviewed_on" date NOT NULL,
+      "is_imported" boolean NOT NULL DEFAULT false,
+      "retired_at" TIMESTAMP(3) WITH TIME ZONE,
+      "title" text NOT NULL,
+      "keywords" text array NOT NULL,
+      "guidance" text NOT NULL,
+      "body" text NOT NULL,
+      CONSTRAINT "PK_702989e2137730dad7bce950de8" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE TYPE "public"."users_role_enum" AS ENUM('user', 'moderator')`);
+    await queryRunner.query(
+      `CREATE TYPE "public"."users_mode_enum" AS ENUM('owner', 'consultant', 'placement', 'learning')`,
+    );
+    await queryRunner.query(`CREATE TYPE "public"."users_language_enum" AS ENUM('en', 'es')`);
+    await queryRunner.query(`CREATE TABLE "users" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "email" text NOT NULL,
+      "display_name" text NOT NULL,
+      "role" "public"."users_role_enum" NOT NULL DEFAULT 'user',
+      "mode" "public"."users_mode_enum",
+      "focus" text array NOT NULL DEFAULT '{}',
+      "language" "public"."users_language_enum" NOT NULL DEFAULT 'en',
+      "ai_eligible" boolean NOT NULL DEFAULT false,
+      "exam_prep_access" boolean NOT NULL DEFAULT false,
+      "is_created_from_staff_invite" boolean NOT NULL DEFAULT false,
+      "is_message_email_enabled" boolean NOT NULL DEFAULT true,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      "suspended_at" TIMESTAMP(3) WITH TIME ZONE,
+      "deletion_requested_at" TIMESTAMP(3) WITH TIME ZONE,
+      CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
+      CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_af6e622476adfbb14a1f893aee" ON "users"  ("deletion_requested_at") WHERE deletion_requested_at IS NOT NULL`,
+    );
+    await queryRunner.query(`CREATE TABLE "sessions" (
+      "token_hash" text NOT NULL,
+      "user_id" uuid NOT NULL,
+      "last_used_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_abaa9e068cdd390bc5210f79884" PRIMARY KEY ("token_hash")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions"  ("user_id")`);
+    await queryRunner.query(`CREATE TYPE "public"."sign_in_codes_language_enum" AS ENUM('en', 'es')`);
+    await queryRunner.query(`CREATE TABLE "sign_in_codes" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "email" text NOT NULL,
+      "language" "public"."sign_in_codes_language_enum" NOT NULL,
+      "code_hash" text,
+      "wrong_guess_count" integer NOT NULL DEFAULT '0',
+      "is_active" boolean NOT NULL DEFAULT true,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_24f300b58e6f0c283b16257d15f" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_9df898cf1c5701e9e9d1a486b8" ON "sign_in_codes"  ("email", "created_at")`,
+    );
+    await queryRunner.query(`CREATE TABLE "blocks" (
+      "blocker_id" uuid NOT NULL,
+      "blocked_id" uuid NOT NULL,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_806f6a5d38d031cdd868fd5e37e" PRIMARY KEY ("blocker_id", "blocked_id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_8aa6c887bed61ad10829450f2f" ON "blocks"  ("blocked_id")`);
+    await queryRunner.query(
+      `CREATE TYPE "public"."facilities_license_status_enum" AS ENUM('active', 'expired', 'revoked', 'unknown')`,
+    );
+    await queryRunner.query(`CREATE TABLE "facilities" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "ahca_file_number" text NOT NULL,
+      "name" text NOT NULL,
+      "street" text NOT NULL,
+      "city" text NOT NULL,
+      "county" text NOT NULL,
+      "zip" text NOT NULL,
+      "phone" text,
+      "beds" integer NOT NULL,
+      "license_number" text NOT NULL,
+      "ahca_status" text NOT NULL,
+      "license_status" "public"."facilities_license_status_enum" NOT NULL,
+      "listed_license_expires" date,
+      "verified_license_expires" date,
+      "listed_specialties" text array,
+      "verified_specialties" text array,
+      "is_listed" boolean NOT NULL DEFAULT true,
+      "is_imported" boolean NOT NULL DEFAULT false,
+      "list_as_of" date NOT NULL,
+      "search_text" text NOT NULL DEFAULT '',
+      CONSTRAINT "UQ_3767d0c86bd002e355558258b1f" UNIQUE ("ahca_file_number"),
+      CONSTRAINT "PK_2e6c685b2e1195e6d6394a22bc7" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(
+      `CREATE TYPE "public"."claims_claimant_role_enum" AS ENUM('owner', 'administrator', 'representative')`,
+    );
+    await queryRunner.query(
+      `CREATE TYPE "public"."claims_status_enum" AS ENUM('pending', 'confirmed', 'rejected', 'revoked')`,
+    );
+    await queryRunner.query(`CREATE TABLE "claims" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "facility_id" uuid NOT NULL,
+      "user_id" uuid NOT NULL,
+      "claimant_role" "public"."claims_claimant_role_enum" NOT NULL,
+      "license_number" text NOT NULL,
+      "status" "public"."claims_status_enum" NOT NULL,
+      "rejection_reason" text,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      "reviewed_at" TIMESTAMP(3) WITH TIME ZONE,
+      CONSTRAINT "PK_96c91970c0dcb2f69fdccd0a698" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_6b6d7ad7d8c3982b44194fd542" ON "claims"  ("user_id")`);
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_482adad8143a60ae8329fbea79" ON "claims"  ("facility_id", "user_id") WHERE status = 'pending'`,
+    );
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_f42095e8e6bf9fed79fcda7c22" ON "claims"  ("facility_id") WHERE status = 'confirmed'`,
+    );
+    await queryRunner.query(
+      `CREATE TYPE "public"."library_items_section_enum" AS ENUM('survey', 'checklist', 'lawwatch')`,
+    );
+    await queryRunner.query(`CREATE TYPE "public"."library_items_tier_enum" AS ENUM('free', 'member', 'premium')`);
+    await queryRunner.query(`CREATE TABLE "library_items" (
+      "id" text NOT NULL,
+      "citations" text array NOT NULL,
+      "reviewed_on" date NOT NULL,
+      "is_imported" boolean NOT NULL DEFAULT false,
+      "retired_at" TIMESTAMP(3) WITH TIME ZONE,
+      "section" "public"."library_items_section_enum" NOT NULL,
+      "position" integer NOT NULL,
+      "title" text NOT NULL,
+      "summary" text NOT NULL,
+      "body" text NOT NULL,
+      "tier" "public"."library_items_tier_enum" NOT NULL,
+      "checklist_group" jsonb,
+      "applies_to" text,
+      "recurrence" jsonb,
+      "act" text,
+      "published_on" date,
+      "effective_on" date,
+      CONSTRAINT "PK_373853d99451df2762ce3a102c2" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE TABLE "workspaces" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "facility_id" uuid NOT NULL,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      "archived_at" TIMESTAMP(3) WITH TIME ZONE,
+      CONSTRAINT "PK_098656ae401f3e1a4586f47fd8e" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_5fbb192b3f1809bf5ba133030d" ON "workspaces"  ("facility_id") WHERE archived_at IS NULL`,
+    );
+    await queryRunner.query(`CREATE TYPE "public"."memberships_role_enum" AS ENUM('owner', 'manager', 'staff')`);
+    await queryRunner.query(`CREATE TYPE "public"."memberships_status_enum" AS ENUM('invited', 'active', 'revoked')`);
+    await queryRunner.query(`CREATE TABLE "memberships" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "workspace_id" uuid NOT NULL,
+      "user_id" uuid,
+      "role" "public"."memberships_role_enum" NOT NULL,
+      "status" "public"."memberships_status_enum" NOT NULL,
+      "invited_email" text,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_25d28bd932097a9e90495ede7b4" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_9b76ecf1dda18a6adec17fe71c" ON "memberships"  ("workspace_id")`);
+    await queryRunner.query(`CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships"  ("user_id")`);
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_c90a4c13476dc3267e6dd17461" ON "memberships"  ("invited_email", "workspace_id") WHERE status <> 'revoked'`,
+    );
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_a41ecb9a996cb126eff0c3183b" ON "memberships"  ("workspace_id", "user_id") WHERE status = 'active'`,
+    );
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_41c05ab184052e20a218c45b23" ON "memberships"  ("workspace_id") WHERE role = 'owner' AND status = 'active'`,
+    );
+    await queryRunner.query(
+      `CREATE TYPE "public"."reports_target_type_enum" AS ENUM('post', 'room', 'message', 'user', 'assistant_answer', 'question')`,
+    );
+    await queryRunner.query(`CREATE TYPE "public"."reports_status_enum" AS ENUM('open', 'actioned', 'dismissed')`);
+    await queryRunner.query(`CREATE TABLE "reports" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "reporter_id" uuid NOT NULL,
+      "target_type" "public"."reports_target_type_enum" NOT NULL,
+      "target_id" text NOT NULL,
+      "reason" text NOT NULL,
+      "status" "public"."reports_status_enum" NOT NULL,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_d9013193989303580053c0b5ef6" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_bf067600036fe4a807d6d7c74e" ON "reports"  ("reporter_id", "target_type", "target_id")`,
+    );
+    await queryRunner.query(
+      `CREATE TYPE "public"."room_posts_room_type_enum" AS ENUM('private', 'semi_private', 'shared')`,
+    );
+    await queryRunner.query(`CREATE TYPE "public"."room_posts_status_enum" AS ENUM('open', 'closed')`);
+    await queryRunner.query(`CREATE TABLE "room_posts" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "facility_id" uuid NOT NULL,
+      "author_id" uuid NOT NULL,
+      "room_type" "public"."room_posts_room_type_enum" NOT NULL,
+      "count" integer NOT NULL,
+      "monthly_rate" integer NOT NULL,
+      "available_from" date NOT NULL,
+      "notes" text NOT NULL,
+      "status" "public"."room_posts_status_enum" NOT NULL,
+      "is_hidden" boolean NOT NULL DEFAULT false,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      "updated_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_4d74f3a91b417d544fbad295be7" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_3abfd40996946f66e4e4f8cb70" ON "room_posts"  ("facility_id")`);
+    await queryRunner.query(`CREATE INDEX "IDX_8b4ceaae93d15034c3a27996df" ON "room_posts"  ("author_id")`);
+    await queryRunner.query(
+      `CREATE TYPE "public"."questions_topic_enum" AS ENUM('law-and-rules', 'resident-rights', 'special-needs', 'food-service', 'medication', 'fire-safety', 'dementia-care')`,
+    );
+    await queryRunner.query(`CREATE TABLE "questions" (
+      "id" text NOT NULL,
+      "citations" text array NOT NULL,
+      "reviewed_on" date NOT NULL,
+      "is_imported" boolean NOT NULL DEFAULT false,
+      "retired_at" TIMESTAMP(3) WITH TIME ZONE,
+      "topic" "public"."questions_topic_enum" NOT NULL,
+      "stem" text NOT NULL,
+      "choices" text array NOT NULL,
+      "answer_index" integer NOT NULL,
+      "explanation" text NOT NULL,
+      "is_free" boolean NOT NULL,
+      "is_sample" boolean NOT NULL,
+      CONSTRAINT "PK_08a6d4b0f49ff300bf3a0ca60ac" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(
+      `CREATE TYPE "public"."recordings_topic_enum" AS ENUM('law-and-rules', 'resident-rights', 'special-needs', 'food-service', 'medication', 'fire-safety', 'dementia-care')`,
+    );
+    await queryRunner.query(`CREATE TABLE "recordings" (
+      "id" text NOT NULL,
+      "citations" text array NOT NULL,
+      "reviewed_on" date NOT NULL,
+      "is_imported" boolean NOT NULL DEFAULT false,
+      "retired_at" TIMESTAMP(3) WITH TIME ZONE,
+      "topic" "public"."recordings_topic_enum" NOT NULL,
+      "title" text NOT NULL,
+      "transcript" text NOT NULL,
+      "duration_seconds" integer NOT NULL,
+      "is_computer_voice" boolean NOT NULL,
+      "is_free" boolean NOT NULL,
+      "audio" bytea NOT NULL,
+      CONSTRAINT "PK_8c3247d5ee4551d59bb2115a484" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE TYPE "public"."training_modules_status_enum" AS ENUM('draft', 'published')`);
+    await queryRunner.query(`CREATE TABLE "training_modules" (
+      "id" text NOT NULL,
+      "citations" text array NOT NULL,
+      "reviewed_on" date NOT NULL,
+      "is_imported" boolean NOT NULL DEFAULT false,
+      "retired_at" TIMESTAMP(3) WITH TIME ZONE,
+      "position" integer NOT NULL,
+      "status" "public"."training_modules_status_enum" NOT NULL,
+      "title" jsonb NOT NULL,
+      "summary" jsonb NOT NULL,
+      "lessons" jsonb NOT NULL,
+      CONSTRAINT "PK_eb8283e63be7f65abc59c5d96a3" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE TABLE "purchases" (
+      "email_hash" text NOT NULL,
+      CONSTRAINT "PK_f0d27b75baeaf20794c14c356c4" PRIMARY KEY ("email_hash")
+    )`);
+    await queryRunner.query(
+      `ALTER TABLE "sessions" ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "blocks" ADD CONSTRAINT "FK_74f530c6fbffc357047b263818d" FOREIGN KEY ("blocker_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "blocks" ADD CONSTRAINT "FK_8aa6c887bed61ad10829450f2f0" FOREIGN KEY ("blocked_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "claims" ADD CONSTRAINT "FK_b6f74ba5cc39c8569caf864fee9" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "claims" ADD CONSTRAINT "FK_6b6d7ad7d8c3982b44194fd542c" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "workspaces" ADD CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "memberships" ADD CONSTRAINT "FK_9b76ecf1dda18a6adec17fe71c4" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "memberships" ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "reports" ADD CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead" FOREIGN KEY ("reporter_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "room_posts" ADD CONSTRAINT "FK_3abfd40996946f66e4e4f8cb706" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "room_posts" ADD CONSTRAINT "FK_8b4ceaae93d15034c3a27996dfe" FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+  }
+
+  async down(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_8b4ceaae93d15034c3a27996dfe"`);
+    await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_3abfd40996946f66e4e4f8cb706"`);
+    await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead"`);
+    await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"`);
+    await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_9b76ecf1dda18a6adec17fe71c4"`);
+    await queryRunner.query(`ALTER TABLE "workspaces" DROP CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea"`);
+    await queryRunner.query(`ALTER TABLE "claims" DROP CONSTRAINT "FK_6b6d7ad7d8c3982b44194fd542c"`);
+    await queryRunner.query(`ALTER TABLE "claims" DROP CONSTRAINT "FK_b6f74ba5cc39c8569caf864fee9"`);
+    await queryRunner.query(`ALTER TABLE "blocks" DROP CONSTRAINT "FK_8aa6c887bed61ad10829450f2f0"`);
+    await queryRunner.query(`ALTER TABLE "blocks" DROP CONSTRAINT "FK_74f530c6fbffc357047b263818d"`);
+    await queryRunner.query(`ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"`);
+    await queryRunner.query(`DROP TABLE "purchases"`);
+    await queryRunner.query(`DROP TABLE "training_modules"`);
+    await queryRunner.query(`DROP TYPE "public"."training_modules_status_enum"`);
+    await queryRunner.query(`DROP TABLE "recordings"`);
+    await queryRunner.query(`DROP TYPE "public"."recordings_topic_enum"`);
+    await queryRunner.query(`DROP TABLE "questions"`);
+    await queryRunner.query(`DROP TYPE "public"."questions_topic_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_8b4ceaae93d15034c3a27996df"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_3abfd40996946f66e4e4f8cb70"`);
+    await queryRunner.query(`DROP TABLE "room_posts"`);
+    await queryRunner.query(`DROP TYPE "public"."room_posts_status_enum"`);
+    await queryRunner.query(`DROP TYPE "public"."room_posts_room_type_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_bf067600036fe4a807d6d7c74e"`);
+    await queryRunner.query(`DROP TABLE "reports"`);
+    await queryRunner.query(`DROP TYPE "public"."reports_status_enum"`);
+    await queryRunner.query(`DROP TYPE "public"."reports_target_type_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_41c05ab184052e20a218c45b23"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_a41ecb9a996cb126eff0c3183b"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_c90a4c13476dc3267e6dd17461"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_9b76ecf1dda18a6adec17fe71c"`);
+    await queryRunner.query(`DROP TABLE "memberships"`);
+    await queryRunner.query(`DROP TYPE "public"."memberships_status_enum"`);
+    await queryRunner.query(`DROP TYPE "public"."memberships_role_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_5fbb192b3f1809bf5ba133030d"`);
+    await queryRunner.query(`DROP TABLE "workspaces"`);
+    await queryRunner.query(`DROP TABLE "library_items"`);
+    await queryRunner.query(`DROP TYPE "public"."library_items_tier_enum"`);
+    await queryRunner.query(`DROP TYPE "public"."library_items_section_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_f42095e8e6bf9fed79fcda7c22"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_482adad8143a60ae8329fbea79"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_6b6d7ad7d8c3982b44194fd542"`);
+    await queryRunner.query(`DROP TABLE "claims"`);
+    await queryRunner.query(`DROP TYPE "public"."claims_status_enum"`);
+    await queryRunner.query(`DROP TYPE "public"."claims_claimant_role_enum"`);
+    await queryRunner.query(`DROP TABLE "facilities"`);
+    await queryRunner.query(`DROP TYPE "public"."facilities_license_status_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_8aa6c887bed61ad10829450f2f"`);
+    await queryRunner.query(`DROP TABLE "blocks"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_9df898cf1c5701e9e9d1a486b8"`);
+    await queryRunner.query(`DROP TABLE "sign_in_codes"`);
+    await queryRunner.query(`DROP TYPE "public"."sign_in_codes_language_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_085d540d9f418cfbdc7bd55bb1"`);
+    await queryRunner.query(`DROP TABLE "sessions"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_af6e622476adfbb14a1f893aee"`);
+    await queryRunner.query(`DROP TABLE "users"`);
+    await queryRunner.query(`DROP TYPE "public"."users_language_enum"`);
+    await queryRunner.query(`DROP TYPE "public"."users_mode_enum"`);
+    await queryRunner.query(`DROP TYPE "public"."users_role_enum"`);
+    await queryRunner.query(`DROP TABLE "draft_templates"`);
+  }
+}

@@ -1,0 +1,27 @@
+import { Controller, Get } from '@nestjs/common';
+import { SkipThrottle } from '@nestjs/throttler';
+import { EntityManager } from 'typeorm';
+import { z } from 'zod';
+import { Access } from '../auth/access.decorators.js';
+import { ApiError } from '../common/api-error.js';
+import { Returns } from '../common/route.decorators.js';
+
+const healthSchema = z.object({ status: z.literal('ok') }).meta({ id: 'Health' });
+
+@Controller('health')
+export class HealthController {
+  constructor(private readonly manager: EntityManager) {}
+
+  @Get()
+  @Access('public')
+  @SkipThrottle()
+  @Returns(healthSchema)
+  async getHealth(): Promise<z.infer<typeof healthSchema>> {
+    try {
+      await this.manager.query('SELECT 1');
+    } catch {
+      throw new ApiError(503, 'service_unavailable', 'The database is unreachable');
+    }
+    return { status: 'ok' };
+  }
+}

@@ -1,0 +1,90 @@
+import {
+  Inject,
+  Injectable,
+  Logger,
+  type BeforeApplicationShutdown,
+  type OnApplicationBootstrap,
+} from '@nestjs/common';
+import PgBoss from 'pg-boss';
+import type { EntityManager } from 'typeorm';
+import { describeError } from '../common/describe-error.js';
+import { CONFIG, type Config } from '../config/config.js';
+
+/** A payload holds ids, never a code, an address or user text. */
+type JobPayload = Record<string, string>;
+
+export interface JobDefinition<Payload extends JobPayload> {
+  name: string;
+  /** Runs at least once per job. A rejection retries the job with backoff. */
+  handle: (payload: Payload) => Promise<void>;
+  /** A cron expression, for a sweep. */
+  schedule?: string;
+  /** Polls more often, for a job that a user waits for. */
+  isInteractive?: boolean;
+  /** The number of batches that one instance runs at a time. The default is 1. */
+  workerCount?: number;
+}
+
+export interface JobQueue<Payload extends JobPayload> {
+  /** Adds a job inside the transaction of `manager`, so that it exists only if that transaction commits. */
+  enqueue: (manager: EntityManager, payload: Payload) => Promise<void>;
+}
+
+const BATCH_SIZE = 10;
+// With backoff, 14 retries span more than four hours.
+const RETRY_OPTIONS = { retryLimit: 14, retryDelay: 1, retryBackoff: true, expireInSeconds: 300 };
+
+@Injectable()
+export class JobsService implements OnApplicationBootstrap, BeforeApplicationShutdown {
+  private readonly logger = new Logger(JobsService.name);
+  private readonly boss: PgBoss;
+  private readonly queueStarters: (() => Promise<void>)[] = [];
+
+  constructor(@Inject(CONFIG) config: Config) {
+    this.boss = new PgBoss({ connectionString: config.DATABASE_URL, max: 3 });
+    this.boss.on('error', (error) => this.logger.error({ event: 'job_queue_failed', ...describeError(error) }));
+  }
+
+  /** Call it in a provider's constructor: workers start once every provider exists. */
+  createQueue<Payload extends JobPayload>(definition: JobDefinition<Payload>): JobQueue<Payload> {
+    this.queueStarters.push(() => this.startQueue(definition));
+    return {
+      enqueue: async (manager, payload) => {
+        const db: PgBoss.Db = { executeSql: async (sql, values) => ({ rows: await manager.query(sql, values) }) };
+        await this.boss.send(definition.name, payload, { ...RETRY_OPTIONS, db });
+      },
+    };
+  }
+
+  async onApplicationBootstrap(): Promise<void> {
+    await this.boss.start();
+    for (const startQueue of this.queueStarters) await startQueue();
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await this.boss.stop({ graceful: true, wait: true, timeout: 20_000 });
+  }
+
+  private async startQueue<Payload extends JobPayload>(definition: JobDefinition<Payload>): Promise<void> {
+    const { name, schedule, isInteractive = false, workerCount = 1 } = definition;
+    await this.boss.createQueue(name);
+    if (schedule) await this.boss.schedule(name, schedule, {});
+    const options = { batchSize: BATCH_SIZE, pollingIntervalSeconds: isInteractive ? 0.5 : 1 };
+    for (let workerIndex = 0; workerIndex < workerCount; workerIndex++) {
+      await this.boss.work<Payload>(name, options, (jobs) =>
+        Promise.all(jobs.map((job) => this.runJob(definition, job))),
+      );
+    }
+  }
+
+  /** Fails `job` on its own, because a rejected batch would retry the jobs that succeeded. */
+  private async runJob<Payload extends JobPayload>(definition: JobDefinition<Payload>, job: PgBoss.Job<Payload>) {
+    try {
+      await definition.handle(job.data);
+    } catch (error) {
+      const description = describeError(error);
+      this.logger.error({ event: 'job_failed', jobName: job.name, jobId: job.id, ...description });
+      await this.boss.fail(job.name, job.id, description);
+    }
+  }
+}

@@ -1,0 +1,45 @@
+import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn, type Relation } from 'typeorm';
+import { TimestampColumn } from '../database/timestamp-column.js';
+import { User } from '../users/user.entity.js';
+import { Workspace } from './workspace.entity.js';
+
+export const MEMBER_ROLES = ['owner', 'manager', 'staff'] as const;
+export const MEMBERSHIP_STATUSES = ['invited', 'active', 'revoked'] as const;
+export type MemberRole = (typeof MEMBER_ROLES)[number];
+
+@Entity('memberships')
+@Index(['workspaceId'], { unique: true, where: "role = 'owner' AND status = 'active'" })
+@Index(['workspaceId', 'userId'], { unique: true, where: "status = 'active'" })
+@Index(['invitedEmail', 'workspaceId'], { unique: true, where: "status <> 'revoked'" })
+export class Membership {
+  @PrimaryGeneratedColumn('uuid')
+  id!: string;
+
+  @Index()
+  @Column('uuid')
+  workspaceId!: string;
+
+  @ManyToOne(() => Workspace, { onDelete: 'CASCADE', nullable: false })
+  workspace!: Relation<Workspace>;
+
+  /** Null while the invite is pending. */
+  @Index()
+  @Column('uuid', { nullable: true })
+  userId!: string | null;
+
+  @ManyToOne(() => User, { onDelete: 'CASCADE' })
+  user!: Relation<User> | null;
+
+  @Column('enum', { enum: MEMBER_ROLES })
+  role!: MemberRole;
+
+  @Column('enum', { enum: MEMBERSHIP_STATUSES })
+  status!: (typeof MEMBERSHIP_STATUSES)[number];
+
+  /** Null for an owner who came in through a claim. */
+  @Column('text', { nullable: true })
+  invitedEmail!: string | null;
+
+  @TimestampColumn()
+  createdAt!: Date;
+}

@@ -1,0 +1,36 @@
+import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn, type Relation } from 'typeorm';
+import { TimestampColumn } from '../database/timestamp-column.js';
+import { User } from '../users/user.entity.js';
+
+export const REPORT_TARGET_TYPES = ['post', 'room', 'message', 'user', 'assistant_answer', 'question'] as const;
+export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
+export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
+
+@Entity('reports')
+@Index(['reporterId', 'targetType', 'targetId'], { unique: true })
+export class Report {
+  @PrimaryGeneratedColumn('uuid')
+  id!: string;
+
+  @Column('uuid')
+  reporterId!: string;
+
+  @ManyToOne(() => User, { onDelete: 'CASCADE', nullable: false })
+  reporter!: Relation<User>;
+
+  @Column('enum', { enum: REPORT_TARGET_TYPES })
+  targetType!: ReportTargetType;
+
+  /** A UUID, or the content id of a question. */
+  @Column('text')
+  targetId!: string;
+
+  @Column('text')
+  reason!: string;
+
+  @Column('enum', { enum: REPORT_STATUSES })
+  status!: (typeof REPORT_STATUSES)[number];
+
+  @TimestampColumn()
+  createdAt!: Date;
+}

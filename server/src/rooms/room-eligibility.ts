@@ -1,0 +1,41 @@
+import type { EntityManager } from 'typeorm';
+import { buildLicenseExpiresSql } from '../directory/facility.entity.js';
+import { RoomPost } from './room-post.entity.js';
+
+/**
+ * SQL for the reason code that stops `userIdSql` from posting rooms for the facility `facilityAlias`, or NULL when the
+ * user is eligible. Reads the parameter `:today`.
+ */
+export function buildIneligibilityReasonSql(facilityAlias: string, userIdSql: string): string {
+  return `CASE
+    WHEN NOT EXISTS (
+      SELECT 1 FROM claims confirmed_claim
+      WHERE confirmed_claim.facility_id = ${facilityAlias}.id
+        AND confirmed_claim.user_id = ${userIdSql}
+        AND confirmed_claim.status = 'confirmed'
+    ) THEN 'claim_required'
+    WHEN ${facilityAlias}.license_status <> 'active' THEN 'license_inactive'
+    WHEN (${buildLicenseExpiresSql(facilityAlias)} >= :today) IS NOT TRUE THEN 'license_expired'
+  END`;
+}
+
+/**
+ * Stores the closure of every open post whose eligibility has ended. Call it before any write to a license, so that a
+ * renewal does not reopen a post, and after any write that ends eligibility.
+ */
+export async function closeIneligibleRoomPosts(manager: EntityManager, today: string, facilityId?: string) {
+  const query = manager
+    .createQueryBuilder()
+    .update(RoomPost)
+    .set({ status: 'closed' })
+    .where({ status: 'open', ...(facilityId && { facilityId }) })
+    .andWhere(
+      `EXISTS (
+        SELECT 1 FROM facilities facility
+        WHERE facility.id = room_posts.facility_id
+          AND ${buildIneligibilityReasonSql('facility', 'room_posts.author_id')} IS NOT NULL
+      )`,
+      { today },
+    );
+  await query.execute();
+}

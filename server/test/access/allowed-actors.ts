@@ -1,0 +1,40 @@
+export const ACTORS = [
+  'guest',
+  'unrelatedUser',
+  'staff',
+  'manager',
+  'owner',
+  'otherOwner',
+  'revokedMember',
+  'moderator',
+  'aiEligibleUser',
+] as const;
+export type Actor = (typeof ACTORS)[number];
+
+const EVERYONE: readonly Actor[] = ACTORS;
+const SIGNED_IN = ACTORS.filter((actor) => actor !== 'guest');
+
+/** Who may call each operation of the OpenAPI file. The tests of each area cover access to single rows. */
+export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
+  // Auth
+  getHealth: EVERYONE,
+  requestSignInCode: EVERYONE,
+  signIn: EVERYONE,
+  signOut: SIGNED_IN,
+  signOutEverywhere: SIGNED_IN,
+  // Account
+  getProfile: SIGNED_IN,
+  updateProfile: SIGNED_IN,
+  // Directory and listings
+  // Claims and moderation
+  // Members
+  listOwnMemberships: SIGNED_IN,
+  // Rooms
+  // Network and messages
+  // Blocks and reports
+  // Sources
+  // Library and attention
+  // Training
+  // Study
+  // Assistant
+};
