@@ -4,7 +4,7 @@ questions:
     stem: A new employee starts today. What must the employee receive on dementia upon beginning work?
     choices:
       - A competency test on the most common forms of the disease
-      - Basic written information on interacting with people who have it
+      - Basic written information about interacting with people who have dementia
       - A 4-hour classroom course on the stages of Alzheimer's disease
       - A written list of all the residents who have a dementia diagnosis
     answerIndex: 1
@@ -65,7 +65,7 @@ questions:
   - id: dementia-training-record-copy
     stem: An aide asks in writing for proof that he finished the 1-hour dementia training. What must the facility do?
     choices:
-      - Give him a copy of the completion record
+      - Give him a copy of his training completion record
       - Send the record only to his next employer
       - Hold the record until his last day of work
       - Tell him to take the program a second time
@@ -177,7 +177,7 @@ questions:
     choices:
       - All must be approved by an AHCA surveyor in advance
       - At least one must be chosen by the residents' families
-      - At least one must be a topic not covered last year
+      - At least one must be a topic the aide did not cover last year
       - All must be the same topics as were covered last year
     answerIndex: 2
     explanation: At least one of the dementia-specific topics must be one the aide was not trained in during the previous calendar year. Repeating last year's program is not enough.
@@ -188,7 +188,7 @@ questions:
     stem: Under the dementia training law, which duty is personal care?
     choices:
       - Preparing the residents' daily meals
-      - Cleaning a resident's bathroom
+      - Mopping the facility's hallways
       - Helping a resident get dressed
       - Washing the residents' laundry
     answerIndex: 2
@@ -238,7 +238,7 @@ questions:
       - In place of the core training for administrators
       - In place of a level 2 background screening
       - Toward the hours needed to become a practical nurse
-      - Toward the hours needed to keep certification
+      - Toward the training hours needed to keep the certification
     answerIndex: 3
     explanation: The hours may count toward maintaining nursing assistant certification. They give no credit toward a nursing license.
     citations: ['430.5025(7)']
@@ -272,7 +272,7 @@ questions:
   - id: dementia-physician-notice-purpose
     stem: Why must a physician be told when a resident shows signs of cognitive impairment?
     choices:
-      - To rule out a physical condition as a cause
+      - To rule out an underlying physical condition as a cause
       - To approve a move to a locked memory care unit
       - To order medication that prevents wandering
       - To begin the process of naming a guardian
@@ -287,7 +287,7 @@ questions:
     choices:
       - Give the resident a 45-day notice to leave the facility
       - Ask a court to name the administrator as her guardian
-      - Arrange the needed care with a health care provider
+      - Arrange the needed care with a suitable health care provider
       - Wait until the representative gives written consent
     answerIndex: 2
     explanation: When the representative is missing or unresponsive, the facility itself arranges the care. It may not simply keep waiting.
@@ -295,7 +295,7 @@ questions:
     reviewedOn: 2027-01-10
 
   - id: dementia-memory-care-license-threshold
-    stem: Under the memory care license law, how many memory care residents can trigger the need for that license?
+    stem: Under the memory care license law, what is the smallest number of memory care residents that requires the license?
     choices:
       - One
       - Three
@@ -479,7 +479,7 @@ questions:
   - id: dementia-elopement-response
     stem: A resident with dementia is not in her room and no one has seen her. What must your elopement procedures call for?
     choices:
-      - An immediate search of the facility and grounds
+      - An immediate search of the whole facility and its grounds
       - A one-hour wait to see whether she comes back
       - A call to AHCA for approval before any search
       - A search by all staff, pausing other residents' care
@@ -555,7 +555,7 @@ questions:
     choices:
       - Provide for sedating them during transport
       - Assign them to go home with their families
-      - Identify them, as they may need special help
+      - Identify them, since they may need special help
       - Send them to a hospital before every storm
     answerIndex: 2
     explanation: The plan must identify residents with dementia or limited mobility who may need specialized help. It does not have to hand them over to families or hospitals.

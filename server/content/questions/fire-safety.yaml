@@ -53,7 +53,7 @@ questions:
     stem: Which facility may choose to stay under the 1994 and 1995 editions of the Life Safety Code?
     choices:
       - One with sprinklers in every room and every hallway
-      - One with a building permit from before July 1, 2016
+      - One whose building permit was issued before July 1, 2016
       - One with no fire violations during the last 5 years
       - One with a licensed capacity of 16 or fewer residents
     answerIndex: 1
@@ -67,7 +67,7 @@ questions:
       - It must apply for a new assisted living license
       - It may keep the older code for 5 more years
       - It may keep the older code if it adds drills
-      - It must meet the current fire safety standards
+      - It must meet all of the current fire safety standards
     answerIndex: 3
     explanation: After a Level III alteration, the facility must fully meet the standards now in effect. There is no grace period under the older code.
     citations: ['429.435(2)(d)']
@@ -147,15 +147,15 @@ questions:
     reviewedOn: 2027-01-10
 
   - id: fire-inspection-submission
-    stem: Your yearly fire safety inspection was today. How long do you have to send a copy to AHCA's Central Office?
+    stem: Your yearly fire safety inspection was today. Under the assisted living rule, how long do you have to send a copy to AHCA's Central Office?
     choices:
       - 10 calendar days
       - 15 calendar days
       - 30 calendar days
       - 60 calendar days
     answerIndex: 2
-    explanation: The copy is due within 30 calendar days of the inspection. Sixty days is too late, and it cannot wait for license renewal.
-    citations: ['59A-36.004(5)']
+    explanation: This rule allows 30 calendar days from the inspection, so 60 is too late. AHCA's general reporting rule says 21 days, so in practice send it by then.
+    citations: ['59A-36.004(5)', '59A-35.110(1)(e)']
     reviewedOn: 2027-01-10
 
   - id: fire-inspection-report-retention
@@ -223,7 +223,7 @@ questions:
   - id: fire-emergency-plan-significant-change
     stem: Which change to your approved emergency plan must be submitted within 30 days?
     choices:
-      - A new evacuation site under a new agreement
+      - A new evacuation site, under a new shelter agreement
       - A new phone number for a listed staff member
       - A correction of spelling mistakes in the appendix
       - A new job title for a person named in the plan
@@ -249,7 +249,7 @@ questions:
     choices:
       - The residents' families or their legal guardians
       - The nearest hospital or another nearby facility
-      - Local law enforcement or emergency management
+      - Local law enforcement or emergency management staff
       - The ombudsman council or the AHCA field office
     answerIndex: 2
     explanation: The facility must ask local law enforcement or emergency management personnel. Families may help, but they are not the contact that the rule names.
@@ -286,7 +286,7 @@ questions:
     choices:
       - When the storm warning ends and the main roads have reopened
       - When the power is back on and the owner has seen the building
-      - When the county clears the area and you can meet their needs
+      - When the county clears the area and you can meet their immediate needs
       - When the insurer has inspected and the families have agreed
     answerIndex: 2
     explanation: "Two things are needed: clearance from county emergency management, and the ability to meet residents' immediate needs. Restored power alone is not enough."
@@ -507,7 +507,7 @@ questions:
     choices:
       - No, only hospital courses are accepted
       - Yes, if the card has not yet expired
-      - No, the skill must be shown in person
+      - No, the student must show the skill in person
       - Yes, if the course had a written test
     answerIndex: 2
     explanation: The course must make the student perform CPR in person, with an approved provider. A current date does not make an online-only card valid.
@@ -543,7 +543,7 @@ questions:
     choices:
       - Yes, if the errand takes less than 30 minutes
       - No, unless the resident is paid for the time in charge
-      - No, a resident may not be left solely in charge
+      - No, a resident may not be left solely in charge of the others
       - Yes, if the resident can get to the emergency records
     answerIndex: 2
     explanation: A staff member with access to records for an emergency must be there whenever residents are. A resident cannot be left in charge, whether paid or not.

@@ -29,7 +29,7 @@ questions:
   - id: food-emergency-water
     stem: A facility does not store emergency water for drinking and cooking. What must it have instead?
     choices:
-      - A water plan reviewed by the local disaster authority
+      - A water plan reviewed by the local disaster preparedness authority
       - A letter from the water utility promising fast repairs
       - A signed agreement that families will bring in water
       - An extra 3-day supply of canned juice and boxed milk
@@ -181,7 +181,7 @@ questions:
       - Any item that costs about the same amount
       - Any item with about the same color and size
       - Only an item that AHCA approves in advance
-      - An item of comparable nutritional value
+      - Another item that has comparable nutritional value
     answerIndex: 3
     explanation: A substitute must have comparable nutritional value. A similar price says nothing about nutrition.
     citations: ['59A-36.012(2)(c)2.']
@@ -215,7 +215,7 @@ questions:
     stem: A resident refuses to follow the low-salt diet that his provider ordered. What must the facility do?
     choices:
       - Cancel the diet order and note the new menu
-      - Document the refusal and notify his provider
+      - Document the refusal and notify his health care provider
       - Give him a notice to move out of the facility
       - Serve no other food until he accepts the diet
     answerIndex: 1
@@ -239,7 +239,7 @@ questions:
   - id: food-buffet-therapeutic-diet
     stem: You serve meals buffet style. A resident has a therapeutic diet, with no order to monitor what she eats. What must you do?
     choices:
-      - Identify on the menu the foods that fit her diet
+      - Identify on the menu the foods that fit her therapeutic diet
       - Serve her meals in her room, away from the buffet line
       - Write down everything she eats at every meal
       - Remove all buffet foods that do not fit her diet
@@ -313,7 +313,7 @@ questions:
     stem: An administrator wants the head cook to be responsible for all food service. How must the cook be given that role?
     choices:
       - By a spoken announcement at a staff meeting
-      - By a written designation from the administrator
+      - By a designation that the administrator puts in writing
       - By a permit issued by the county health department
       - By an application that AHCA approves in advance
     answerIndex: 1
@@ -327,7 +327,7 @@ questions:
       - A college course in dietetics or human nutrition
       - The 1-hour in-service on safe food handling only
       - The whole core training course and its final test
-      - The food and nutrition module of core training
+      - The food and nutrition services module of core training
     answerIndex: 3
     explanation: The cook must finish the food and nutrition services module before taking charge. The 1-hour in-service is for other food staff and does not apply to this role.
     citations: ['59A-36.012(1)(a)']
@@ -495,7 +495,7 @@ questions:
     stem: Residents of a 6-bed home want to bake bread as an organized activity. What is required?
     choices:
       - A separate kitchen that is never used for regular meals
-      - Direct supervision by the staff person in charge of food
+      - Direct supervision by the staff person in charge of food service
       - A food handler certificate for each resident who joins
       - Written permission from the county health department
     answerIndex: 1
@@ -509,7 +509,7 @@ questions:
       - Freeze a sample of each dish for 3 days
       - Weigh each portion and log the total weight
       - Copy the temperatures from the caterer's slip
-      - Measure and log the food temperatures
+      - Measure the food temperatures and write them in a log
     answerIndex: 3
     explanation: Staff check temperatures with an accurate thermometer and log them at delivery, with the date, time and food. Copying the caterer's numbers is not measuring.
     citations: ['64E-12.004(4)(b)']
@@ -523,7 +523,7 @@ questions:
       - Both an agreement and a temperature log
       - Neither an agreement nor a temperature log
     answerIndex: 3
-    explanation: Occasional takeout or delivery is exempt from both. The agreement and the log apply when catering is the main source of food.
+    explanation: Occasional takeout or delivery is exempt from both. Regular catered meals need the temperature log, and the agreement too when they are the main source of food.
     citations: ['64E-12.004(4)(c)']
     reviewedOn: 2027-01-10
 

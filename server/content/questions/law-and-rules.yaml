@@ -81,7 +81,7 @@ questions:
     stem: You are reviewing this month's events. Which one is an adverse incident?
     choices:
       - A resident goes to the hospital because heart disease got worse
-      - A resident breaks a hip after staff leave a spill on the floor
+      - A resident breaks a hip after staff leave a spill on the hallway floor
       - A resident gets a small bruise that needs no medical care
       - A resident dies in hospice care from a long-term illness
     answerIndex: 1
@@ -328,7 +328,7 @@ questions:
       - The licensed number of beds and the lowest monthly rate offered
       - The administrator's full name and core training certificate number
       - The date of the last inspection and the number of deficiencies
-      - The words "assisted living facility" and the license number
+      - The words "assisted living facility" followed by the license number
     answerIndex: 3
     explanation: Every advertisement needs the license number, with the words "assisted living facility" before it. Inspection results are public, but need not appear in advertising.
     citations: ['429.47(4)']
@@ -375,7 +375,7 @@ questions:
     choices:
       - Keep it in the office, for staff and surveyors only to read
       - Mail a copy to the next of kin of every current resident
-      - Post it where residents and the public can easily see it
+      - Post it in a prominent place where residents and the public can see it
       - Post it only if the surveyors found at least one deficiency
     answerIndex: 2
     explanation: The latest report goes in a prominent place that residents and the public can reach. Keeping it in the office is not enough, even if it is a clean report.
@@ -388,7 +388,7 @@ questions:
       - Set a new date for the inspection
       - Ask the ombudsman to inspect instead
       - Send a written warning to the owner
-      - Impose an immediate moratorium
+      - Impose an immediate moratorium on admissions
     answerIndex: 3
     explanation: Refusing access brings an immediate moratorium. The facility does not get a warning or a new date first.
     citations: ['429.14(6)']
@@ -459,7 +459,7 @@ questions:
     choices:
       - Retake the course, with no need to take the test
       - Pass the test again, with no need for the course
-      - Retake core training and pass the test again
+      - Retake the core training and pass the competency test again
       - Make up the missed hours within 6 months
     answerIndex: 2
     explanation: After a lapse, the person counts as a new administrator and must repeat both the course and the test. Making up the missed hours does not fix it.
@@ -493,7 +493,7 @@ questions:
   - id: law-capacity-change-approval
     stem: You want to turn an office into a bedroom and raise your capacity by one. What must happen first?
     choices:
-      - The AHCA Central Office must approve it
+      - The AHCA Central Office must approve the change of use
       - The local ombudsman council must approve it
       - The current residents must vote in favor of it
       - The county health department must license it

@@ -55,7 +55,7 @@ questions:
       - A waiver for that resident from the AHCA field office
       - A spoken agreement in front of two staff witnesses
       - A licensed nurse on duty somewhere in the building
-      - A documented request and written informed consent
+      - A documented request and the resident's written informed consent
     answerIndex: 3
     explanation: Help from unlicensed staff needs a documented request and written informed consent from the resident or a legal decision maker. A spoken agreement is not enough.
     isFree: true
@@ -105,7 +105,7 @@ questions:
     choices:
       - Choose the dose from the resident's blood sugar level
       - Draw the insulin from the pen into a separate syringe
-      - Bring the labeled pen from storage to the resident
+      - Bring the labeled pen from where it is stored to the resident
       - Inject the dose when the resident's hands are shaky
     answerIndex: 2
     explanation: A prefilled pen counts as a dispensed, labeled container, so the aide may bring it to the resident. Giving the injection is not part of assistance.
@@ -191,7 +191,7 @@ questions:
     choices:
       - The administrator agrees that a dose would be helpful
       - The aide decides that the resident looks to be in pain
-      - The resident asks for it and understands its purpose
+      - The resident asks for it and understands why it is needed
       - A family member phones and asks that it be given
     answerIndex: 2
     explanation: The resident must request the medication, know it is needed and understand what it is for. An aide's own reading of the resident's pain is judgment, which is not allowed.
@@ -239,7 +239,7 @@ questions:
     stem: A resident has a nebulizer with premeasured unit doses. What may a trained, unlicensed aide do?
     choices:
       - Nothing, because only nurses may handle it
-      - Open the unit dose and pour it into the cup
+      - Open the unit dose and pour it into the dispensing cup
       - Measure out a larger dose if wheezing is bad
       - Dilute the dose with water to make it last
     answerIndex: 1
@@ -289,7 +289,7 @@ questions:
     stem: When must the medication observation record be updated?
     choices:
       - At the end of each shift, for all doses together
-      - Immediately, each time a medication is offered
+      - Immediately, each time a medication is offered or given
       - Only when a dose is missed, refused or given wrong
       - Once a day, before the night shift comes on duty
     answerIndex: 1
@@ -351,7 +351,7 @@ questions:
     stem: A medication is discontinued but has not expired. The resident asks you to keep it for later. How must it be stored?
     choices:
       - It cannot be stored and must be destroyed that day
-      - Apart from current medication, in a marked area
+      - Apart from medication in current use, in a marked area
       - With current medication, under an alert label
       - In the stock supply, for any resident who needs it
     answerIndex: 1
@@ -410,7 +410,7 @@ questions:
   - id: medication-unclear-directions
     stem: A new prescription label says only "take as directed." What must the facility do?
     choices:
-      - Ask the provider for revised instructions
+      - Contact the health care provider for revised instructions
       - Follow the usual dose in a drug handbook
       - Offer it once a day until the next refill arrives
       - Ask the resident how it was taken at home
@@ -482,7 +482,7 @@ questions:
   - id: medication-unusual-reaction
     stem: After a nurse administers a new medication, the resident has an unusual reaction. What is required?
     choices:
-      - Document it and tell the provider immediately
+      - Document it and tell the health care provider immediately
       - Tell the family and let them decide whom to call
       - Document it and tell the provider at the next visit
       - Cut the next dose in half and watch for any changes

@@ -95,7 +95,7 @@ questions:
     choices:
       - Another person has offered to pay more for the same room
       - The resident is two weeks late with the monthly payment
-      - A physician certifies an emergency move to more skilled care
+      - A physician certifies the need for an emergency move to more skilled care
       - The resident's family often complains about the facility's staff
     answerIndex: 2
     explanation: The exceptions are a physician-certified emergency move and a pattern of conduct that harms or offends other residents. Late payment is not one of them.
@@ -143,7 +143,7 @@ questions:
     choices:
       - Only to the ombudsman assigned to the area
       - Only to the administrator, in writing
-      - To staff, officials or any other person
+      - To staff, governing officials or any other person
       - To outsiders only after staff have replied
     answerIndex: 2
     explanation: Residents may complain to anyone, without interference or reprisal. The facility must have a grievance procedure, but residents need not use it first.
@@ -154,7 +154,7 @@ questions:
   - id: rights-rights-notice-nonreader
     stem: A new resident cannot read the posted notice of rights. What must the administrator make sure of?
     choices:
-      - That it is read or explained to the resident
+      - That the notice is read or explained to the resident
       - That a relative signs it for the resident
       - That a copy is placed in the resident's file
       - That the resident signs a waiver of the notice
@@ -217,7 +217,7 @@ questions:
     choices:
       - You may require a switch if her doctor is far away
       - You may require a switch after her first 30 days
-      - You may not require her to switch to your doctor
+      - You may not require her to switch to the doctor who visits
       - You may require a switch if it is in the house rules
     answerIndex: 2
     explanation: A facility cannot make a resident use a particular health care provider. Putting it in the house rules does not make it allowed.
@@ -485,7 +485,7 @@ questions:
       - When the contract does not list the chair
       - When the room is already furnished with a chair
       - When the chair does not match the decor
-      - When it can show that the chair is unsafe
+      - When it can show that keeping the chair would be unsafe
     answerIndex: 3
     explanation: Residents may keep their own things unless the facility shows that it is unsafe, impractical or against other residents' rights. Appearance is not a valid reason.
     citations: ['429.28(1)(c)']
@@ -530,7 +530,7 @@ questions:
   - id: rights-rights-survey-method
     stem: How must a renewal survey check that residents' rights are protected?
     choices:
-      - By private talks with a sample of residents
+      - By private, informal talks with a sample of the residents
       - By sworn statements from direct care staff
       - By a questionnaire mailed to every family
       - By a group meeting that the administrator leads

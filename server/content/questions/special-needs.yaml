@@ -67,7 +67,7 @@ questions:
     stem: A resident shows a significant change in health. Whom must the facility contact?
     choices:
       - The AHCA field office and the local ombudsman council
-      - The health care provider and a party such as the family
+      - The health care provider and another party, such as the family
       - The family only, who then decide whether to call a doctor
       - The resident's pharmacy and the county health department
     answerIndex: 1
@@ -190,7 +190,7 @@ questions:
     stem: A mental health resident refuses to sign the community living support plan. What must happen?
     choices:
       - The administrator signs in the place of the resident
-      - The case manager adds a statement about the refusal
+      - The case manager adds a statement that the resident refused
       - The case manager asks a court to approve the plan
       - The facility gives the resident a notice of discharge
     answerIndex: 1
@@ -346,7 +346,7 @@ questions:
   - id: needs-limited-nursing-order
     stem: A daughter asks your nurse to begin a limited nursing service for her father. What is needed first?
     choices:
-      - An order from a health care practitioner
+      - An order for the service from a health care practitioner
       - An approval letter from the AHCA field office
       - A note from the administrator in the record
       - A written request signed by the daughter
@@ -445,7 +445,7 @@ questions:
     stem: A resident moves in with her own walker. What is the facility's duty?
     choices:
       - Replace it with a walker that the facility has bought
-      - Record it in her file and ensure that it is used safely
+      - Record it in her resident file and make sure that it is used safely
       - Nothing, because the walker is her personal property
       - Store it and bring it out only when staff can walk along
     answerIndex: 1
@@ -506,7 +506,7 @@ questions:
     choices:
       - Allow it only with a relative's written permission
       - Forbid it, since residents must stay on the grounds
-      - Allow it and stay generally aware of where he is
+      - Allow it, and keep a general awareness of where he is
       - Allow it only when a staff member goes with him
     answerIndex: 2
     explanation: Residents may travel in the community on their own, while the facility keeps a general awareness of their whereabouts. An escort is not required.
