@@ -2,12 +2,12 @@ id: fire-safety
 topic: fire-safety
 title: Fire drills and emergency plans
 audioFile: fire-safety.m4a
-durationSeconds: 146
+durationSeconds: 153
 isComputerVoice: true
 transcript: |
   There are four parts of emergency readiness: the fire inspection, the drills, the emergency plan, and backup power.
 
-  First, the inspection. Every facility has a fire inspection once a year, by the local fire authority. Send a copy to the state licensing agency within 30 calendar days. Keep the reports from the last 2 years on file.
+  First, the inspection. Every facility has a fire inspection once a year, by the local fire authority. Send a copy to the state licensing agency. The assisted living rule allows 30 calendar days, but a general reporting rule says 21, so send it by then. Keep the reports from the last 2 years on file.
 
   Second, the drills. How many you need depends on the kind of facility. A legacy facility is an older one that has chosen to stay under an earlier edition of the fire code.
 
@@ -30,6 +30,7 @@ citations:
   - '69A-40.027(5)'
   - '429.435(2)'
   - '59A-36.004(5)'
+  - '59A-35.110(1)(e)'
   - '59A-36.015(1)(k)'
   - '59A-36.019(2)'
   - '59A-36.019(3)(a)'

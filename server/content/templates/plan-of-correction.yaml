@@ -9,7 +9,7 @@ keywords:
   - plan correctivo
   - corregir deficiencias
 guidance: |-
-  If AHCA asks for a plan of correction, file it within 10 calendar days after you are notified. Correct each deficiency within 30 calendar days after notice of the inspection results. AHCA can set other deadlines, so follow its letter; the headings here are a suggested outline, not an official form.
+  If AHCA asks for a plan of correction, file it within 10 calendar days after you are notified. Correct each deficiency within 30 calendar days after notice of the inspection results, but end a class I violation within 24 hours, and start a plan for a deficiency in assisting with or giving medication within 48 hours. AHCA can set other deadlines, so follow its letter; the headings here are a suggested outline, not an official form.
 body: |
   Plan of correction
 
@@ -45,4 +45,6 @@ body: |
 citations:
   - '408.811(5)'
   - '408.811(4)'
+  - '408.813(2)(a)'
+  - '429.42(2)'
 reviewedOn: 2027-01-10

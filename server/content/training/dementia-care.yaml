@@ -107,11 +107,11 @@ lessons:
         Estas lecciones no cuentan como la capacitación estatal sobre demencia. Esto es lo que incluye, contando desde su primer día.
 
         - **Al empezar:** información básica por escrito.
-        - **En 30 días:** un programa gratuito en línea de 1 hora del Departamento de Asuntos de Personas Mayores, si da cuidado personal o tiene contacto habitual con residentes.
-        - **En 7 meses:** 3 horas más, si da cuidado personal. El personal de centros con licencia limitada de salud mental está exento de este paso.
+        - **En los primeros 30 días:** un programa gratuito en línea de 1 hora del Departamento de Asuntos de Personas Mayores, si da cuidado personal o tiene contacto habitual con residentes.
+        - **En los primeros 7 meses:** 3 horas más, si da cuidado personal. El personal de centros con licencia limitada de salud mental está exento de este paso.
 
         ## Si su centro se especializa en demencia
 
-        Las 3 horas se completan en **3 meses**, y también aplican al personal con contacto habitual. Si da cuidado personal, necesita otras 4 horas en **6 meses** y luego 4 horas cada año calendario.
+        Las 3 horas se deben completar en los primeros **3 meses**, y también aplican al personal con contacto habitual. Si da cuidado personal, necesita otras 4 horas en los primeros **6 meses** y luego 4 horas cada año calendario.
 
         Guarde sus constancias por si cambia de empleo.

@@ -111,4 +111,4 @@ lessons:
 
         No decida por su cuenta que el residente no querría reanimación. Pida ayuda de emergencia y siga su capacitación y el procedimiento del centro.
 
-        Siempre debe haber alguien con tarjeta vigente de primeros auxilios y CPR. Un centro de **17 camas o más** también debe tener un AED que funcione. Sepa quién es esa persona y dónde está el AED.
+        Siempre debe haber en el centro alguien con tarjeta vigente de primeros auxilios y CPR. Un centro de **17 camas o más** también debe tener un AED que funcione. Sepa quién es esa persona y dónde está el AED.

@@ -92,7 +92,7 @@ lessons:
 
         ## Si no aparece
 
-        La persona asignada llama a la policía. También llama a la familia, al tutor legal, al representante de salud y al administrador del caso. Tenga la foto a mano.
+        La persona asignada llama a la policía. También llama a la familia, al tutor legal, al representante de salud y al coordinador del caso (case manager). Tenga la foto a mano.
 
         ## Después
 

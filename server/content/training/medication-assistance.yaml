@@ -97,6 +97,7 @@ lessons:
         - Give an injection or prepare a syringe
         - Mix or calculate doses
         - Give medication through a tube
+        - Irrigate a wound or use a product that removes dead skin
         - Help with rectal, urethral or vaginal medication
         - Help with the contents of a pill organizer
         - Judge a resident's condition or vital signs to decide on a dose
@@ -114,6 +115,7 @@ lessons:
         - Inyectar ni preparar jeringuillas
         - Mezclar ni calcular dosis
         - Dar medicamentos por una sonda
+        - Irrigar una herida ni usar productos que quitan tejido muerto
         - Ayudar con medicamentos rectales, uretrales o vaginales
         - Ayudar con el contenido de un pastillero
         - Evaluar el estado o los signos vitales del residente para decidir una dosis

@@ -108,7 +108,7 @@ lessons:
       es: Límites de las sujeciones
     body:
       en: |
-        A physical restraint is a device that limits a resident's movement. Even a sheet or a chair is one if it is used that way. A device that the resident chooses and can remove alone is not.
+        A physical restraint is a device that limits a resident's movement. Even a sheet or a chair is one if it is used that way. A device that the resident chooses and can always remove alone is not.
 
         **Never restrain someone on your own decision.** A restraint needs:
 
@@ -120,7 +120,7 @@ lessons:
 
         Posey restraints are **never allowed**. Never use medicine to keep someone still as a punishment or to make your shift easier.
       es: |
-        Una sujeción física es un objeto que limita el movimiento del residente. Hasta una sábana o una silla lo es si se usa así. No lo es si el residente la elige y puede quitársela solo.
+        Una sujeción física es un objeto que limita el movimiento del residente. Hasta una sábana o una silla lo es si se usa así. No lo es si el residente la elige y siempre puede quitársela solo.
 
         **Nunca sujete a nadie por decisión propia.** Una sujeción requiere:
 

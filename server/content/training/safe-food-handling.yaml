@@ -35,7 +35,7 @@ lessons:
 
         ## Catered meals
 
-        If a caterer supplies most meals, take the temperature of these foods **when they arrive**. Log it with the date, time and name of the food.
+        If a caterer delivers meals, take the temperature of these foods **when they arrive**. Log it with the date, time and name of the food. Occasional takeout, such as pizza, needs no log.
       es: |
         Algunos alimentos, como la carne, la leche y las sobras, se vuelven peligrosos si se dejan afuera.
 
@@ -52,7 +52,7 @@ lessons:
 
         ## Comida de cantina o catering
 
-        Si un proveedor trae la mayoría de las comidas, mida la temperatura de estos alimentos **al recibirlos**. Anótela con la fecha, la hora y el nombre del alimento.
+        Si un proveedor trae las comidas, mida la temperatura de estos alimentos **al recibirlos**. Anótela con la fecha, la hora y el nombre del alimento. No hace falta anotar un pedido ocasional, como una pizza.
   - id: clean-kitchen
     title:
       en: A clean kitchen
@@ -123,7 +123,7 @@ lessons:
 
         ## Esté pendiente de la hora
 
-        - Deje de **2 a 6 horas** entre el final de una comida y el comienzo de la siguiente.
+        - Deben pasar de **2 a 6 horas** entre el final de una comida y el comienzo de la siguiente.
         - No deje pasar más de **14 horas** entre el final de la cena y el comienzo del desayuno.
 
         Ofrezca una merienda al menos una vez al día a los residentes que no tienen acceso a una cocina. La merienda no cuenta como comida.

@@ -12,6 +12,7 @@ items:
 
       - Is bedridden or needs **24-hour** nursing, unless on hospice
       - Has a stage **3 or 4** bedsore (pressure sore)
+      - Shows signs of a contagious disease (HIV is no bar, and you may admit someone with a respiratory illness under droplet precautions)
       - Is a danger to self or others, as judged by a practitioner
       - Needs help with a feeding tube, a wound vac, or an artificial airway (CPAP and BiPAP are allowed)
 
@@ -34,7 +35,7 @@ items:
 
       If anything is blank, get the answer within **30 days** of admission. For an answer by phone, write down the practitioner's name and the date, and sign your own name.
 
-      A resident placed by the state must be examined in the **30 days** before placement.
+      A resident placed by the state must be examined in the **30 days** before placement, on Form 1823. A temporary emergency placement is exempt for up to **30 days**.
 
       ## Have on hand
 
@@ -48,7 +49,7 @@ items:
     title: Update each resident's 1823
     summary: A new exam is due every 3 years, or sooner after a significant change.
     body: |
-      Get a new face-to-face exam (a new 1823) at least every **3 years**. Each resident has their own date.
+      Get a new face-to-face exam (a new 1823) at least every **3 years**. Each resident has their own date. A resident in extended congregate care needs one **every year**.
 
       Get one sooner after a significant change, such as a stroke, an unplanned weight change, starting hospice, a stage **2, 3 or 4** bedsore, or a sudden shift in mood or behavior that the diagnosis does not explain. A cold or slow aging does not count.
 
@@ -59,7 +60,7 @@ items:
     appliesTo: Every resident
     recurrence: { count: 3, unit: year }
     tier: member
-    citations: ['59A-36.006(4)', '59A-36.002(35)']
+    citations: ['59A-36.006(4)', '59A-36.002(35)', '59A-36.021(5)']
     reviewedOn: 2027-01-10
 
   - id: admission-package
@@ -190,7 +191,7 @@ items:
     title: Give 45 days' notice to move out
     summary: To discharge or evict a resident, give 45 days' notice with written reasons and the ombudsman's number.
     body: |
-      Give at least **45 days'** notice before you make a resident move out (discharge, eviction or relocation). Put the reasons in writing. Say that the ombudsman can help with the move, and give its toll-free number.
+      Give at least **45 days'** notice before you make a resident move out (discharge, eviction or relocation). If a court has found the resident mentally incapacitated, the guardian must get the notice. Put the reasons in writing. Say that the ombudsman can help with the move, and give its toll-free number.
 
       The 45 days do not apply when a doctor certifies an emergency move to more skilled care, or when the resident shows a pattern of conduct that harms or offends other residents. Otherwise, ending a stay without notice takes good cause shown in court.
 

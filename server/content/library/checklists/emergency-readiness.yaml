@@ -75,7 +75,7 @@ items:
     body: |
       You need a generator or other backup power that keeps residents at **81°F** or cooler for **96 hours** in a power outage. This applies even if you plan to evacuate.
 
-      The cooled area needs **20 square feet** per resident. You may size it for **80%** of your licensed beds.
+      The cooled area needs **20 net square feet** per resident. You may size it for **80%** of your licensed beds.
 
       Send AHCA proof within **30 days** of the county's approval, plus a plain summary. Attach the power plan each time you submit your CEMP.
 

@@ -119,11 +119,12 @@ items:
     body: |
       Tell AHCA in time:
 
-      - **21 calendar days**: a change to anything in your last license application, your insurance or your bond
+      - **21 calendar days**: most changes to your last license application, your insurance or your bond
+      - **10 days**: a new administrator
       - **10 days**: a bankruptcy, foreclosure or eviction case about the facility that names an owner (controlling interest)
       - **7 days**: a court action against you that concerns the facility's ability to pay its way
 
-      Do not hide bounced checks, unpaid utilities or unpaid payroll taxes from AHCA.
+      A change of beds, services, address or owner needs an application at least **60 days** ahead. Do not hide bounced checks, unpaid utilities or unpaid payroll taxes from AHCA.
 
       ## Have on hand
 
@@ -131,7 +132,7 @@ items:
       - A dated copy of each notice you sent
     appliesTo: Every facility
     tier: free
-    citations: ['408.810(3)', '429.17(3)', '408.810(9)']
+    citations: ['408.810(3)', '429.17(3)', '408.810(9)', '429.176', '59A-35.040(2)', '408.806(2)(b)']
     reviewedOn: 2027-01-10
 
   - id: approve-bed-changes

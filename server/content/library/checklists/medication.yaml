@@ -50,6 +50,7 @@ items:
       - Fill syringes or give shots, including insulin
       - Mix or calculate doses, or decide on a dose or time
       - Give medicine through a tube
+      - Irrigate a wound or use a product that removes dead skin (debriding)
       - Help with rectal, urethral or vaginal medicine, such as suppositories
 
       They **may** measure a liquid, split a scored tablet, crush a tablet as prescribed, and bring a prefilled insulin pen. They may also help with blood sugar checks, vital signs, compression stockings, colostomy bags, an oxygen cannula and a CPAP, without changing the settings.
@@ -110,7 +111,7 @@ items:
     body: |
       Keep the med cart, cabinet or room **locked at all times**, away from damp and heat. Keep each resident's medicine apart and closed. For refrigerated medicine, lock a box inside the fridge, the fridge itself or its room. Staff who help with medicine must always have the key or code.
 
-      Residents may keep medicine in their own room if it is locked when they are out, or if the medicine is secure and out of sight. Store it centrally if you administer it, it is unsafe in the room, or your house rules say so.
+      Residents may keep medicine in their own room if it is locked when they are out, or if the medicine is secure and out of sight. Store it centrally if you administer it, the resident asks, it is unsafe in the room, or house rules that you gave before admission say so.
 
       ## Have on hand
 

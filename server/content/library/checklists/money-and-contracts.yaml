@@ -99,7 +99,7 @@ items:
     title: Give notice before clearing a room
     summary: Give 14 days' written notice before you move and store belongings, and wait 45 days to dispose of them.
     body: |
-      With **14 days'** written notice, you may clear a room and charge your real cost to move and store the belongings, up to **20%** of the room's regular rate. If no one claims them within **45 days** of the notice, you may dispose of them.
+      If the belongings are few enough that the room could still be rented, you may clear it after **14 days'** written notice. You may charge your real cost to move and store the belongings, up to **20%** of the room's regular rate. If no one claims them within **45 days** of the notice, you may dispose of them.
 
       After a death, give money and property that you hold in trust to the estate's personal representative. If there is none, give it to the spouse or adult relative named on the beneficiary form.
 

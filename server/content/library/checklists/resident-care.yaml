@@ -185,7 +185,7 @@ items:
       - The elopement response policy
       - Drill records that name who took part
     appliesTo: Every facility
-    recurrence: { count: 1, unit: year }
+    recurrence: { count: 6, unit: month }
     tier: member
     citations: ['429.41(1)(k)', '59A-36.007(7)(b)', '59A-36.007(7)(c)']
     reviewedOn: 2027-01-10

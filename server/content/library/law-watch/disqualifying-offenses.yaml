@@ -21,7 +21,7 @@ body: |
   ## What to do
 
   - Check each worker's current result in the Clearinghouse.
-  - If rescreening flags an old offense that did not disqualify before, act fast. An eligible worker may stay on, if you agree, when the exemption request arrives within **30 days** of getting the result.
+  - If rescreening flags an old offense that did not disqualify before, act fast. If you agree, an eligible worker may stay on until the state decides, as long as the exemption request arrives within **30 days** of getting the result.
 
   [Read the act, HB 975 (2024)](https://laws.flrules.org/files/Ch_2024-243.pdf)
 tier: free

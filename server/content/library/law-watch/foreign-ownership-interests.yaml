@@ -12,7 +12,7 @@ body: |
 
   ## Whom it affects
 
-  AHCA licensees and anyone with a controlling interest. That includes officers, board members and owners of **5%** or more.
+  AHCA licensees and anyone with a controlling interest. That includes officers, board members other than voluntary ones, and owners of **5%** or more.
 
   ## From when
 

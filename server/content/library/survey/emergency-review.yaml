@@ -21,7 +21,7 @@ body: |
   Go and look at each item:
 
   - A generator that can keep the planned area at **81°F** or cooler for **96 hours**
-  - A cooled area with **20 square feet** per resident
+  - A cooled area with **20 net square feet** per resident
   - Fuel on site for **48 hours** with **16** beds or fewer, or **72 hours** with **17** or more
   - A way to reach **96 hours** of fuel in a declared emergency
   - A working carbon monoxide alarm

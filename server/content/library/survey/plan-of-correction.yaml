@@ -9,7 +9,7 @@ body: |
 
   If AHCA requires a plan, file it within **10 calendar days** of being notified. Correct each deficiency within **30 calendar days**. If your letter gives other dates, follow the letter.
 
-  A deficiency in assisting with or giving medication is faster. Write and start a corrective plan within **48 hours**, or sooner if a life is at risk.
+  Two kinds cannot wait. End a class I violation within **24 hours**, unless AHCA sets another period. For a deficiency in assisting with or giving medication, write and start a corrective plan within **48 hours**, or sooner if a life is at risk.
 
   ## What to write
 
@@ -31,5 +31,5 @@ body: |
 
   If you need more time, your written request must reach AHCA before the deadline.
 tier: free
-citations: ['408.811(5)', '408.811(4)', '429.19(5)', '59A-36.023(2)(b)', '429.42(2)']
+citations: ['408.811(5)', '408.811(4)', '429.19(5)', '59A-36.023(2)(b)', '429.42(2)', '408.813(2)(a)']
 reviewedOn: 2027-01-10

@@ -33,8 +33,9 @@ body: |
 
   - Schedules, time sheets and served menus: **6 months**
   - Fire and sanitation reports: **2 years**
-  - A former resident's records: **2 years**
-  - Resident contracts and AHCA reports: **5 years**
+  - A resident's records: **2 years** after they leave
+  - Resident contracts: **5 years** after they end
+  - AHCA reports: **5 years**
 
   ## If AHCA asks you to send them
 
@@ -42,5 +43,5 @@ body: |
 
   Try a practice run. Ask a weekend worker to find one resident chart and one staff file while you watch.
 tier: free
-citations: ['59A-36.015', '408.811(3)', '59A-35.120(2)', '59A-36.012(2)(d)']
+citations: ['59A-36.015', '408.811(3)', '59A-35.120(2)', '59A-36.012(2)(d)', '429.24(1)']
 reviewedOn: 2027-01-10

@@ -3,7 +3,7 @@ position: 10
 title: Audit a staff file
 summary: Start from the hire date and check each screening, health and training deadline in order.
 body: |
-  Write the worker's hire date on a sheet of paper. Then check the date on each document against it. Nurses, CNAs and core-trained staff may skip some courses.
+  Write the worker's hire date on a sheet of paper. Then check the date on each document against it. This list is for a caregiver. Nurses, CNAs, core-trained staff and those who give no direct care may skip some courses.
 
   ## Before resident contact or care
 
