@@ -1,10 +1,12 @@
 import { AuthModule } from './auth/auth.module.js';
+import { DirectoryModule } from './directory/directory.module.js';
 import { MembersModule } from './members/members.module.js';
 import { UsersModule } from './users/users.module.js';
 
 export const AREA_MODULES = [
   // Base
   AuthModule,
+  DirectoryModule,
   MembersModule,
   UsersModule,
   // Features

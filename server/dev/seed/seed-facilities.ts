@@ -1,6 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import { addToDate } from '../../src/common/calendar-date.js';
 import { Facility, type Specialty } from '../../src/directory/facility.entity.js';
+import { buildSearchText } from '../../src/directory/search-text.js';
 
 const LOCATIONS = [
   { city: 'Hialeah', county: 'Miami-Dade', zip: '33012', areaCode: '305' },
@@ -53,7 +54,9 @@ export function buildSeedFacility(index: number, today: string, overrides: Parti
 }
 
 export function saveSeedFacilities(manager: EntityManager, facilities: Partial<Facility>[]): Promise<Facility[]> {
-  return manager.save(manager.create(Facility, facilities));
+  const entities = manager.create(Facility, facilities);
+  for (const facility of entities) facility.searchText = buildSearchText(facility);
+  return manager.save(entities);
 }
 
 export function seedFacilities(manager: EntityManager, today: string): Promise<Facility[]> {

@@ -29,14 +29,15 @@ export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<S
   }
 }
 
-/** Builds a page from `rows`, which the query limits to PAGE_SIZE + 1: the extra row shows that a next page exists. */
+/** Builds a page from `rows`, which the query limits to `pageSize` + 1: the extra row shows that a next page exists. */
 export function buildPage<Row extends { id: string }>(
   rows: Row[],
   getSortKey: (row: Row) => string | number | Date,
+  pageSize = PAGE_SIZE,
 ): Page<Row> {
-  const items = rows.slice(0, PAGE_SIZE);
+  const items = rows.slice(0, pageSize);
   const lastRow = items.at(-1);
-  if (rows.length <= PAGE_SIZE || !lastRow) return { items, nextCursor: null };
+  if (rows.length <= pageSize || !lastRow) return { items, nextCursor: null };
   const json = JSON.stringify({ sortKey: getSortKey(lastRow), id: lastRow.id });
   return { items, nextCursor: Buffer.from(json).toString('base64url') };
 }

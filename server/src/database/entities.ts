@@ -4,6 +4,7 @@ import { SignInCode } from '../auth/sign-in-code.entity.js';
 import { Block } from '../blocks/block.entity.js';
 import { Claim } from '../claims/claim.entity.js';
 import { Facility } from '../directory/facility.entity.js';
+import { SavedContact } from '../directory/saved-contact.entity.js';
 import { LibraryItem } from '../library/library-item.entity.js';
 import { Membership } from '../members/membership.entity.js';
 import { Workspace } from '../members/workspace.entity.js';
@@ -27,6 +28,7 @@ export const ENTITIES = [
   Recording,
   Report,
   RoomPost,
+  SavedContact,
   Session,
   SignInCode,
   TrainingModule,

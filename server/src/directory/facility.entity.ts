@@ -1,7 +1,8 @@
-import { Column, Entity, PrimaryGeneratedColumn, VirtualColumn } from 'typeorm';
+import { Column, Entity, Index, PrimaryGeneratedColumn, VirtualColumn } from 'typeorm';
 
 export const LICENSE_STATUSES = ['active', 'expired', 'revoked', 'unknown'] as const;
 export const SPECIALTIES = ['ecc', 'lns', 'lmh', 'memory_care'] as const;
+export const MAX_BED_COUNT = 9999;
 export type LicenseStatus = (typeof LICENSE_STATUSES)[number];
 export type Specialty = (typeof SPECIALTIES)[number];
 
@@ -14,6 +15,9 @@ export function buildLicenseExpiresSql(alias: string): string {
 
 /** Imports write the `listed` columns and moderators the `verified` ones. */
 @Entity('facilities')
+@Index(['searchText', 'id'], { where: 'is_listed' })
+@Index(['county', 'beds'], { where: 'is_listed' })
+@Index(['isImported', 'listAsOf'])
 export class Facility {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
@@ -81,6 +85,7 @@ export class Facility {
   @Column('date')
   listAsOf!: string;
 
-  @Column('text', { default: '' })
+  /** From buildSearchText. The C collation sorts it as the app sorts its offline copy. */
+  @Column({ type: 'text', default: '', collation: 'C' })
   searchText!: string;
 }

@@ -26,6 +26,15 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   getProfile: SIGNED_IN,
   updateProfile: SIGNED_IN,
   // Directory and listings
+  searchFacilities: SIGNED_IN,
+  getFacility: SIGNED_IN,
+  listCounties: SIGNED_IN,
+  getDirectoryVersion: SIGNED_IN,
+  downloadDirectory: SIGNED_IN,
+  listSavedContacts: SIGNED_IN,
+  getSavedContact: SIGNED_IN,
+  saveContact: SIGNED_IN,
+  removeSavedContact: SIGNED_IN,
   // Claims and moderation
   // Members
   listOwnMemberships: SIGNED_IN,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Facility } from '../../src/directory/facility.entity.js';
+import { buildSearchText } from '../../src/directory/search-text.js';
 import { getManager } from '../support/test-server.js';
 
 export function createFacility(overrides: Partial<Facility> = {}): Promise<Facility> {
@@ -19,5 +20,6 @@ export function createFacility(overrides: Partial<Facility> = {}): Promise<Facil
     listAsOf: '2027-01-04',
     ...overrides,
   });
+  facility.searchText = buildSearchText(facility);
   return getManager().save(facility);
 }

@@ -91,10 +91,19 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "is_listed" boolean NOT NULL DEFAULT true,
       "is_imported" boolean NOT NULL DEFAULT false,
       "list_as_of" date NOT NULL,
-      "search_text" text NOT NULL DEFAULT '',
+      "search_text" text COLLATE "C" NOT NULL DEFAULT '',
       CONSTRAINT "UQ_3767d0c86bd002e355558258b1f" UNIQUE ("ahca_file_number"),
       CONSTRAINT "PK_2e6c685b2e1195e6d6394a22bc7" PRIMARY KEY ("id")
     )`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_82be0ba6b45aa78a05ffeb4367" ON "facilities"  ("is_imported", "list_as_of")`,
+    );
+    await queryRunner.query(
+      `CREATE INDEX "IDX_6b599256189e4425013c82bd7c" ON "facilities"  ("county", "beds") WHERE is_listed`,
+    );
+    await queryRunner.query(
+      `CREATE INDEX "IDX_c9226083e93edf2ecb4c12130f" ON "facilities"  ("search_text", "id") WHERE is_listed`,
+    );
     await queryRunner.query(
       `CREATE TYPE "public"."claims_claimant_role_enum" AS ENUM('owner', 'administrator', 'representative')`,
     );
@@ -120,6 +129,15 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(
       `CREATE UNIQUE INDEX "IDX_f42095e8e6bf9fed79fcda7c22" ON "claims"  ("facility_id") WHERE status = 'confirmed'`,
     );
+    await queryRunner.query(`CREATE TABLE "saved_contacts" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "user_id" uuid NOT NULL,
+      "facility_id" uuid NOT NULL,
+      "note" text NOT NULL,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "UQ_eb3a0057e43a72fab3385befd75" UNIQUE ("user_id", "facility_id"),
+      CONSTRAINT "PK_73e4e2c299319ac6029828a7081" PRIMARY KEY ("id")
+    )`);
     await queryRunner.query(
       `CREATE TYPE "public"."library_items_section_enum" AS ENUM('survey', 'checklist', 'lawwatch')`,
     );
@@ -285,6 +303,12 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       `ALTER TABLE "claims" ADD CONSTRAINT "FK_6b6d7ad7d8c3982b44194fd542c" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
+      `ALTER TABLE "saved_contacts" ADD CONSTRAINT "FK_248db49c85a1bbbaf1c0e4d84c2" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "saved_contacts" ADD CONSTRAINT "FK_3511cc295e4f3ace351fbccaaea" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
       `ALTER TABLE "workspaces" ADD CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
@@ -311,6 +335,8 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"`);
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_9b76ecf1dda18a6adec17fe71c4"`);
     await queryRunner.query(`ALTER TABLE "workspaces" DROP CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea"`);
+    await queryRunner.query(`ALTER TABLE "saved_contacts" DROP CONSTRAINT "FK_3511cc295e4f3ace351fbccaaea"`);
+    await queryRunner.query(`ALTER TABLE "saved_contacts" DROP CONSTRAINT "FK_248db49c85a1bbbaf1c0e4d84c2"`);
     await queryRunner.query(`ALTER TABLE "claims" DROP CONSTRAINT "FK_6b6d7ad7d8c3982b44194fd542c"`);
     await queryRunner.query(`ALTER TABLE "claims" DROP CONSTRAINT "FK_b6f74ba5cc39c8569caf864fee9"`);
     await queryRunner.query(`ALTER TABLE "blocks" DROP CONSTRAINT "FK_8aa6c887bed61ad10829450f2f0"`);
@@ -345,12 +371,16 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TABLE "library_items"`);
     await queryRunner.query(`DROP TYPE "public"."library_items_tier_enum"`);
     await queryRunner.query(`DROP TYPE "public"."library_items_section_enum"`);
+    await queryRunner.query(`DROP TABLE "saved_contacts"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_f42095e8e6bf9fed79fcda7c22"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_482adad8143a60ae8329fbea79"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_6b6d7ad7d8c3982b44194fd542"`);
     await queryRunner.query(`DROP TABLE "claims"`);
     await queryRunner.query(`DROP TYPE "public"."claims_status_enum"`);
     await queryRunner.query(`DROP TYPE "public"."claims_claimant_role_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_c9226083e93edf2ecb4c12130f"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_6b599256189e4425013c82bd7c"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_82be0ba6b45aa78a05ffeb4367"`);
     await queryRunner.query(`DROP TABLE "facilities"`);
     await queryRunner.query(`DROP TYPE "public"."facilities_license_status_enum"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_8aa6c887bed61ad10829450f2f"`);

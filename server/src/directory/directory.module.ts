@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { DirectoryController } from './directory.controller.js';
+import { DirectoryService } from './directory.service.js';
+import { FacilitySearchService } from './facility-search.service.js';
+import { SavedContactsController } from './saved-contacts.controller.js';
+import { SavedContactsService } from './saved-contacts.service.js';
+
+@Module({
+  controllers: [DirectoryController, SavedContactsController],
+  providers: [DirectoryService, FacilitySearchService, SavedContactsService],
+})
+export class DirectoryModule {}
