@@ -1,6 +1,7 @@
 import { AuthModule } from './auth/auth.module.js';
 import { DirectoryModule } from './directory/directory.module.js';
 import { MembersModule } from './members/members.module.js';
+import { SourcesModule } from './sources/sources.module.js';
 import { UsersModule } from './users/users.module.js';
 
 export const AREA_MODULES = [
@@ -8,6 +9,7 @@ export const AREA_MODULES = [
   AuthModule,
   DirectoryModule,
   MembersModule,
+  SourcesModule,
   UsersModule,
   // Features
   // Workflows that span areas

@@ -10,6 +10,8 @@ import { Membership } from '../members/membership.entity.js';
 import { Workspace } from '../members/workspace.entity.js';
 import { Report } from '../reports/report.entity.js';
 import { RoomPost } from '../rooms/room-post.entity.js';
+import { LegalParagraph } from '../sources/legal-paragraph.entity.js';
+import { LegalSection } from '../sources/legal-section.entity.js';
 import { Question } from '../study/question.entity.js';
 import { Recording } from '../study/recording.entity.js';
 import { TrainingModule } from '../training/training-module.entity.js';
@@ -21,6 +23,8 @@ export const ENTITIES = [
   Claim,
   DraftTemplate,
   Facility,
+  LegalParagraph,
+  LegalSection,
   LibraryItem,
   Membership,
   Purchase,

@@ -42,6 +42,7 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   // Network and messages
   // Blocks and reports
   // Sources
+  getLegalSection: SIGNED_IN,
   // Library and attention
   // Training
   // Study

@@ -233,6 +233,27 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     )`);
     await queryRunner.query(`CREATE INDEX "IDX_3abfd40996946f66e4e4f8cb70" ON "room_posts"  ("facility_id")`);
     await queryRunner.query(`CREATE INDEX "IDX_8b4ceaae93d15034c3a27996df" ON "room_posts"  ("author_id")`);
+    await queryRunner.query(`CREATE TABLE "legal_sections" (
+      "citation" text NOT NULL,
+      "title" text NOT NULL,
+      "notes" text array NOT NULL,
+      "is_repealed" boolean NOT NULL,
+      "as_of" date NOT NULL,
+      "changed_on" date,
+      "publication" text,
+      CONSTRAINT "PK_9a28a2dacfe9c8b0c1567ab9dcf" PRIMARY KEY ("citation")
+    )`);
+    await queryRunner.query(`CREATE TABLE "legal_paragraphs" (
+      "section_citation" text NOT NULL,
+      "position" integer NOT NULL,
+      "citation" text NOT NULL,
+      "depth" integer NOT NULL,
+      "label" text NOT NULL,
+      "text" text NOT NULL,
+      "footnote_marker" text,
+      "changed_on" date,
+      CONSTRAINT "PK_32bee1dbfaa4b072f8ea1a44e30" PRIMARY KEY ("section_citation", "position")
+    )`);
     await queryRunner.query(
       `CREATE TYPE "public"."questions_topic_enum" AS ENUM('law-and-rules', 'resident-rights', 'special-needs', 'food-service', 'medication', 'fire-safety', 'dementia-care')`,
     );
@@ -326,9 +347,13 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(
       `ALTER TABLE "room_posts" ADD CONSTRAINT "FK_8b4ceaae93d15034c3a27996dfe" FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
+    await queryRunner.query(
+      `ALTER TABLE "legal_paragraphs" ADD CONSTRAINT "FK_8bc5e7cf7fcbef6b28598c9ffa0" FOREIGN KEY ("section_citation") REFERENCES "legal_sections"("citation") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`ALTER TABLE "legal_paragraphs" DROP CONSTRAINT "FK_8bc5e7cf7fcbef6b28598c9ffa0"`);
     await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_8b4ceaae93d15034c3a27996dfe"`);
     await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_3abfd40996946f66e4e4f8cb706"`);
     await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead"`);
@@ -349,6 +374,8 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TYPE "public"."recordings_topic_enum"`);
     await queryRunner.query(`DROP TABLE "questions"`);
     await queryRunner.query(`DROP TYPE "public"."questions_topic_enum"`);
+    await queryRunner.query(`DROP TABLE "legal_paragraphs"`);
+    await queryRunner.query(`DROP TABLE "legal_sections"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_8b4ceaae93d15034c3a27996df"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_3abfd40996946f66e4e4f8cb70"`);
     await queryRunner.query(`DROP TABLE "room_posts"`);
