@@ -1,8 +1,12 @@
 import { program } from 'commander';
+import { importContentCommand } from './import-content.command.js';
+import { importLawCommand } from './import-law.command.js';
 import { migrateCommand } from './migrate.command.js';
 import { updateUserCommand } from './update-user.command.js';
 
 program.name('sabal').description('Operator commands. They need only DATABASE_URL.');
+program.addCommand(importContentCommand);
+program.addCommand(importLawCommand);
 program.addCommand(migrateCommand);
 program.addCommand(updateUserCommand);
 

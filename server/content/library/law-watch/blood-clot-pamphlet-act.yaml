@@ -1,4 +1,4 @@
-id: blood-clot-pamphlet
+id: blood-clot-pamphlet-act
 title: New residents get a blood clot pamphlet
 summary: Facilities must give each resident a pamphlet about blood clots (venous thromboembolism) at admission.
 body: |

@@ -1,4 +1,4 @@
-id: memory-care-license
+id: memory-care-license-act
 title: Memory care will need its own license
 summary: A 2026 law creates a memory care services license. AHCA's rules are due by June 1, 2027, and existing facilities then get 6 months.
 body: |

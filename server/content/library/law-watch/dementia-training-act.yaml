@@ -1,4 +1,4 @@
-id: dementia-training
+id: dementia-training-act
 title: Dementia training for staff in every facility
 summary: All facilities must train staff on Alzheimer's and dementia. The catch-up date for longtime staff was July 1, 2026.
 body: |

@@ -1,0 +1,22 @@
+import { readFile } from 'node:fs/promises';
+import { parseDocument } from 'yaml';
+import type { z } from 'zod';
+import { isStorableText } from '../common/schemas.js';
+
+export type YamlResult<Data> = { data: Data; errors?: never } | { errors: string[] };
+
+function containsUnstorableText(value: unknown): boolean {
+  if (typeof value === 'string') return !isStorableText(value);
+  return typeof value === 'object' && value !== null && Object.values(value).some(containsUnstorableText);
+}
+
+export async function readYamlFile<Data>(path: string, schema: z.ZodType<Data>): Promise<YamlResult<Data>> {
+  const document = parseDocument(await readFile(path, 'utf8'));
+  if (document.errors.length > 0) return { errors: document.errors.map(({ message }) => message.trimEnd()) };
+  const result = schema.safeParse(document.toJS());
+  if (!result.success) {
+    return { errors: result.error.issues.map((issue) => `${issue.path.join('.') || 'document'}: ${issue.message}`) };
+  }
+  if (containsUnstorableText(result.data)) return { errors: ['contains a NUL character or an unpaired surrogate'] };
+  return { data: result.data };
+}
