@@ -1,4 +1,5 @@
 import { ConfigError, loadEnvironment } from '../src/config/config.js';
+import { ImportRefusedError } from '../src/imports/import-summary.js';
 import { createDevServer } from './create-dev-server.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { buildDevConfig } from './dev-config.js';
@@ -7,9 +8,10 @@ import { InboxTransport } from './inbox-transport.js';
 import { prepareDatabase } from './prepare-database.js';
 
 async function bootstrap(): Promise<void> {
-  const config = buildDevConfig(loadEnvironment());
+  const environment = loadEnvironment();
+  const config = buildDevConfig(environment);
   await createDatabaseIfMissing(config.DATABASE_URL);
-  await prepareDatabase(config.DATABASE_URL);
+  await prepareDatabase(config.DATABASE_URL, environment);
 
   const inbox = new InboxTransport(({ to, subject, text }) => console.log(`Mail to ${to}: ${subject}\n${text}\n`));
   const app = await createDevServer(config, inbox);
@@ -22,6 +24,6 @@ async function bootstrap(): Promise<void> {
 try {
   await bootstrap();
 } catch (error) {
-  console.error(error instanceof ConfigError ? error.message : error);
+  console.error(error instanceof ConfigError || error instanceof ImportRefusedError ? error.message : error);
   process.exit(1);
 }
