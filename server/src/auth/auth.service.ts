@@ -24,7 +24,7 @@ export class AuthService {
       const user = (await manager.findOneBy(User, { email })) ?? (await this.createUser(manager, request));
       if (user.suspendedAt) throw new ConflictError('account_suspended', 'The account is suspended');
 
-      const examPrepAccess = await manager.existsBy(Purchase, { emailHash: hashEmail(email) });
+      const examPrepAccess = await manager.existsBy(Purchase, { emailHash: hashEmail(email), status: 'paid' });
       await manager.update(User, { id: user.id }, { examPrepAccess, language });
       if (!user.deletionRequestedAt) await activateInvites(manager, user);
       const token = await this.sessionsService.createSession(manager, user.id);

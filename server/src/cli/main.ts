@@ -1,4 +1,6 @@
 import { program } from 'commander';
+import { importFacilitiesCommand } from './import-facilities.command.js';
+import { importPurchasesCommand } from './import-purchases.command.js';
 import { importContentCommand } from './import-content.command.js';
 import { importLawCommand } from './import-law.command.js';
 import { migrateCommand } from './migrate.command.js';
@@ -8,6 +10,8 @@ program.name('sabal').description('Operator commands. They need only DATABASE_UR
 program.addCommand(importContentCommand);
 program.addCommand(importLawCommand);
 program.addCommand(migrateCommand);
+program.addCommand(importFacilitiesCommand);
+program.addCommand(importPurchasesCommand);
 program.addCommand(updateUserCommand);
 
 try {

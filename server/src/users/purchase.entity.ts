@@ -1,11 +1,21 @@
 import { createHash } from 'node:crypto';
-import { Entity, PrimaryColumn } from 'typeorm';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
 
-/** An e-mail address that holds an exam-prep purchase. */
+export const PURCHASE_STATUSES = ['paid', 'cancelled', 'refunded'] as const;
+export type PurchaseStatus = (typeof PURCHASE_STATUSES)[number];
+
+/** An exam-prep order. An e-mail address has access while one of its orders is paid. */
 @Entity('purchases')
 export class Purchase {
   @PrimaryColumn('text')
   emailHash!: string;
+
+  /** The shop's order number; empty for a file without order numbers. */
+  @PrimaryColumn('text', { default: '' })
+  orderId!: string;
+
+  @Column('enum', { enum: PURCHASE_STATUSES, default: 'paid' })
+  status!: PurchaseStatus;
 }
 
 /** Returns the hexadecimal SHA-256 of an address that emailSchema has normalized. */

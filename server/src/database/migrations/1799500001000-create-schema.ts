@@ -304,9 +304,12 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "lessons" jsonb NOT NULL,
       CONSTRAINT "PK_eb8283e63be7f65abc59c5d96a3" PRIMARY KEY ("id")
     )`);
+    await queryRunner.query(`CREATE TYPE "public"."purchases_status_enum" AS ENUM('paid', 'cancelled', 'refunded')`);
     await queryRunner.query(`CREATE TABLE "purchases" (
       "email_hash" text NOT NULL,
-      CONSTRAINT "PK_f0d27b75baeaf20794c14c356c4" PRIMARY KEY ("email_hash")
+      "order_id" text NOT NULL DEFAULT '',
+      "status" "public"."purchases_status_enum" NOT NULL DEFAULT 'paid',
+      CONSTRAINT "PK_e6e80b55bb425ef1ed76195715d" PRIMARY KEY ("email_hash", "order_id")
     )`);
     await queryRunner.query(
       `ALTER TABLE "sessions" ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
@@ -368,6 +371,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "blocks" DROP CONSTRAINT "FK_74f530c6fbffc357047b263818d"`);
     await queryRunner.query(`ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"`);
     await queryRunner.query(`DROP TABLE "purchases"`);
+    await queryRunner.query(`DROP TYPE "public"."purchases_status_enum"`);
     await queryRunner.query(`DROP TABLE "training_modules"`);
     await queryRunner.query(`DROP TYPE "public"."training_modules_status_enum"`);
     await queryRunner.query(`DROP TABLE "recordings"`);
