@@ -24,6 +24,7 @@ export function buildIneligibilityReasonSql(facilityAlias: string, userIdSql: st
  * renewal does not reopen a post, and after any write that ends eligibility.
  */
 export async function closeIneligibleRoomPosts(manager: EntityManager, today: string, facilityId?: string) {
+  // In an UPDATE, TypeORM rewrites the alias `facility` to the column of RoomPost's relation of that name.
   const query = manager
     .createQueryBuilder()
     .update(RoomPost)
@@ -31,9 +32,9 @@ export async function closeIneligibleRoomPosts(manager: EntityManager, today: st
     .where({ status: 'open', ...(facilityId && { facilityId }) })
     .andWhere(
       `EXISTS (
-        SELECT 1 FROM facilities facility
-        WHERE facility.id = room_posts.facility_id
-          AND ${buildIneligibilityReasonSql('facility', 'room_posts.author_id')} IS NOT NULL
+        SELECT 1 FROM facilities post_facility
+        WHERE post_facility.id = room_posts.facility_id
+          AND ${buildIneligibilityReasonSql('post_facility', 'room_posts.author_id')} IS NOT NULL
       )`,
       { today },
     );
