@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { parseDocument } from 'yaml';
+import { parse } from 'yaml';
 import type { z } from 'zod';
 import { isStorableText } from '../common/schemas.js';
 
@@ -11,9 +11,13 @@ function containsUnstorableText(value: unknown): boolean {
 }
 
 export async function readYamlFile<Data>(path: string, schema: z.ZodType<Data>): Promise<YamlResult<Data>> {
-  const document = parseDocument(await readFile(path, 'utf8'));
-  if (document.errors.length > 0) return { errors: document.errors.map(({ message }) => message.trimEnd()) };
-  const result = schema.safeParse(document.toJS());
+  let document: unknown;
+  try {
+    document = parse(await readFile(path, 'utf8'));
+  } catch (error) {
+    return { errors: [String(error).trimEnd()] };
+  }
+  const result = schema.safeParse(document);
   if (!result.success) {
     return { errors: result.error.issues.map((issue) => `${issue.path.join('.') || 'document'}: ${issue.message}`) };
   }

@@ -39,8 +39,8 @@ export function splitParagraphs(sectionCitation: string, lines: string[]): Split
   for (const line of lines) {
     const { footnoteMarker, labels, text } = parseLabelledLine(line);
     const previousParagraph = paragraphs.at(-1);
-    // A pinpoint opens with a parenthesis, so a `1.` outside any subsection is plain text.
-    if (labels.length > 0 && (openLabels.length > 0 || labels[0]?.startsWith('('))) {
+    // A pinpoint opens with `(1)` or `(a)`, so a `1.` outside any subsection is plain text.
+    if (labels[0] && (openLabels.length > 0 || getLabelLevel(labels[0]) <= 1)) {
       for (const [index, label] of labels.entries()) {
         openLabels = [...openLabels.filter((openLabel) => getLabelLevel(openLabel) < getLabelLevel(label)), label];
         addParagraph(openLabels, {
