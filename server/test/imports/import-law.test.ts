@@ -98,6 +98,7 @@ describe('importLaw', () => {
     ['a date over a year ahead', STATUTE_TEXT, '2072-11-30', /over a year ahead/],
     ['a truncated file', STATUTE_TEXT.slice(0, 50), '2026-11-30', /999.01 has no history line/],
     ["another section's file", STATUTE_TEXT.replace('999.01', '999.02'), '2026-11-30', /does not start with/],
+    ['subsections on one line', STATUTE_TEXT.replace(/(?<!lights\.)\n\(/g, ' ('), '2026-11-30', /on one line/],
     ['a binary file', `${STATUTE_TEXT}\0`, '2026-11-30', /not UTF-8/],
   ])('refuses %s', async (_name, statuteText, asOf, expectedMessage) => {
     await importStatute();

@@ -17,6 +17,7 @@ export interface LawFile {
 const STATUTE_HEADING_PATTERN = /^# (?<citation>[\d.]+)\. (?<title>.+?)\.?$/;
 const RULE_HEADING_PATTERN = /^(?<citation>\S+)\s+(?<title>.+?)\.?$/;
 const HISTORY_PATTERN = /^(History\.—|(Rulemaking|Specific) Authority )/;
+const INLINE_SUBSECTION_PATTERN = /\. \(2\)(\(a\))? [A-Z“]/;
 const RULE_REPEAL_PATTERN = /Repealed[^,]*\d-\d+-\d+\.?$/;
 
 function splitLines({ path, text }: LawFile): string[] {
@@ -36,6 +37,10 @@ function parseSection(path: string, citation: string, title: string, lines: stri
   const paragraphs = splitParagraphs(citation, textLines);
   if (joinParagraphs(paragraphs) !== textLines.join('\n')) {
     throw new ImportRefusedError(`${path}: the paragraphs of ${citation} do not join back to its text.`);
+  }
+  // The mirror's snapshots of earlier editions have a whole section on one line, which yields no pinpoint citations.
+  if (textLines.length === 1 && INLINE_SUBSECTION_PATTERN.test(textLines[0] ?? '')) {
+    throw new ImportRefusedError(`${path}: ${citation} has its subsections on one line. Expected one per line.`);
   }
   const isRepealed = textLines.length === 0 || RULE_REPEAL_PATTERN.test(notes[0] ?? '');
   return { citation, title, notes, isRepealed, paragraphs: isRepealed ? [] : paragraphs };
