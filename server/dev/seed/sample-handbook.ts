@@ -1,4 +1,5 @@
 import type { EntityManager } from 'typeorm';
+import { rebuildSearchIndex } from '../../src/assistant/retrieval/rebuild-search-index.js';
 import { upsertInBatches } from '../../src/database/upsert-in-batches.js';
 import { LibraryItem } from '../../src/library/library-item.entity.js';
 import { LegalParagraph } from '../../src/sources/legal-paragraph.entity.js';
@@ -103,4 +104,5 @@ export async function seedSampleHandbook(manager: EntityManager): Promise<void> 
   await upsertInBatches(manager, LegalSection, sections);
   await upsertInBatches(manager, LegalParagraph, paragraphs);
   await upsertInBatches(manager, LibraryItem, libraryItems);
+  await rebuildSearchIndex(manager);
 }

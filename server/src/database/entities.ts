@@ -1,4 +1,7 @@
 import { DraftTemplate } from '../assistant/draft-template.entity.js';
+import { SearchDocument } from '../assistant/retrieval/search-document.entity.js';
+import { SearchTerm } from '../assistant/retrieval/search-term.entity.js';
+import { SearchWord } from '../assistant/retrieval/search-word.entity.js';
 import { Session } from '../auth/session.entity.js';
 import { SignInCode } from '../auth/sign-in-code.entity.js';
 import { Block } from '../blocks/block.entity.js';
@@ -33,6 +36,9 @@ export const ENTITIES = [
   Report,
   RoomPost,
   SavedContact,
+  SearchDocument,
+  SearchTerm,
+  SearchWord,
   Session,
   SignInCode,
   TrainingModule,

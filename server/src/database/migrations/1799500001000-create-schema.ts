@@ -14,6 +14,28 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "body" text NOT NULL,
       CONSTRAINT "PK_702989e2137730dad7bce950de8" PRIMARY KEY ("id")
     )`);
+    await queryRunner.query(
+      `CREATE TYPE "public"."search_documents_kind_enum" AS ENUM('section', 'passage', 'library', 'question', 'lesson')`,
+    );
+    await queryRunner.query(`CREATE TABLE "search_documents" (
+      "id" integer NOT NULL,
+      "kind" "public"."search_documents_kind_enum" NOT NULL,
+      "citations" text array NOT NULL,
+      "library_item_id" text,
+      CONSTRAINT "PK_bc42b02dc01b44241830f638cf6" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE TABLE "search_terms" (
+      "term" text NOT NULL,
+      "idf" real NOT NULL,
+      "document_ids" integer array NOT NULL,
+      "weights" real array NOT NULL,
+      CONSTRAINT "PK_5dbe64fd530c2350fd868bf6460" PRIMARY KEY ("term")
+    )`);
+    await queryRunner.query(`CREATE TABLE "search_words" (
+      "word" text NOT NULL,
+      "occurrence_count" integer NOT NULL,
+      CONSTRAINT "PK_d9d27dac96e8272918599c9f537" PRIMARY KEY ("word")
+    )`);
     await queryRunner.query(`CREATE TYPE "public"."users_role_enum" AS ENUM('user', 'moderator')`);
     await queryRunner.query(
       `CREATE TYPE "public"."users_mode_enum" AS ENUM('owner', 'consultant', 'placement', 'learning')`,
@@ -426,6 +448,10 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TYPE "public"."users_language_enum"`);
     await queryRunner.query(`DROP TYPE "public"."users_mode_enum"`);
     await queryRunner.query(`DROP TYPE "public"."users_role_enum"`);
+    await queryRunner.query(`DROP TABLE "search_words"`);
+    await queryRunner.query(`DROP TABLE "search_terms"`);
+    await queryRunner.query(`DROP TABLE "search_documents"`);
+    await queryRunner.query(`DROP TYPE "public"."search_documents_kind_enum"`);
     await queryRunner.query(`DROP TABLE "draft_templates"`);
   }
 }

@@ -1,5 +1,6 @@
 import type { EntityManager } from 'typeorm';
 import { DraftTemplate } from '../../assistant/draft-template.entity.js';
+import { rebuildSearchIndex } from '../../assistant/retrieval/rebuild-search-index.js';
 import { LibraryItem } from '../../library/library-item.entity.js';
 import { loadCitedTexts } from '../../sources/cited-text.js';
 import { Question } from '../../study/question.entity.js';
@@ -49,6 +50,7 @@ export async function importContent(
     await writeContentRows(manager, TrainingModule, content.trainingModules, now),
     await writeContentRows(manager, DraftTemplate, content.draftTemplates, now),
   ];
+  await rebuildSearchIndex(manager);
   const sumCounts = (key: Exclude<keyof ImportSummary, 'problems'>) =>
     summaries.reduce((total, summary) => total + summary[key], 0);
   const unresolvedCitations = await listUnresolvedCitations(manager);

@@ -1,4 +1,5 @@
 import { In, IsNull, type EntityManager } from 'typeorm';
+import { rebuildSearchIndex } from '../../assistant/retrieval/rebuild-search-index.js';
 import { addToDate } from '../../common/calendar-date.js';
 import { upsertInBatches } from '../../database/upsert-in-batches.js';
 import { LegalParagraph } from '../../sources/legal-paragraph.entity.js';
@@ -112,6 +113,7 @@ export async function importLaw(manager: EntityManager, input: LawImportInput): 
   const writtenSections = [...createdSections, ...updatedSections, ...removedSections];
   const changedCitations = await writeSections(manager, writtenSections, storedSections, input);
   await manager.update(LegalSection, { publication: IsNull() }, { asOf: input.asOf });
+  await rebuildSearchIndex(manager);
 
   const contentCitations = await listContentCitations(manager);
   const affectedCitations = contentCitations.filter(({ citation }) => changedCitations.has(citation));

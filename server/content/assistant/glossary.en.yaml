@@ -1,0 +1,2 @@
+med tech: unlicensed staff, unlicensed person
+bedsore: pressure sore

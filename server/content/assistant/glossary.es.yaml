@@ -1,0 +1,2 @@
+residente: resident
+licencia: license

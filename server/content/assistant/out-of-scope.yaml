@@ -1,0 +1,3 @@
+otherJurisdiction:
+  allOf:
+    - texas, georgia, california, new york

@@ -1,0 +1,125 @@
+import type { EntityManager } from 'typeorm';
+import type { Language } from '../../common/schemas.js';
+import { Glossary } from './glossary.js';
+import { isOutOfScope } from './scope.js';
+import { findCorrections } from './spelling.js';
+import { listBigrams, loadStemmer, splitWords, type Stemmer } from './terms.js';
+import { readVocabulary, type Vocabulary } from './vocabulary.js';
+
+const MAX_WORD_COUNT = 150;
+const WEAK_WORD_WEIGHT = 0.4;
+
+/** A word or glossary phrase of a question. A document matches it through the best one of its terms. */
+export interface Concept {
+  /** The terms of the words as typed. */
+  typedTerms: string[];
+  /** The terms that the glossary gives for them. */
+  expandedTerms: string[];
+  weight: number;
+}
+
+export interface AnalyzedQuestion {
+  concepts: Concept[];
+  isOutOfScope: boolean;
+  /** It opens like "and for…" or contains a word like "that". */
+  hasBackReference: boolean;
+}
+
+type Stemmers = Record<Language, Stemmer>;
+
+async function loadStemmers(manager: EntityManager, words: string[]): Promise<Stemmers> {
+  return { en: await loadStemmer(manager, 'en', words), es: await loadStemmer(manager, 'es', words) };
+}
+
+/** Turns a question in English or Spanish into the concepts to search for. */
+export class QuestionAnalyzer {
+  private readonly glossaries: Record<Language, Glossary>;
+
+  private constructor(
+    private readonly manager: EntityManager,
+    private readonly vocabulary: Vocabulary,
+    private readonly glossaryStemmers: Stemmers,
+  ) {
+    const { en, es } = vocabulary.glossaries;
+    this.glossaries = { en: new Glossary(en, glossaryStemmers.en), es: new Glossary(es, glossaryStemmers.es) };
+  }
+
+  static async create(manager: EntityManager): Promise<QuestionAnalyzer> {
+    const vocabulary = await readVocabulary();
+    const entries = Object.values(vocabulary.glossaries).flat();
+    const words = entries.flatMap(({ phrases, expansions }) => [...phrases, ...expansions].flat());
+    return new QuestionAnalyzer(manager, vocabulary, await loadStemmers(manager, words));
+  }
+
+  async analyzeQuestion(question: string): Promise<AnalyzedQuestion> {
+    const typedWords = splitWords(question).slice(0, MAX_WORD_COUNT);
+    const languages = this.detectLanguages(typedWords);
+    const words = await this.correctSpelling(typedWords, languages);
+    const { scopeRules, followUpOpeners, followUpReferences } = this.vocabulary;
+    return {
+      concepts: this.buildConcepts(words, languages, await loadStemmers(this.manager, words)),
+      isOutOfScope: isOutOfScope(typedWords, scopeRules),
+      hasBackReference:
+        followUpOpeners.some((opener) => opener.every((word, index) => words[index] === word)) ||
+        words.some((word) => followUpReferences.has(word)),
+    };
+  }
+
+  /** A Spanish question also gets English, since its trade terms often are: "¿El med tech necesita CPR?" */
+  private detectLanguages(words: string[]): Language[] {
+    const countKnownWords = (language: Language) =>
+      words.filter((word) => this.vocabulary.stopWords[language].has(word)).length * 2 +
+      words.filter((word) => this.glossaries[language].words.has(word)).length;
+    return countKnownWords('es') > countKnownWords('en') ? ['es', 'en'] : ['en'];
+  }
+
+  private isStopWord(word: string, languages: Language[]): boolean {
+    return languages.some((language) => this.vocabulary.stopWords[language].has(word));
+  }
+
+  private async correctSpelling(words: string[], languages: Language[]): Promise<string[]> {
+    const stemmers = await loadStemmers(this.manager, words);
+    const rows = await this.manager.query<{ term: string }[]>('SELECT term FROM search_terms WHERE term = ANY($1)', [
+      words.map(stemmers.en),
+    ]);
+    const indexedStems = new Set(rows.map(({ term }) => term));
+    const isInGlossary = (word: string, language: Language) =>
+      this.glossaries[language].words.has(word) || this.glossaries[language].matchPrefix([word], stemmers[language]);
+    const unknownWords = words.filter(
+      (word) =>
+        !indexedStems.has(stemmers.en(word)) &&
+        !this.isStopWord(word, languages) &&
+        !languages.some((language) => isInGlossary(word, language)),
+    );
+    const glossaryWords = languages.flatMap((language) => [...this.glossaries[language].words]);
+    const corrections = await findCorrections(this.manager, unknownWords, glossaryWords);
+    return words.map((word) => corrections.get(word) ?? word);
+  }
+
+  /** Returns the stem of a single content word, or the bigrams of several. */
+  private listPhraseTerms(words: string[], stemWord: Stemmer): string[] {
+    const stems = words.filter((word) => !this.isStopWord(word, ['en'])).map(stemWord);
+    return stems.length > 1 ? listBigrams(stems) : stems;
+  }
+
+  private buildConcepts(words: string[], languages: Language[], stemmers: Stemmers): Concept[] {
+    const concepts: Concept[] = [];
+    for (let index = 0; index < words.length;) {
+      const remainingWords = words.slice(index);
+      const match = languages
+        .map((language) => this.glossaries[language].matchPrefix(remainingWords, stemmers[language]))
+        .find((candidate) => candidate !== null);
+      const phrase = remainingWords.slice(0, match?.wordCount ?? 1);
+      index += phrase.length;
+      if (phrase.length === 1 && phrase.every((word) => this.isStopWord(word, languages))) continue;
+      concepts.push({
+        typedTerms: this.listPhraseTerms(phrase, stemmers.en),
+        expandedTerms: (match?.expansions ?? []).flatMap((expansion) =>
+          this.listPhraseTerms(expansion, this.glossaryStemmers.en),
+        ),
+        weight: phrase.every((word) => this.vocabulary.weakWords.has(word)) ? WEAK_WORD_WEIGHT : 1,
+      });
+    }
+    return concepts;
+  }
+}

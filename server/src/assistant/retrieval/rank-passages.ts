@@ -1,0 +1,73 @@
+import { parseCitation } from '../../sources/citation.js';
+import type { ScoredDocument } from './score-documents.js';
+import { DOCUMENT_KINDS, type DocumentKind } from './search-document.entity.js';
+
+/** The share that the best document of each kind has in a section's score. */
+const KIND_WEIGHTS: Record<DocumentKind, number> = {
+  passage: 1,
+  section: 0.6,
+  library: 0.5,
+  question: 0.4,
+  lesson: 0.1,
+};
+/** A content item that cites n sections gives each of them its score divided by n to this power. */
+const CITATION_DILUTION = 0.2;
+const MAX_PASSAGE_COUNT = 4;
+const MIN_SHARE_OF_BEST_SCORE = 0.45;
+
+export interface Passage {
+  /** A pinpoint citation such as `429.28(1)(k)`. */
+  citation: string;
+  /** Comparable within one answer only. */
+  score: number;
+}
+
+export function getSectionCitation(citation: string): string {
+  return parseCitation(citation)?.sectionCitation ?? citation;
+}
+
+function sumBestScores(documents: ScoredDocument[]): number {
+  return DOCUMENT_KINDS.reduce((sum, kind) => {
+    const scores = documents.filter((document) => document.kind === kind).map(({ score }) => score);
+    return sum + KIND_WEIGHTS[kind] * Math.max(0, ...scores);
+  }, 0);
+}
+
+/** Lists each document under every section that it cites, with that section's citations and share of the score. */
+function groupBySection(documents: ScoredDocument[]): Map<string, ScoredDocument[]> {
+  const documentsBySection = new Map<string, ScoredDocument[]>();
+  for (const document of documents) {
+    const sections = new Set(document.citations.map(getSectionCitation));
+    const score = document.score / sections.size ** CITATION_DILUTION;
+    for (const section of sections) {
+      const citations = document.citations.filter((citation) => getSectionCitation(citation) === section);
+      documentsBySection.set(section, [...(documentsBySection.get(section) ?? []), { ...document, citations, score }]);
+    }
+  }
+  return documentsBySection;
+}
+
+/** Returns the citation that the documents of one section support most. */
+function selectPinpoint(section: string, documents: ScoredDocument[]): string {
+  const pinpointDocuments = documents.filter(({ kind }) => kind !== 'section');
+  const candidates = [...new Set(pinpointDocuments.flatMap(({ citations }) => citations))].map((citation) => {
+    // Content that cites a paragraph also supports those nested in it.
+    const supportingDocuments = pinpointDocuments.filter(({ kind, citations }) =>
+      citations.some((cited) => (kind === 'passage' ? citation === cited : citation.startsWith(cited))),
+    );
+    return { citation, score: sumBestScores(supportingDocuments) };
+  });
+  return candidates.toSorted((first, second) => second.score - first.score)[0]?.citation ?? section;
+}
+
+/** Returns the best paragraph of each of the best sections, best first. */
+export function rankPassages(documents: ScoredDocument[]): Passage[] {
+  const sections = [...groupBySection(documents)]
+    .map(([section, sectionDocuments]) => ({ section, sectionDocuments, score: sumBestScores(sectionDocuments) }))
+    .toSorted((first, second) => second.score - first.score)
+    .slice(0, MAX_PASSAGE_COUNT);
+  const minScore = (sections[0]?.score ?? 0) * MIN_SHARE_OF_BEST_SCORE;
+  return sections
+    .filter(({ score }) => score >= minScore)
+    .map(({ section, sectionDocuments, score }) => ({ citation: selectPinpoint(section, sectionDocuments), score }));
+}

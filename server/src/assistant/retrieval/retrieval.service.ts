@@ -1,0 +1,73 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource, In } from 'typeorm';
+import { LibraryItem, type AccessTier } from '../../library/library-item.entity.js';
+import { isFollowUp, MAX_CONTEXT_QUESTION_COUNT, resolveQuestion, type ResolvedQuestion } from './follow-up.js';
+import { QuestionAnalyzer } from './question-analyzer.js';
+import { getSectionCitation, rankPassages, type Passage } from './rank-passages.js';
+import { scoreDocuments, type ScoredDocument } from './score-documents.js';
+
+const MAX_GUIDANCE_COUNT = 2;
+const MIN_GUIDANCE_SHARE_OF_BEST_SCORE = 0.7;
+
+export interface RetrievalRequest {
+  question: string;
+  /** The earlier questions of the conversation, oldest first. */
+  previousQuestions: string[];
+  readableTiers: AccessTier[];
+}
+
+export interface Guidance extends Pick<LibraryItem, 'title' | 'summary' | 'body' | 'citations'> {
+  libraryItemId: string;
+}
+
+/** Both lists are best first, and both are empty when no source was found. */
+export interface RetrievalResult {
+  passages: Passage[];
+  guidance: Guidance[];
+}
+
+@Injectable()
+export class RetrievalService {
+  private analyzer?: QuestionAnalyzer;
+
+  constructor(private readonly dataSource: DataSource) {}
+
+  async findPassages(request: RetrievalRequest): Promise<RetrievalResult> {
+    const { concepts, contextConcepts, isOutOfScope } = await this.analyzeRequest(request);
+    if (isOutOfScope) return { passages: [], guidance: [] };
+    const documents = await scoreDocuments(
+      this.dataSource.manager,
+      [...concepts, ...contextConcepts],
+      request.readableTiers,
+    );
+    const passages = rankPassages(documents);
+    return { passages, guidance: await this.loadGuidance(documents, passages) };
+  }
+
+  private async analyzeRequest({ question, previousQuestions }: RetrievalRequest): Promise<ResolvedQuestion> {
+    const analyzer = (this.analyzer ??= await QuestionAnalyzer.create(this.dataSource.manager));
+    const analyzedQuestion = await analyzer.analyzeQuestion(question);
+    const contextQuestions = isFollowUp(analyzedQuestion) ? previousQuestions.slice(-MAX_CONTEXT_QUESTION_COUNT) : [];
+    return resolveQuestion(
+      analyzedQuestion,
+      await Promise.all(contextQuestions.map((text) => analyzer.analyzeQuestion(text))),
+    );
+  }
+
+  /** Returns the library items that match about as well as the best document and cite a section of `passages`. */
+  private async loadGuidance(documents: ScoredDocument[], passages: Passage[]): Promise<Guidance[]> {
+    const sections = new Set(passages.map(({ citation }) => getSectionCitation(citation)));
+    const minScore = (documents[0]?.score ?? 0) * MIN_GUIDANCE_SHARE_OF_BEST_SCORE;
+    const libraryDocuments = documents
+      .filter(({ kind, score }) => kind === 'library' && score >= minScore)
+      .filter(({ citations }) => citations.some((citation) => sections.has(getSectionCitation(citation))))
+      .slice(0, MAX_GUIDANCE_COUNT);
+    const ids = libraryDocuments.map(({ libraryItemId }) => libraryItemId);
+    const items = await this.dataSource.manager.findBy(LibraryItem, { id: In(ids) });
+    return libraryDocuments.flatMap(({ libraryItemId, citations }) =>
+      items
+        .filter(({ id }) => id === libraryItemId)
+        .map(({ id, title, summary, body }) => ({ libraryItemId: id, title, summary, body, citations })),
+    );
+  }
+}
