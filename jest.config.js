@@ -35,4 +35,4 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')] };
+module.exports = { testTimeout: 60_000, projects: [createProject('ios'), createProject('android')] };

@@ -29,3 +29,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));

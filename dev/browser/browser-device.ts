@@ -50,8 +50,8 @@ export const browserDevice: Device = {
   haptics: { playSelection: () => undefined, playSuccess: () => undefined, playError: () => undefined },
   network: {
     subscribe(listener) {
-      function publishState() {
-        listener(navigator.onLine);
+      function publishState(event?: Event) {
+        listener(event ? event.type === 'online' : navigator.onLine);
       }
       window.addEventListener('online', publishState);
       window.addEventListener('offline', publishState);

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import type { Request, Response } from 'express';
+import type { NextFunction, Request, Response } from 'express';
 import { DataSource } from 'typeorm';
 import { loadEnvironment, parseDatabaseUrl } from '../src/config/config.js';
 import { SERVER_DIRECTORY } from '../src/config/server-directory.js';
@@ -27,8 +27,16 @@ await prepareDatabase(databaseUrl);
 const config = buildDevConfig({ ...environment, DATABASE_URL: databaseUrl });
 const inbox = new InboxTransport();
 const app = await createDevServer(config, inbox);
-app.useStaticAssets(join(SERVER_DIRECTORY, '../dev/dist'), {
-  setHeaders: (response: Response) => response.removeHeader('Content-Security-Policy'),
+const previewDirectory = join(SERVER_DIRECTORY, '../dev/dist');
+app.use((request: Request, response: Response, next: NextFunction) => {
+  const isDeepLink = request.headers['sec-fetch-dest'] === 'document' && !/^\/legal\/|\.json$/.test(request.path);
+  if (!isDeepLink) return next();
+  response.removeHeader('Content-Security-Policy');
+  response.sendFile('index.html', { root: previewDirectory });
+});
+// no-transform spares the compression of the bundle on every page load.
+app.useStaticAssets(previewDirectory, {
+  setHeaders: (response: Response) => response.set('Cache-Control', 'no-transform'),
 });
 app.getHttpAdapter().post('/dev/reset', async (_request: Request, response: Response) => {
   const dataSource = app.get(DataSource);
@@ -41,5 +49,6 @@ addFaultInjection(app);
 await app.listen(config.PORT, config.HOST);
 
 process.once('SIGTERM', () => {
+  app.useLogger(false);
   void dropDatabase(databaseUrl).finally(() => process.exit(0));
 });

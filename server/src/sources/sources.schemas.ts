@@ -44,6 +44,7 @@ export const legalSectionSchema = z
     isRepealed: z.boolean(),
     paragraphs: z.array(legalParagraphSchema),
     notes: z.array(z.string()),
+    quotedCitation: citationSchema.optional(),
   })
   .meta({ id: 'LegalSection' });
 

@@ -1,0 +1,19 @@
+// This import comes first, so that errors in the other modules are reported too.
+import { crashlyticsReporter } from '@/device/crash-reporter-adapter';
+
+import { registerRootComponent } from 'expo';
+import { z } from 'zod';
+
+import { App } from '@/app';
+import { nativeDevice } from '@/device/native-device';
+
+const apiUrl = z
+  .url({ error: 'EXPO_PUBLIC_API_URL must be the address of the server' })
+  .parse(process.env.EXPO_PUBLIC_API_URL);
+const device = { ...nativeDevice, crashReporter: crashlyticsReporter };
+
+function ProductionApp() {
+  return <App device={device} apiUrl={apiUrl} />;
+}
+
+registerRootComponent(ProductionApp);

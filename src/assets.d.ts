@@ -1,0 +1,6 @@
+declare module '*.svg' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.css';

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getApiFailure } from '@/api/api-failure';
+
+import { Banner } from './banner';
+import { FailureState } from './failure-state';
+import { CardsSkeleton } from './skeleton';
+
+/** The part of a React Query result that the loading and failure states need. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+/** Returns the data to show. Earlier data stays after a failed refresh, unless access to it has ended. */
+export function getVisibleData<Data>({ data, error }: QueryState<Data>): Data | undefined {
+  const { status } = getApiFailure(error);
+  return status === 403 || status === 404 ? undefined : data;
+}
+
+/** Says that the data on screen could not be refreshed. The offline banner already covers being offline. */
+export function RefreshFailureBanner({ query }: { query: QueryState<unknown> }) {
+  const { t } = useTranslation();
+  if (!query.error || getApiFailure(query.error).code === 'offline') return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="warning"
+      message={t('common.refreshFailed')}
+      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+    />
+  );
+}
+
+export function QueryFallback({
+  query,
+  skeleton = <CardsSkeleton />,
+}: {
+  query: QueryState<unknown>;
+  skeleton?: ReactNode;
+}) {
+  return query.error ? <FailureState error={query.error} onRetry={() => query.refetch()} /> : skeleton;
+}
+
+interface QueryContentProps<Data> {
+  query: QueryState<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's skeleton, its failure with a retry, or its data. */
+export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>) {
+  const data = getVisibleData(query);
+  if (data === undefined) return <QueryFallback query={query} skeleton={skeleton} />;
+  return (
+    <>
+      <RefreshFailureBanner query={query} />
+      {children(data)}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useContentPadding } from '@/hooks/common/use-content-padding';
+import { useRefreshControl } from '@/hooks/common/use-refresh-control';
+
+import { Button } from './button';
+import { getVisibleData, QueryFallback, RefreshFailureBanner, type QueryState } from './query-content';
+import { Spinner } from './spinner';
+
+interface ListQueryState<Item> extends QueryState<{ items: Item[] }> {
+  hasNextPage?: boolean;
+  isFetching?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+interface QueryListProps<Item> {
+  /** A plain or paged query whose data has `items`. */
+  query: ListQueryState<Item>;
+  renderItem: (item: Item) => ReactNode;
+  getKey: (item: Item) => string;
+  /** Scrolls with the list, and stays through its loading, empty and failure states. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  emptyState: ReactElement;
+  skeleton?: ReactNode;
+  estimatedItemSize?: number;
+}
+
+/** A virtualized list with pull to refresh, paging, and the loading, empty and failure states. */
+export function QueryList<Item>({
+  query,
+  renderItem,
+  getKey,
+  header,
+  footer,
+  emptyState,
+  skeleton,
+  estimatedItemSize = 120,
+}: QueryListProps<Item>) {
+  const { t } = useTranslation();
+  const padding = useContentPadding();
+  const refreshControl = useRefreshControl();
+  const items = getVisibleData(query)?.items;
+
+  function fetchNextPage() {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
+  }
+
+  return (
+    <LegendList
+      data={items ?? []}
+      keyExtractor={getKey}
+      renderItem={({ item }) => <View className="pb-3">{renderItem(item)}</View>}
+      extraData={renderItem}
+      estimatedItemSize={estimatedItemSize}
+      recycleItems={false}
+      onEndReached={fetchNextPage}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={{ flex: 1 }}
+      contentContainerStyle={padding}
+      ListHeaderComponent={
+        <View className={header ? 'gap-3 pb-3' : 'gap-3'}>
+          {header}
+          {items && !query.isFetchNextPageError && <RefreshFailureBanner query={query} />}
+        </View>
+      }
+      ListEmptyComponent={items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+      ListFooterComponent={
+        <View className="gap-3">
+          {query.hasNextPage &&
+            (query.isFetching ? (
+              <Spinner />
+            ) : (
+              <Button variant="surface" label={t('common.showMore')} onPress={fetchNextPage} />
+            ))}
+          {footer}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { Input } from './input';
+
+interface SearchInputProps {
+  /** Also the placeholder. */
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  maxLength?: number;
+}
+
+export function SearchInput({ label, value, onChange, maxLength = 100 }: SearchInputProps) {
+  const { t } = useTranslation();
+  function clearSearch() {
+    onChange('');
+  }
+  return (
+    <Input
+      label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      maxLength={maxLength}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon name="search" color="muted" />}
+      trailing={
+        value ? <IconButton icon="close" variant="plain" label={t('common.clearSearch')} onPress={clearSearch} /> : null
+      }
+    />
+  );
+}

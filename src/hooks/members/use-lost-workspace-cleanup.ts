@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+
+import { useDevice } from '@/providers/environment-context';
+import { useAccount } from '@/providers/session-provider';
+
+import { useMemberships } from './use-memberships';
+
+const WORKSPACE_ID_PATTERN = /"workspaceId":"([^"]+)"/;
+
+/** Erases, from memory and from the phone, every query of a workspace in which the user is no longer a member. */
+export function useLostWorkspaceCleanup(): void {
+  const { storage, queryClient } = useAccount();
+  const { crashReporter } = useDevice();
+  const memberships = useMemberships().data?.items;
+
+  useEffect(() => {
+    if (!memberships) return;
+    const workspaceIds = new Set(memberships.map(({ workspaceId }) => workspaceId));
+    function isOfLostWorkspace(key: string): boolean {
+      const workspaceId = WORKSPACE_ID_PATTERN.exec(key)?.[1];
+      return workspaceId !== undefined && !workspaceIds.has(workspaceId);
+    }
+    queryClient.removeQueries({ predicate: ({ queryHash }) => isOfLostWorkspace(queryHash) });
+    storage.deleteCacheEntries(isOfLostWorkspace).catch(crashReporter.recordError);
+  }, [memberships, queryClient, storage, crashReporter]);
+}

@@ -1,0 +1,17 @@
+import { account } from './en/account';
+import { auth } from './en/auth';
+import { common } from './en/common';
+import { home } from './en/home';
+import { problems } from './en/problems';
+import { sources } from './en/sources';
+import { workspaces } from './en/workspaces';
+
+export const en = {
+  account,
+  auth,
+  common,
+  home,
+  problems,
+  sources,
+  workspaces,
+};

@@ -1,0 +1,35 @@
+export const problems = {
+  offline: "Sabal can't be reached. Check your connection and try again.",
+  timeout: 'There was no answer in 15 seconds. Try again.',
+  unexpected: 'Something went wrong. Try again.',
+  malformed_request: "That couldn't be sent. Update the app and try again.",
+  unauthenticated: 'You were signed out. Sign in again.',
+  forbidden: "You don't have access to this.",
+  not_found: 'This is no longer available.',
+  id_conflict: "That couldn't be saved. Go back and try again.",
+  payload_too_large: 'That is too large to send.',
+  validation_failed: 'Check what you entered and try again.',
+  rate_limited: 'Too many tries. Wait a minute and try again.',
+  internal_error: 'The problem is on our side. Try again in a moment.',
+  service_unavailable: 'Sabal is unavailable right now. Try again in a moment.',
+  required: 'This is required.',
+  invalid: 'Check this entry.',
+  too_small: 'This is too short or too low.',
+  too_large: 'This is too long or too high.',
+  wrong_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  too_many_codes: 'Too many tries for this address. Try again later.',
+  registration_required: 'Tell us your name to finish creating your account.',
+  account_suspended: 'This account is suspended. Reply to our e-mail if you think that is a mistake.',
+  deletion_pending: 'This account is being deleted.',
+  // Account
+  // Directory and listings
+  // Claims and moderation
+  // Members
+  // Rooms
+  // Network and messages
+  // Blocks and reports
+  // Library and sources
+  // Training
+  // Study
+  // Assistant
+};

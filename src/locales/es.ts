@@ -1,0 +1,19 @@
+import type { en } from './en';
+import { account } from './es/account';
+import { auth } from './es/auth';
+import { common } from './es/common';
+import { home } from './es/home';
+import { problems } from './es/problems';
+import { sources } from './es/sources';
+import { workspaces } from './es/workspaces';
+
+/** Model-translated. The type makes a missing string a compile error. */
+export const es: typeof en = {
+  account,
+  auth,
+  common,
+  home,
+  problems,
+  sources,
+  workspaces,
+};

@@ -1,0 +1,35 @@
+export const problems = {
+  offline: 'No se puede conectar con Sabal. Revise su conexión e intente de nuevo.',
+  timeout: 'No hubo respuesta en 15 segundos. Intente de nuevo.',
+  unexpected: 'Algo salió mal. Intente de nuevo.',
+  malformed_request: 'No se pudo enviar. Actualice la aplicación e intente de nuevo.',
+  unauthenticated: 'Se cerró su sesión. Inicie sesión de nuevo.',
+  forbidden: 'No tiene acceso a esto.',
+  not_found: 'Esto ya no está disponible.',
+  id_conflict: 'No se pudo guardar. Vuelva atrás e intente de nuevo.',
+  payload_too_large: 'Es demasiado grande para enviarlo.',
+  validation_failed: 'Revise lo que escribió e intente de nuevo.',
+  rate_limited: 'Demasiados intentos. Espere un minuto e intente de nuevo.',
+  internal_error: 'El problema es nuestro. Intente de nuevo en un momento.',
+  service_unavailable: 'Sabal no está disponible ahora. Intente de nuevo en un momento.',
+  required: 'Este dato es obligatorio.',
+  invalid: 'Revise este dato.',
+  too_small: 'Es demasiado corto o bajo.',
+  too_large: 'Es demasiado largo o alto.',
+  wrong_code: 'El código es incorrecto o venció. Revíselo o pida uno nuevo.',
+  too_many_codes: 'Demasiados intentos con este correo. Intente más tarde.',
+  registration_required: 'Díganos su nombre para terminar de crear su cuenta.',
+  account_suspended: 'Esta cuenta está suspendida. Responda a nuestro correo si cree que es un error.',
+  deletion_pending: 'Esta cuenta se está eliminando.',
+  // Account
+  // Directory and listings
+  // Claims and moderation
+  // Members
+  // Rooms
+  // Network and messages
+  // Blocks and reports
+  // Library and sources
+  // Training
+  // Study
+  // Assistant
+};

@@ -1,0 +1,10 @@
+import { RefusedEditsSheet } from '@/components/app/refused-edits-sheet';
+import { useEditQueueSync } from '@/hooks/common/use-edit-queue-sync';
+import { useLostWorkspaceCleanup } from '@/hooks/members/use-lost-workspace-cleanup';
+
+/** The background work of a signed-in account, whichever screen is open. */
+export function AccountTasks() {
+  useEditQueueSync();
+  useLostWorkspaceCleanup();
+  return <RefusedEditsSheet />;
+}

@@ -1,0 +1,25 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { StackParamList } from './route-params';
+
+/** The `sabal://` links that open a screen for a signed-in user. Notifications use them too. */
+export const DEEP_LINKS: LinkingOptions<StackParamList> = {
+  prefixes: ['sabal://'],
+  config: {
+    initialRouteName: 'Root',
+    screens: {
+      Root: { screens: { Home: '', Directory: 'directory', Rooms: 'rooms', Network: 'network', Study: 'study' } },
+      Settings: 'settings',
+      FacilityDetail: 'facilities/:facilityId',
+      MyRoomPosts: 'rooms/mine',
+      Messages: 'messages',
+      Library: 'library',
+      LibraryItem: 'library/:itemId',
+      SourceReader: 'source',
+      Attention: 'attention',
+      Reminders: 'reminders',
+      TrainingAdmin: 'training',
+      MyTraining: 'my-training',
+    },
+  },
+};

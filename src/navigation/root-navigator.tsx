@@ -1,0 +1,31 @@
+import { useProfile } from '@/hooks/account/use-profile';
+import { useProfileSync } from '@/hooks/account/use-profile-sync';
+import { useSession } from '@/providers/session-provider';
+import { OnboardingScreen } from '@/screens/account/onboarding-screen';
+
+import { AccountTasks } from './account-tasks';
+import { ACCOUNT_SCREENS, GUEST_SCREENS } from './area-screens';
+import { DEEP_LINKS } from './deep-links';
+import { StackNavigator } from './stack-navigator';
+import { TabNavigator } from './tab-navigator';
+
+/** Each layout has its own key, so that a change of layout starts from its first screen. */
+function AccountNavigator() {
+  useProfileSync();
+  const profile = useProfile();
+
+  if (profile.mode === null && !profile.isTrainingOnly) {
+    return <StackNavigator key="onboarding" screens={{ Root: OnboardingScreen }} />;
+  }
+
+  return (
+    <StackNavigator key="tabs" screens={{ Root: TabNavigator, ...ACCOUNT_SCREENS }} linking={DEEP_LINKS}>
+      <AccountTasks />
+    </StackNavigator>
+  );
+}
+
+export function RootNavigator() {
+  const { account } = useSession();
+  return account ? <AccountNavigator /> : <StackNavigator screens={GUEST_SCREENS} />;
+}

@@ -1,0 +1,70 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+export interface TabParams {
+  Home: undefined;
+  Directory: undefined;
+  Rooms: undefined;
+  Network: undefined;
+  Study: undefined;
+}
+
+export interface GuestParams {
+  Welcome: undefined;
+  SignIn: { isNewAccount: boolean };
+  EnterCode: { email: string };
+  Register: { email: string; code: string };
+  SampleQuiz: undefined;
+}
+
+/** The screens that a signed-in user can push. Params hold ids, and the screen reads the rest from its query. */
+export interface AccountParams {
+  // Account
+  Settings: undefined;
+  // Directory and listings
+  FacilityDetail: { facilityId: string };
+  SavedContacts: undefined;
+  // Claims and moderation
+  ClaimForm: { facilityId: string };
+  MyClaims: undefined;
+  LicenseCheck: { facilityId: string };
+  ReviewQueue: undefined;
+  // Members
+  Members: undefined;
+  TransferOwnership: { workspaceId: string };
+  // Rooms
+  MyRoomPosts: undefined;
+  // Network and messages
+  Messages: undefined;
+  // Blocks and reports
+  BlockedAccounts: undefined;
+  // Library and sources
+  Library: { section?: 'survey' | 'checklist' | 'lawwatch' } | undefined;
+  LibraryItem: { itemId: string };
+  SourceReader: { citation: string };
+  // Attention and reminders
+  Attention: undefined;
+  Reminders: undefined;
+  StudyReminder: undefined;
+  // Training
+  TrainingAdmin: undefined;
+  MyTraining: undefined;
+  // Study
+  // Assistant
+  Conversations: undefined;
+}
+
+/** React Navigation needs a type alias: an interface has no implicit index signature. */
+type ParamList<Params> = { [Name in keyof Params]: Params[Name] };
+
+export type TabParamList = ParamList<TabParams>;
+export type StackParamList = ParamList<
+  GuestParams & AccountParams & { Root: NavigatorScreenParams<TabParamList> | undefined }
+>;
+
+export interface RouteProps<Name extends keyof StackParamList> {
+  route: RouteProp<StackParamList, Name>;
+}
+
+export type ScreenTable<Params> = {
+  [Name in keyof Params & keyof StackParamList]: React.ComponentType<RouteProps<Name>>;
+};

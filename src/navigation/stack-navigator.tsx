@@ -1,0 +1,49 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import type { ComponentType, ReactNode } from 'react';
+
+import { useAppearance } from '@/providers/appearance-provider';
+
+import type { ScreenTable, StackParamList } from './route-params';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+interface StackNavigatorProps {
+  /** The first screen is the initial one. */
+  screens: Partial<ScreenTable<StackParamList>>;
+  linking?: LinkingOptions<StackParamList>;
+  /** Rendered beside the screens, with access to navigation and sheets. */
+  children?: ReactNode;
+}
+
+export function StackNavigator({ screens, linking, children }: StackNavigatorProps) {
+  const queryClient = useQueryClient();
+  const { colors, colorScheme, isMotionReduced } = useAppearance();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  // Screens stay mounted in the stack, so returning to one would not refresh it otherwise.
+  function refetchStaleQueries() {
+    void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+  }
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      onReady={hideSplashScreen}
+      onStateChange={refetchStaleQueries}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
+          {Object.entries(screens).map(([name, component]) => (
+            <Stack.Screen key={name} name={name as keyof StackParamList} component={component as ComponentType} />
+          ))}
+        </Stack.Navigator>
+        {children}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
