@@ -15,6 +15,9 @@ const CITY_SEGMENT_SQL = `split_part(${TEXT_SQL}, '${SEGMENT_SEPARATOR}', 2)`;
 /** A shorter word is one edit away from too many others, and a number with a typo is another facility's. */
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,20}$/;
 
+/** Words that people add to a name or a city, and that the state list often lacks. */
+const STOP_WORDS = new Set('the and of at inc llc corp alf assisted living facility county fl florida'.split(' '));
+
 /** Matches a word that starts with `word`, or that is one insertion, deletion, substitution or transposition away. */
 function buildTypoPattern(word: string): string {
   if (!CORRECTABLE_WORD_PATTERN.test(word)) return `\\m${word}`;
@@ -53,10 +56,10 @@ export function buildExactMatch(query: string): SearchMatch {
   );
 }
 
-/** Allows one typo in each word of `query`. Rows that need fewer corrections rank first. */
+/** Drops the stop words of `query` and allows one typo in each other word. Rows that need fewer corrections rank first. */
 export function buildTypoMatch(query: string): SearchMatch {
-  const words = splitSearchWords(query);
-  const match = buildMatch(query, words.map(buildTypoPattern));
+  const words = splitSearchWords(query).filter((word) => !STOP_WORDS.has(word));
+  const match = buildMatch(words.join(' '), words.map(buildTypoPattern));
   const typoCountSql = words.map((_, index) => `(${TEXT_SQL} !~ :exactPattern${index})::int`).join(' + ') || '0';
   const exactPatterns = Object.fromEntries(words.map((word, index) => [`exactPattern${index}`, `\\m${word}`]));
   return {

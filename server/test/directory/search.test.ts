@@ -78,11 +78,17 @@ describe('matching', () => {
 });
 
 describe('typos', () => {
-  it.each(['mirsaol', 'mirsol', 'mirassol', 'nirasol', 'casa mirazol hialaeh'])('corrects %s', async (query) => {
-    await createFacilities({ name: 'Casa Mirasol' }, { name: 'Casa Marina' });
+  it.each(['mirsaol', 'mirsol', 'mirassol', 'nirasol', 'casa mirazol hialaeh', 'The Casa Mirasol, LLC'])(
+    'corrects %s',
+    async (query) => {
+      await createFacilities({ name: 'Casa Mirasol' }, { name: 'Casa Marina' });
 
-    expect(await searchFacilities({ query })).toMatchObject({ items: [{ name: 'Casa Mirasol' }], isApproximate: true });
-  });
+      expect(await searchFacilities({ query })).toMatchObject({
+        items: [{ name: 'Casa Mirasol' }],
+        isApproximate: true,
+      });
+    },
+  );
 
   it('corrects nothing when a facility matches exactly', async () => {
     await createFacilities({ name: 'Casa Maria' }, { name: 'Casa Marta' });

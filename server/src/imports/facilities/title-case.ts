@@ -5,7 +5,7 @@ function createWordSet(words: string): Set<string> {
 /** A word without a vowel is taken for initials too, unless it is in ABBREVIATIONS. */
 const ACRONYMS = createWordSet('ALF AFH ACLF CEO CNA DBA II III IV VI VII VIII IX NE SE PGA TBI UCF US USA VIP');
 const ABBREVIATIONS = createWordSet(
-  'BCH BLDG BLVD CRT CT CTR DR FT HTS JR LN LTD MC MGR MNR MR MRS MT PL PLZ PT RD SQ SR ST STR TR TRL',
+  'BCH BLDG BLVD CRT CT CTR DR FT HTS JR LN LTD MGR MNR MR MRS MT PL PLZ PT RD SQ SR ST STR TR TRL',
 );
 const MINOR_WORDS = createWordSet('AND AT BY DE DEL FOR IN OF ON THE TO Y');
 

@@ -1,6 +1,7 @@
 import type { OrderStatus, PurchaseRow } from './purchase-row.js';
 
-function isRefundEntry({ total, transactionType }: PurchaseRow): boolean {
+/** A ledger has a row of its own for each refund. */
+export function isRefundEntry({ total, transactionType }: PurchaseRow): boolean {
   return (total ?? 0) < 0 || transactionType === 'refund';
 }
 

@@ -2,7 +2,7 @@ import { ImportRefusedError, type ImportProblem } from '../import-summary.js';
 import { createDateCellSchema } from '../spreadsheet/date-cells.js';
 import { parseRows } from '../spreadsheet/parse-rows.js';
 import { normalizeLabel, readSpreadsheet, type Spreadsheet } from '../spreadsheet/read-spreadsheet.js';
-import { getOrderStatus } from './order-status.js';
+import { getOrderStatus, isRefundEntry } from './order-status.js';
 import {
   createPurchaseRowSchema,
   PURCHASE_HEADERS,
@@ -30,6 +30,7 @@ interface OrderRows {
   rows: PurchaseRow[];
 }
 
+const UNMATCHED_REFUND_MESSAGE = 'The refund has no sale with its order number. Export both under one number.';
 const OUTCOME_COLUMNS: PurchaseColumn[] = ['status', 'shopifyStatus', 'refundedAmount', 'isRefunded', 'refundDate'];
 
 function assertOrderExport({ columns, headers }: Spreadsheet<PurchaseColumn>): void {
@@ -98,6 +99,11 @@ function getLatestStatus(rows: PurchaseRow[]): OrderStatus | undefined {
   return paymentDate > refundDate ? 'paid' : 'refunded';
 }
 
+/** A refund row without its sale may be partial, or may carry an id of its own instead of the sale's order number. */
+function isUnmatchedRefund({ email, rows }: OrderRows, buyerEmails: Set<string>): boolean {
+  return rows.every(isRefundEntry) && (buyerEmails.has(email) || !rows.some(({ status }) => status === 'refunded'));
+}
+
 function selectProductOrders(groups: OrderRows[], product: string): OrderRows[] {
   const isProductRow = (row: PurchaseRow) => normalizeLabel(row.product ?? '').includes(normalizeLabel(product));
   const productGroups = groups
@@ -117,10 +123,14 @@ export async function readOrders(filePath: string, product?: string): Promise<Or
     throw new ImportRefusedError(`The file has no valid order. In ${problems[0]?.location}: ${problems[0]?.message}`);
   }
 
+  const saleGroups = groups.filter(({ rows }) => !rows.every(isRefundEntry));
+  const buyerEmails = new Set(saleGroups.map(({ email }) => email));
   const orders: Order[] = [];
-  for (const { location, email, orderId, rows } of product ? selectProductOrders(groups, product) : groups) {
+  for (const group of product ? selectProductOrders(groups, product) : groups) {
+    const { location, email, orderId, rows } = group;
     const status = orderId ? getOrderStatus(rows) : getLatestStatus(rows);
-    if (status) orders.push({ email, orderId, status });
+    if (isUnmatchedRefund(group, buyerEmails)) problems.push({ location, message: UNMATCHED_REFUND_MESSAGE });
+    else if (status) orders.push({ email, orderId, status });
     else if (!getOrderStatus(rows)) problems.push({ location, message: 'Status is empty' });
     else problems.push({ location, message: `${email} has a payment and a refund. Add an "Order Number" column.` });
   }
