@@ -1,9 +1,11 @@
 import { CreateExtensions1799500000000 } from './migrations/1799500000000-create-extensions.js';
 import { CreateSchema1799500001000 } from './migrations/1799500001000-create-schema.js';
+import { CreateFacilitySearchIndex1799500021000 } from './migrations/1799500021000-create-facility-search-index.js';
 
 /** Every migration, oldest first. TypeORM runs them in the order of their timestamps. */
 export const MIGRATIONS = [
   // A released migration is never edited; a later one changes what it created.
   CreateExtensions1799500000000,
   CreateSchema1799500001000,
+  CreateFacilitySearchIndex1799500021000,
 ];

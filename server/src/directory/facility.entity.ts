@@ -18,6 +18,7 @@ export function buildLicenseExpiresSql(alias: string): string {
 @Index(['searchText', 'id'], { where: 'is_listed' })
 @Index(['county', 'beds'], { where: 'is_listed' })
 @Index(['isImported', 'listAsOf'])
+@Index('facilities_search_text_trigrams', { synchronize: false })
 export class Facility {
   @PrimaryGeneratedColumn('uuid')
   id!: string;

@@ -8,63 +8,78 @@ export interface SearchMatch {
   parameters: Record<string, string>;
 }
 
-const TEXT_SQL = 'facility.search_text';
+/** The expression of the trigram index. The padding lets LIKE match the start and the end of any word. */
+const TEXT_SQL = "(' ' || facility.search_text || ' ')";
 const NAME_SEGMENT_SQL = `split_part(${TEXT_SQL}, '${SEGMENT_SEPARATOR}', 1)`;
 const CITY_SEGMENT_SQL = `split_part(${TEXT_SQL}, '${SEGMENT_SEPARATOR}', 2)`;
 
 /** A shorter word is one edit away from too many others, and a number with a typo is another facility's. */
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,20}$/;
+const MAX_APPROXIMATE_WORD_COUNT = 6;
 
 /** Words that people add to a name or a city, and that the state list often lacks. */
 const STOP_WORDS = new Set('the and of at inc llc corp alf assisted living facility county fl florida'.split(' '));
 
-/** Matches a word that starts with `word`, or that is one insertion, deletion, substitution or transposition away. */
+/** Matches a whole word that is one insertion, deletion, substitution or transposition away from `word`. */
 function buildTypoPattern(word: string): string {
-  if (!CORRECTABLE_WORD_PATTERN.test(word)) return `\\m${word}`;
   const edits = Array.from(word, (letter, index) => {
     const prefix = word.slice(0, index);
     const transposition = `${prefix}${word.charAt(index + 1)}${letter}${word.slice(index + 2)}`;
     return `${prefix}[a-z]?${word.slice(index + 1)}|${prefix}[a-z]${word.slice(index)}|${transposition}`;
   });
-  return `\\m(?:${word}|(?:${edits.join('|')})\\M)`;
+  return ` (?:${edits.join('|')})(?: |$)`;
 }
 
-function buildMatch(query: string, patterns: string[]): SearchMatch {
+function buildWordParameters(word: string, index: number): [string, string][] {
+  const middleIndex = Math.floor(word.length / 2);
+  return [
+    [`prefix${index}`, `% ${word}%`],
+    [`firstHalf${index}`, `% ${word.slice(0, middleIndex)}%`],
+    [`secondHalf${index}`, `%${word.slice(middleIndex + 1)} %`],
+    [`typo${index}`, buildTypoPattern(word)],
+  ];
+}
+
+function buildMatch(words: string[], isCorrectable: (word: string) => boolean): SearchMatch {
+  const distinctWords = [...new Set(words)];
   const buildAllWordsSql = (textSql: string) =>
-    patterns.map((_, index) => `${textSql} ~ :pattern${index}`).join(' AND ') || 'FALSE';
+    distinctWords
+      .map((word, index) => {
+        const prefixSql = `${textSql} LIKE :prefix${index}`;
+        return isCorrectable(word) ? `(${prefixSql} OR ${textSql} ~ :typo${index})` : prefixSql;
+      })
+      .join(' AND ') || 'FALSE';
+  // One edit leaves one half of a word intact, which the index finds far sooner than it finds the typo pattern.
+  const halfConditions = distinctWords.flatMap((word, index) =>
+    isCorrectable(word) ? `(${TEXT_SQL} LIKE :firstHalf${index} OR ${TEXT_SQL} LIKE :secondHalf${index})` : [],
+  );
+  const typoCountTerms = distinctWords.flatMap((word, index) =>
+    isCorrectable(word) ? `(${TEXT_SQL} NOT LIKE :prefix${index})::int` : [],
+  );
+  const phrase = words.join(' ');
   return {
-    conditionSql: buildAllWordsSql(TEXT_SQL),
-    rankSql: `CASE
-      WHEN starts_with(${TEXT_SQL}, :phrase) OR facility.license_number = :phrase THEN '0'
+    conditionSql: [...halfConditions, buildAllWordsSql(TEXT_SQL)].join(' AND '),
+    rankSql: `(${typoCountTerms.join(' + ') || 0})::text || CASE
+      WHEN starts_with(facility.search_text, :phrase) OR facility.license_number = :phrase THEN '0'
       WHEN facility.city = :city THEN '1'
       WHEN ${buildAllWordsSql(NAME_SEGMENT_SQL)} THEN '2'
       WHEN ${buildAllWordsSql(`(${NAME_SEGMENT_SQL} || ' ' || ${CITY_SEGMENT_SQL})`)} THEN '3'
       ELSE '4' END`,
     parameters: {
-      phrase: splitSearchWords(query).join(' '),
-      city: formatCityName(query),
-      ...Object.fromEntries(patterns.map((pattern, index) => [`pattern${index}`, pattern])),
+      phrase,
+      city: formatCityName(phrase),
+      ...Object.fromEntries(distinctWords.flatMap(buildWordParameters)),
     },
   };
 }
 
 /** Each word of `query` starts a word of the search text. A query without letters or digits matches nothing. */
 export function buildExactMatch(query: string): SearchMatch {
-  return buildMatch(
-    query,
-    splitSearchWords(query).map((word) => `\\m${word}`),
-  );
+  return buildMatch(splitSearchWords(query), () => false);
 }
 
-/** Drops the stop words of `query` and allows one typo in each other word. Rows that need fewer corrections rank first. */
+/** Drops the stop words of `query` and allows one typo in each other word. Rows with fewer typos rank first. */
 export function buildTypoMatch(query: string): SearchMatch {
   const words = splitSearchWords(query).filter((word) => !STOP_WORDS.has(word));
-  const match = buildMatch(words.join(' '), words.map(buildTypoPattern));
-  const typoCountSql = words.map((_, index) => `(${TEXT_SQL} !~ :exactPattern${index})::int`).join(' + ') || '0';
-  const exactPatterns = Object.fromEntries(words.map((word, index) => [`exactPattern${index}`, `\\m${word}`]));
-  return {
-    ...match,
-    rankSql: `to_char(${typoCountSql}, 'FM00') || ${match.rankSql}`,
-    parameters: { ...match.parameters, ...exactPatterns },
-  };
+  return buildMatch(words.slice(0, MAX_APPROXIMATE_WORD_COUNT), (word) => CORRECTABLE_WORD_PATTERN.test(word));
 }
