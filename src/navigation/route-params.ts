@@ -44,6 +44,8 @@ export interface AccountParams {
   // Attention and reminders
   Attention: undefined;
   Reminders: undefined;
+  /** `reminderId` edits a reminder. The rest prefill a new one; `path` is the deep link that it opens, such as `library/x`. */
+  ReminderEditor: { reminderId?: string; note?: string; date?: string; facilityId?: string; path?: string } | undefined;
   StudyReminder: undefined;
   // Training
   TrainingAdmin: undefined;
