@@ -1,16 +1,20 @@
 import { AuthModule } from './auth/auth.module.js';
+import { BlocksModule } from './blocks/blocks.module.js';
 import { DirectoryModule } from './directory/directory.module.js';
 import { MembersModule } from './members/members.module.js';
+import { ReportSubmissionModule } from './moderation/report-submission.module.js';
 import { SourcesModule } from './sources/sources.module.js';
 import { UsersModule } from './users/users.module.js';
 
 export const AREA_MODULES = [
   // Base
   AuthModule,
+  BlocksModule,
   DirectoryModule,
   MembersModule,
   SourcesModule,
   UsersModule,
   // Features
   // Workflows that span areas
+  ReportSubmissionModule,
 ];

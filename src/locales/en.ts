@@ -3,6 +3,7 @@ import { auth } from './en/auth';
 import { common } from './en/common';
 import { home } from './en/home';
 import { problems } from './en/problems';
+import { safety } from './en/safety';
 import { sources } from './en/sources';
 import { workspaces } from './en/workspaces';
 
@@ -12,6 +13,7 @@ export const en = {
   common,
   home,
   problems,
+  safety,
   sources,
   workspaces,
 };

@@ -4,6 +4,7 @@ import { auth } from './es/auth';
 import { common } from './es/common';
 import { home } from './es/home';
 import { problems } from './es/problems';
+import { safety } from './es/safety';
 import { sources } from './es/sources';
 import { workspaces } from './es/workspaces';
 
@@ -14,6 +15,7 @@ export const es: typeof en = {
   common,
   home,
   problems,
+  safety,
   sources,
   workspaces,
 };

@@ -6,6 +6,7 @@ import { RegisterScreen } from '@/screens/auth/register-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { WelcomeScreen } from '@/screens/auth/welcome-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
+import { BlockedAccountsScreen } from '@/screens/safety/blocked-accounts-screen';
 import { SourceReaderScreen } from '@/screens/sources/source-reader-screen';
 
 import type { AccountParams, GuestParams, ScreenTable, TabParams } from './route-params';
@@ -34,6 +35,7 @@ export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
   // Rooms
   // Network and messages
   // Blocks and reports
+  BlockedAccounts: BlockedAccountsScreen,
   // Library and sources
   SourceReader: SourceReaderScreen,
   // Attention and reminders

@@ -29,6 +29,7 @@ export const PROBLEM_CODES = [
   // Rooms
   // Network and messages
   // Blocks and reports
+  'own_account',
   // Library and sources
   // Training
   // Study

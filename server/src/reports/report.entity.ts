@@ -4,6 +4,18 @@ import { User } from '../users/user.entity.js';
 
 export const REPORT_TARGET_TYPES = ['post', 'room', 'message', 'user', 'assistant_answer', 'question'] as const;
 export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
+export const REPORT_REASONS = [
+  'resident_information',
+  'unavailable',
+  'misleading',
+  'spam',
+  'harassment',
+  'impersonation',
+  'incorrect',
+  'unclear',
+  'offensive',
+  'other',
+] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
 @Entity('reports')
@@ -25,8 +37,20 @@ export class Report {
   @Column('text')
   targetId!: string;
 
+  /** The author of the content, or the reported user. Null for content that no user wrote. */
+  @Index()
+  @Column('uuid', { nullable: true })
+  authorId!: string | null;
+
+  @ManyToOne(() => User, { onDelete: 'CASCADE' })
+  author!: Relation<User> | null;
+
+  /** The content when it was reported: its author can edit or delete the original. */
   @Column('text')
-  reason!: string;
+  contentCopy!: string;
+
+  @Column('enum', { enum: REPORT_REASONS })
+  reason!: (typeof REPORT_REASONS)[number];
 
   @Column('enum', { enum: REPORT_STATUSES })
   status!: (typeof REPORT_STATUSES)[number];

@@ -41,6 +41,10 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   // Rooms
   // Network and messages
   // Blocks and reports
+  listBlockedUsers: SIGNED_IN,
+  blockUser: SIGNED_IN,
+  unblockUser: SIGNED_IN,
+  submitReport: SIGNED_IN,
   // Sources
   getLegalSection: SIGNED_IN,
   // Library and attention

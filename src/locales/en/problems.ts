@@ -28,6 +28,7 @@ export const problems = {
   // Rooms
   // Network and messages
   // Blocks and reports
+  own_account: "You can't block or report yourself.",
   // Library and sources
   // Training
   // Study

@@ -28,6 +28,7 @@ export const problems = {
   // Rooms
   // Network and messages
   // Blocks and reports
+  own_account: 'No puede bloquear ni reportar su propia cuenta.',
   // Library and sources
   // Training
   // Study

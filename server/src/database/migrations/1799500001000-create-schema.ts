@@ -220,17 +220,23 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(
       `CREATE TYPE "public"."reports_target_type_enum" AS ENUM('post', 'room', 'message', 'user', 'assistant_answer', 'question')`,
     );
+    await queryRunner.query(
+      `CREATE TYPE "public"."reports_reason_enum" AS ENUM('resident_information', 'unavailable', 'misleading', 'spam', 'harassment', 'impersonation', 'incorrect', 'unclear', 'offensive', 'other')`,
+    );
     await queryRunner.query(`CREATE TYPE "public"."reports_status_enum" AS ENUM('open', 'actioned', 'dismissed')`);
     await queryRunner.query(`CREATE TABLE "reports" (
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
       "reporter_id" uuid NOT NULL,
       "target_type" "public"."reports_target_type_enum" NOT NULL,
       "target_id" text NOT NULL,
-      "reason" text NOT NULL,
+      "author_id" uuid,
+      "content_copy" text NOT NULL,
+      "reason" "public"."reports_reason_enum" NOT NULL,
       "status" "public"."reports_status_enum" NOT NULL,
       "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
       CONSTRAINT "PK_d9013193989303580053c0b5ef6" PRIMARY KEY ("id")
     )`);
+    await queryRunner.query(`CREATE INDEX "IDX_af66c04d96c3fd3ba7612fdf5e" ON "reports"  ("author_id")`);
     await queryRunner.query(
       `CREATE UNIQUE INDEX "IDX_bf067600036fe4a807d6d7c74e" ON "reports"  ("reporter_id", "target_type", "target_id")`,
     );
@@ -367,6 +373,9 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       `ALTER TABLE "reports" ADD CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead" FOREIGN KEY ("reporter_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
+      `ALTER TABLE "reports" ADD CONSTRAINT "FK_af66c04d96c3fd3ba7612fdf5e9" FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
       `ALTER TABLE "room_posts" ADD CONSTRAINT "FK_3abfd40996946f66e4e4f8cb706" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
@@ -381,6 +390,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "legal_paragraphs" DROP CONSTRAINT "FK_8bc5e7cf7fcbef6b28598c9ffa0"`);
     await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_8b4ceaae93d15034c3a27996dfe"`);
     await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_3abfd40996946f66e4e4f8cb706"`);
+    await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_af66c04d96c3fd3ba7612fdf5e9"`);
     await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead"`);
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"`);
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_9b76ecf1dda18a6adec17fe71c4"`);
@@ -408,8 +418,10 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TYPE "public"."room_posts_status_enum"`);
     await queryRunner.query(`DROP TYPE "public"."room_posts_room_type_enum"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_bf067600036fe4a807d6d7c74e"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_af66c04d96c3fd3ba7612fdf5e"`);
     await queryRunner.query(`DROP TABLE "reports"`);
     await queryRunner.query(`DROP TYPE "public"."reports_status_enum"`);
+    await queryRunner.query(`DROP TYPE "public"."reports_reason_enum"`);
     await queryRunner.query(`DROP TYPE "public"."reports_target_type_enum"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_41c05ab184052e20a218c45b23"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_a41ecb9a996cb126eff0c3183b"`);

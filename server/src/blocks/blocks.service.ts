@@ -1,0 +1,62 @@
+import { Injectable } from '@nestjs/common';
+import { EntityManager } from 'typeorm';
+import { ConflictError, NotFoundError } from '../common/api-error.js';
+import { Clock } from '../common/clock.js';
+import { buildPage, decodeCursor, PAGE_SIZE, timestampSortKeySchema, type PageQuery } from '../common/pagination.js';
+import { User } from '../users/user.entity.js';
+import { Block } from './block.entity.js';
+import type { BlockedUserPage } from './blocks.schemas.js';
+
+@Injectable()
+export class BlocksService {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly clock: Clock,
+  ) {}
+
+  /** True when either user has blocked the other. The caller's response must not say which, or that it is a block. */
+  hasBlockBetween(manager: EntityManager, firstUserId: string, secondUserId: string): Promise<boolean> {
+    return manager.existsBy(Block, [
+      { blockerId: firstUserId, blockedId: secondUserId },
+      { blockerId: secondUserId, blockedId: firstUserId },
+    ]);
+  }
+
+  async blockUser(blockerId: string, blockedId: string): Promise<void> {
+    if (blockerId === blockedId) throw new ConflictError('own_account', 'userId is the id of the caller');
+    if (!(await this.manager.existsBy(User, { id: blockedId }))) throw new NotFoundError('User', blockedId);
+    await this.manager
+      .createQueryBuilder()
+      .insert()
+      .into(Block)
+      .values({ blockerId, blockedId, createdAt: this.clock.getNow() })
+      .orIgnore()
+      .execute();
+  }
+
+  async unblockUser(blockerId: string, blockedId: string): Promise<void> {
+    await this.manager.delete(Block, { blockerId, blockedId });
+  }
+
+  /** Newest first. */
+  async listBlockedUsers(blockerId: string, { cursor }: PageQuery): Promise<BlockedUserPage> {
+    const builder = this.manager
+      .createQueryBuilder(Block, 'block')
+      .innerJoinAndSelect('block.blocked', 'blocked')
+      .where({ blockerId });
+    if (cursor) {
+      const lastRow = decodeCursor(cursor, timestampSortKeySchema);
+      builder.andWhere('(block.created_at, block.blocked_id) < (:sortKey, :id)', lastRow);
+    }
+    const blocks = await builder
+      .orderBy({ 'block.createdAt': 'DESC', 'block.blockedId': 'DESC' })
+      .limit(PAGE_SIZE + 1)
+      .getMany();
+    const blockedUsers = blocks.map(({ blocked, createdAt }) => ({
+      id: blocked.id,
+      displayName: blocked.displayName,
+      blockedAt: createdAt.toISOString(),
+    }));
+    return buildPage(blockedUsers, ({ blockedAt }) => blockedAt);
+  }
+}

@@ -1,0 +1,11 @@
+import type { ReportTargetType } from '../../reports/report.entity.js';
+import { questionTarget } from './question-target.js';
+import type { ReportTarget } from './report-target.js';
+import { roomTarget } from './room-target.js';
+import { userTarget } from './user-target.js';
+
+export const REPORT_TARGETS: Partial<Record<ReportTargetType, ReportTarget>> = {
+  question: questionTarget,
+  room: roomTarget,
+  user: userTarget,
+};
