@@ -3,6 +3,8 @@ import { BlocksModule } from './blocks/blocks.module.js';
 import { DirectoryModule } from './directory/directory.module.js';
 import { MembersModule } from './members/members.module.js';
 import { ReportSubmissionModule } from './moderation/report-submission.module.js';
+import { ClaimsModule } from './claims/claims.module.js';
+import { OwnershipModule } from './ownership/ownership.module.js';
 import { SourcesModule } from './sources/sources.module.js';
 import { UsersModule } from './users/users.module.js';
 
@@ -10,6 +12,7 @@ export const AREA_MODULES = [
   // Base
   AuthModule,
   BlocksModule,
+  ClaimsModule,
   DirectoryModule,
   MembersModule,
   SourcesModule,
@@ -17,4 +20,5 @@ export const AREA_MODULES = [
   // Features
   // Workflows that span areas
   ReportSubmissionModule,
+  OwnershipModule,
 ];

@@ -1,5 +1,6 @@
 import { account } from './en/account';
 import { auth } from './en/auth';
+import { claims } from './en/claims';
 import { common } from './en/common';
 import { home } from './en/home';
 import { problems } from './en/problems';
@@ -10,6 +11,7 @@ import { workspaces } from './en/workspaces';
 export const en = {
   account,
   auth,
+  claims,
   common,
   home,
   problems,

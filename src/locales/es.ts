@@ -1,6 +1,7 @@
 import type { en } from './en';
 import { account } from './es/account';
 import { auth } from './es/auth';
+import { claims } from './es/claims';
 import { common } from './es/common';
 import { home } from './es/home';
 import { problems } from './es/problems';
@@ -12,6 +13,7 @@ import { workspaces } from './es/workspaces';
 export const es: typeof en = {
   account,
   auth,
+  claims,
   common,
   home,
   problems,

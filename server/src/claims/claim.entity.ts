@@ -9,6 +9,7 @@ export const CLAIMANT_ROLES = ['owner', 'administrator', 'representative'] as co
 @Entity('claims')
 @Index(['facilityId'], { unique: true, where: "status = 'confirmed'" })
 @Index(['facilityId', 'userId'], { unique: true, where: "status = 'pending'" })
+@Index(['createdAt', 'id'], { where: "status = 'pending'" })
 export class Claim {
   @PrimaryGeneratedColumn('uuid')
   id!: string;

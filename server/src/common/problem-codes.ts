@@ -25,6 +25,18 @@ export const PROBLEM_CODES = [
   'deletion_pending',
   // Directory and listings
   // Claims and moderation
+  'unreadable_photo',
+  'claim_exists',
+  'too_many_claims',
+  'claim_not_confirmed',
+  'license_check_pending',
+  'already_decided',
+  'own_case',
+  'facility_owned',
+  'account_unavailable',
+  'successor_not_active',
+  'license_not_verifiable',
+  'action_not_applicable',
   // Members
   // Rooms
   // Network and messages

@@ -6,6 +6,8 @@ import { Session } from '../auth/session.entity.js';
 import { SignInCode } from '../auth/sign-in-code.entity.js';
 import { Block } from '../blocks/block.entity.js';
 import { Claim } from '../claims/claim.entity.js';
+import { LicenseCheck } from '../claims/license-check.entity.js';
+import { ProofPhoto } from '../claims/proof-photo.entity.js';
 import { Facility } from '../directory/facility.entity.js';
 import { SavedContact } from '../directory/saved-contact.entity.js';
 import { LibraryItem } from '../library/library-item.entity.js';
@@ -29,7 +31,9 @@ export const ENTITIES = [
   LegalParagraph,
   LegalSection,
   LibraryItem,
+  LicenseCheck,
   Membership,
+  ProofPhoto,
   Purchase,
   Question,
   Recording,

@@ -8,5 +8,6 @@ import { SavedContactsService } from './saved-contacts.service.js';
 @Module({
   controllers: [DirectoryController, SavedContactsController],
   providers: [DirectoryService, FacilitySearchService, SavedContactsService],
+  exports: [DirectoryService],
 })
 export class DirectoryModule {}

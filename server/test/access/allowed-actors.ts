@@ -36,6 +36,12 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   saveContact: SIGNED_IN,
   removeSavedContact: SIGNED_IN,
   // Claims and moderation
+  submitClaim: SIGNED_IN,
+  listOwnClaims: SIGNED_IN,
+  withdrawClaim: SIGNED_IN,
+  getClaimState: SIGNED_IN,
+  requestLicenseCheck: SIGNED_IN,
+  transferOwnership: ['owner'],
   // Members
   listOwnMemberships: SIGNED_IN,
   // Rooms

@@ -24,6 +24,18 @@ export const problems = {
   // Account
   // Directory and listings
   // Claims and moderation
+  unreadable_photo: "That photo couldn't be read. Take or choose another one.",
+  claim_exists: 'You already have a claim on this facility.',
+  too_many_claims: 'You have 20 claims waiting. Send more once they are reviewed.',
+  claim_not_confirmed: 'You need a confirmed claim on this facility first.',
+  license_check_pending: 'A license check for this facility is already waiting.',
+  already_decided: 'This has already been decided.',
+  own_case: 'This involves you, so another moderator has to decide it.',
+  facility_owned: 'This facility has an owner. Check who it is before you replace them.',
+  account_unavailable: 'That account is suspended or being deleted.',
+  successor_not_active: 'That person is no longer a member. Choose someone else.',
+  license_not_verifiable: 'A date can be verified only while the state lists the license as active.',
+  action_not_applicable: "That action doesn't apply to this report.",
   // Members
   // Rooms
   // Network and messages

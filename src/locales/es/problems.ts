@@ -24,6 +24,18 @@ export const problems = {
   // Account
   // Directory and listings
   // Claims and moderation
+  unreadable_photo: 'No se pudo leer esa foto. Tome o elija otra.',
+  claim_exists: 'Ya tiene un reclamo de este centro.',
+  too_many_claims: 'Tiene 20 reclamos en espera. Envíe más cuando se hayan revisado.',
+  claim_not_confirmed: 'Primero necesita un reclamo confirmado de este centro.',
+  license_check_pending: 'Ya hay una verificación de licencia en espera para este centro.',
+  already_decided: 'Esto ya se decidió.',
+  own_case: 'Este caso le involucra, así que debe decidirlo otro moderador.',
+  facility_owned: 'Este centro tiene propietario. Revise quién es antes de reemplazarlo.',
+  account_unavailable: 'Esa cuenta está suspendida o se está eliminando.',
+  successor_not_active: 'Esa persona ya no es miembro. Elija a otra.',
+  license_not_verifiable: 'Solo se puede verificar una fecha mientras el estado indique que la licencia está activa.',
+  action_not_applicable: 'Esa acción no se aplica a este reporte.',
   // Members
   // Rooms
   // Network and messages

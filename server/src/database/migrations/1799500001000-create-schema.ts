@@ -146,11 +146,40 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     )`);
     await queryRunner.query(`CREATE INDEX "IDX_6b6d7ad7d8c3982b44194fd542" ON "claims"  ("user_id")`);
     await queryRunner.query(
+      `CREATE INDEX "IDX_76d6e1408beb5fae26a1b34c98" ON "claims"  ("created_at", "id") WHERE status = 'pending'`,
+    );
+    await queryRunner.query(
       `CREATE UNIQUE INDEX "IDX_482adad8143a60ae8329fbea79" ON "claims"  ("facility_id", "user_id") WHERE status = 'pending'`,
     );
     await queryRunner.query(
       `CREATE UNIQUE INDEX "IDX_f42095e8e6bf9fed79fcda7c22" ON "claims"  ("facility_id") WHERE status = 'confirmed'`,
     );
+    await queryRunner.query(
+      `CREATE TYPE "public"."license_checks_status_enum" AS ENUM('pending', 'verified', 'rejected')`,
+    );
+    await queryRunner.query(`CREATE TABLE "license_checks" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "facility_id" uuid NOT NULL,
+      "user_id" uuid NOT NULL,
+      "note" text NOT NULL,
+      "status" "public"."license_checks_status_enum" NOT NULL,
+      "rejection_reason" text,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      "reviewed_at" TIMESTAMP(3) WITH TIME ZONE,
+      CONSTRAINT "PK_98721c175bb92a56ee1622fe393" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_27f70c912b3de5d82c79286b29" ON "license_checks"  ("user_id")`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_64ca08919855f1fe4959c63906" ON "license_checks"  ("created_at", "id") WHERE status = 'pending'`,
+    );
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_706b6012ecb3ef90b29d29abd9" ON "license_checks"  ("facility_id") WHERE status = 'pending'`,
+    );
+    await queryRunner.query(`CREATE TABLE "proof_photos" (
+      "claim_id" uuid NOT NULL,
+      "jpeg" bytea NOT NULL,
+      CONSTRAINT "PK_62aecd85ae9a9a5b5cd055dabea" PRIMARY KEY ("claim_id")
+    )`);
     await queryRunner.query(`CREATE TABLE "saved_contacts" (
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
       "user_id" uuid NOT NULL,
@@ -355,6 +384,15 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       `ALTER TABLE "claims" ADD CONSTRAINT "FK_6b6d7ad7d8c3982b44194fd542c" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
+      `ALTER TABLE "license_checks" ADD CONSTRAINT "FK_07577bae273b4db95b4d2b721d9" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "license_checks" ADD CONSTRAINT "FK_27f70c912b3de5d82c79286b299" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "proof_photos" ADD CONSTRAINT "FK_62aecd85ae9a9a5b5cd055dabea" FOREIGN KEY ("claim_id") REFERENCES "claims"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
       `ALTER TABLE "saved_contacts" ADD CONSTRAINT "FK_248db49c85a1bbbaf1c0e4d84c2" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
@@ -397,6 +435,9 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "workspaces" DROP CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea"`);
     await queryRunner.query(`ALTER TABLE "saved_contacts" DROP CONSTRAINT "FK_3511cc295e4f3ace351fbccaaea"`);
     await queryRunner.query(`ALTER TABLE "saved_contacts" DROP CONSTRAINT "FK_248db49c85a1bbbaf1c0e4d84c2"`);
+    await queryRunner.query(`ALTER TABLE "proof_photos" DROP CONSTRAINT "FK_62aecd85ae9a9a5b5cd055dabea"`);
+    await queryRunner.query(`ALTER TABLE "license_checks" DROP CONSTRAINT "FK_27f70c912b3de5d82c79286b299"`);
+    await queryRunner.query(`ALTER TABLE "license_checks" DROP CONSTRAINT "FK_07577bae273b4db95b4d2b721d9"`);
     await queryRunner.query(`ALTER TABLE "claims" DROP CONSTRAINT "FK_6b6d7ad7d8c3982b44194fd542c"`);
     await queryRunner.query(`ALTER TABLE "claims" DROP CONSTRAINT "FK_b6f74ba5cc39c8569caf864fee9"`);
     await queryRunner.query(`ALTER TABLE "blocks" DROP CONSTRAINT "FK_8aa6c887bed61ad10829450f2f0"`);
@@ -437,8 +478,15 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TYPE "public"."library_items_tier_enum"`);
     await queryRunner.query(`DROP TYPE "public"."library_items_section_enum"`);
     await queryRunner.query(`DROP TABLE "saved_contacts"`);
+    await queryRunner.query(`DROP TABLE "proof_photos"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_706b6012ecb3ef90b29d29abd9"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_64ca08919855f1fe4959c63906"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_27f70c912b3de5d82c79286b29"`);
+    await queryRunner.query(`DROP TABLE "license_checks"`);
+    await queryRunner.query(`DROP TYPE "public"."license_checks_status_enum"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_f42095e8e6bf9fed79fcda7c22"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_482adad8143a60ae8329fbea79"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_76d6e1408beb5fae26a1b34c98"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_6b6d7ad7d8c3982b44194fd542"`);
     await queryRunner.query(`DROP TABLE "claims"`);
     await queryRunner.query(`DROP TYPE "public"."claims_status_enum"`);

@@ -1,0 +1,47 @@
+import { IsNull, type EntityManager } from 'typeorm';
+import type { Claim } from '../claims/claim.entity.js';
+import { findFacilityOwner } from '../claims/facility-owner.js';
+import { ConflictError } from '../common/api-error.js';
+import { formatFloridaDate } from '../common/calendar-date.js';
+import { Membership } from '../members/membership.entity.js';
+import { Workspace } from '../members/workspace.entity.js';
+import { User } from '../users/user.entity.js';
+import { revokeClaim } from './revoke-claim.js';
+
+/** Refuses an account that is suspended or awaiting deletion, and keeps it from becoming so until the commit. */
+export async function lockAvailableUser(manager: EntityManager, id: string): Promise<void> {
+  const user = await manager.findOne(User, { where: { id }, lock: { mode: 'pessimistic_read' } });
+  if (!user || user.suspendedAt || user.deletionRequestedAt) {
+    throw new ConflictError('account_unavailable', `User ${id} is suspended or awaiting deletion`);
+  }
+}
+
+async function archiveWorkspace(manager: EntityManager, facilityId: string, now: Date): Promise<void> {
+  const workspace = await manager.findOneBy(Workspace, { facilityId, archivedAt: IsNull() });
+  if (!workspace) return;
+  await manager.update(Workspace, { id: workspace.id }, { archivedAt: now });
+  await manager.update(Membership, { workspaceId: workspace.id }, { status: 'revoked' });
+}
+
+/**
+ * Makes the claimant the owner of a new, empty workspace, unless the claimant already owns the facility's workspace.
+ * `replacedOwnerId` must name any other owner. Returns that owner's id. The caller holds the ownership lock.
+ */
+export async function grantOwnership(
+  manager: EntityManager,
+  { facilityId, userId }: Claim,
+  replacedOwnerId: string | undefined,
+  now: Date,
+): Promise<string | undefined> {
+  await lockAvailableUser(manager, userId);
+  const owner = await findFacilityOwner(manager, facilityId);
+  if (owner?.id === userId) return undefined;
+  if (owner && owner.id !== replacedOwnerId) {
+    throw new ConflictError('facility_owned', `replacedOwnerId must be ${owner.id}, the facility's current owner`);
+  }
+  if (owner) await revokeClaim(manager, { facilityId, userId: owner.id }, formatFloridaDate(now));
+  await archiveWorkspace(manager, facilityId, now);
+  const { id: workspaceId } = await manager.save(manager.create(Workspace, { facilityId, createdAt: now }));
+  await manager.insert(Membership, { workspaceId, userId, role: 'owner', status: 'active', createdAt: now });
+  return owner?.id;
+}
