@@ -2,6 +2,8 @@ import { AuthModule } from './auth/auth.module.js';
 import { BlocksModule } from './blocks/blocks.module.js';
 import { DirectoryModule } from './directory/directory.module.js';
 import { MembersModule } from './members/members.module.js';
+import { MessagesModule } from './messages/messages.module.js';
+import { NetworkModule } from './network/network.module.js';
 import { ReportSubmissionModule } from './moderation/report-submission.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
 import { OwnershipModule } from './ownership/ownership.module.js';
@@ -18,6 +20,8 @@ export const AREA_MODULES = [
   SourcesModule,
   UsersModule,
   // Features
+  MessagesModule,
+  NetworkModule,
   // Workflows that span areas
   ReportSubmissionModule,
   OwnershipModule,

@@ -3,6 +3,7 @@ import { auth } from './en/auth';
 import { claims } from './en/claims';
 import { common } from './en/common';
 import { home } from './en/home';
+import { messages } from './en/messages';
 import { problems } from './en/problems';
 import { safety } from './en/safety';
 import { sources } from './en/sources';
@@ -14,6 +15,7 @@ export const en = {
   claims,
   common,
   home,
+  messages,
   problems,
   safety,
   sources,

@@ -4,6 +4,7 @@ import { auth } from './es/auth';
 import { claims } from './es/claims';
 import { common } from './es/common';
 import { home } from './es/home';
+import { messages } from './es/messages';
 import { problems } from './es/problems';
 import { safety } from './es/safety';
 import { sources } from './es/sources';
@@ -16,6 +17,7 @@ export const es: typeof en = {
   claims,
   common,
   home,
+  messages,
   problems,
   safety,
   sources,

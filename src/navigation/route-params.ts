@@ -35,6 +35,8 @@ export interface AccountParams {
   MyRoomPosts: undefined;
   // Network and messages
   Messages: undefined;
+  Chat: { threadId: string };
+  ComposePost: undefined;
   // Blocks and reports
   BlockedAccounts: undefined;
   // Library and sources

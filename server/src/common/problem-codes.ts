@@ -40,6 +40,8 @@ export const PROBLEM_CODES = [
   // Members
   // Rooms
   // Network and messages
+  'recipient_unavailable',
+  'recipient_is_self',
   // Blocks and reports
   'own_account',
   // Library and sources

@@ -13,6 +13,10 @@ import { SavedContact } from '../directory/saved-contact.entity.js';
 import { LibraryItem } from '../library/library-item.entity.js';
 import { Membership } from '../members/membership.entity.js';
 import { Workspace } from '../members/workspace.entity.js';
+import { Message } from '../messages/message.entity.js';
+import { ThreadMember } from '../messages/thread-member.entity.js';
+import { Thread } from '../messages/thread.entity.js';
+import { NetworkPost } from '../network/network-post.entity.js';
 import { Report } from '../reports/report.entity.js';
 import { RoomPost } from '../rooms/room-post.entity.js';
 import { LegalParagraph } from '../sources/legal-paragraph.entity.js';
@@ -34,6 +38,8 @@ export const ENTITIES = [
   LicenseCheck,
   Membership,
   ProofPhoto,
+  Message,
+  NetworkPost,
   Purchase,
   Question,
   Recording,
@@ -45,6 +51,8 @@ export const ENTITIES = [
   SearchWord,
   Session,
   SignInCode,
+  Thread,
+  ThreadMember,
   TrainingModule,
   User,
   Workspace,

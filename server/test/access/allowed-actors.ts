@@ -46,6 +46,17 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   listOwnMemberships: SIGNED_IN,
   // Rooms
   // Network and messages
+  listNetworkPosts: SIGNED_IN,
+  createNetworkPost: ['owner'],
+  deleteNetworkPost: SIGNED_IN,
+  countUnreadMessages: SIGNED_IN,
+  listThreads: SIGNED_IN,
+  startThread: SIGNED_IN,
+  getThread: SIGNED_IN,
+  markThreadRead: SIGNED_IN,
+  listMessages: SIGNED_IN,
+  listNewMessages: SIGNED_IN,
+  sendMessage: SIGNED_IN,
   // Blocks and reports
   listBlockedUsers: SIGNED_IN,
   blockUser: SIGNED_IN,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MessagesButton } from '@/components/messages/messages-button';
 import { Avatar } from '@/components/ui/avatar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -27,6 +28,7 @@ export function GreetingBar() {
           {t('home.greeting', { name: getFirstName(displayName) })}
         </Text>
       </View>
+      <MessagesButton />
     </View>
   );
 }

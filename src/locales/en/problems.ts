@@ -39,6 +39,8 @@ export const problems = {
   // Members
   // Rooms
   // Network and messages
+  recipient_unavailable: "Messages aren't available here. Try calling the facility.",
+  recipient_is_self: "This is yours, so there's no one to message.",
   // Blocks and reports
   own_account: "You can't block or report yourself.",
   // Library and sources

@@ -39,6 +39,8 @@ export const problems = {
   // Members
   // Rooms
   // Network and messages
+  recipient_unavailable: 'Aquí no se pueden enviar mensajes. Pruebe a llamar al centro.',
+  recipient_is_self: 'Esto es suyo, así que no hay a quién escribirle.',
   // Blocks and reports
   own_account: 'No puede bloquear ni reportar su propia cuenta.',
   // Library and sources

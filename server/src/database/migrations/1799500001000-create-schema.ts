@@ -246,6 +246,61 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(
       `CREATE UNIQUE INDEX "IDX_41c05ab184052e20a218c45b23" ON "memberships"  ("workspace_id") WHERE role = 'owner' AND status = 'active'`,
     );
+    await queryRunner.query(`CREATE TABLE "threads" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "first_user_id" uuid NOT NULL,
+      "second_user_id" uuid NOT NULL,
+      "last_sequence_number" integer NOT NULL DEFAULT '0',
+      "topic" jsonb,
+      CONSTRAINT "UQ_17cecb91ecc6cf99b31dcc888d7" UNIQUE ("first_user_id", "second_user_id"),
+      CONSTRAINT "CHK_9609b9f0c7775d5ecf44962236" CHECK (first_user_id < second_user_id),
+      CONSTRAINT "PK_d8a74804c34fc3900502cd27275" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_38e1c99a3d9fcdf2808c93b2ff" ON "threads"  ("second_user_id")`);
+    await queryRunner.query(`CREATE TABLE "messages" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "thread_id" uuid NOT NULL,
+      "sequence_number" integer NOT NULL,
+      "sender_id" uuid NOT NULL,
+      "text" text NOT NULL,
+      "topic" jsonb,
+      "is_hidden" boolean NOT NULL DEFAULT false,
+      "sent_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "UQ_c3193a9ba05ce6df6f839410ee0" UNIQUE ("thread_id", "sequence_number"),
+      CONSTRAINT "PK_18325f38ae6de43878487eff986" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_22133395bd13b970ccd0c34ab2" ON "messages"  ("sender_id")`);
+    await queryRunner.query(`CREATE TABLE "thread_members" (
+      "thread_id" uuid NOT NULL,
+      "user_id" uuid NOT NULL,
+      "last_message_at" TIMESTAMP(3) WITH TIME ZONE,
+      "last_read_sequence_number" integer NOT NULL DEFAULT '0',
+      "unread_since" TIMESTAMP(3) WITH TIME ZONE,
+      "is_email_queued" boolean NOT NULL DEFAULT false,
+      "pending_topic" jsonb,
+      CONSTRAINT "PK_e2774580e55a56b19269179856a" PRIMARY KEY ("thread_id", "user_id")
+    )`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_64a23c458a6f7966431daacf65" ON "thread_members"  ("unread_since") WHERE unread_since IS NOT NULL AND NOT is_email_queued`,
+    );
+    await queryRunner.query(
+      `CREATE INDEX "IDX_83b5ec1b5d82ab3686950e6128" ON "thread_members"  ("user_id") WHERE unread_since IS NOT NULL`,
+    );
+    await queryRunner.query(
+      `CREATE INDEX "IDX_ecba782a6677281bed8f19cfc4" ON "thread_members"  ("user_id", "last_message_at", "thread_id")`,
+    );
+    await queryRunner.query(`CREATE TABLE "network_posts" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "author_id" uuid NOT NULL,
+      "workspace_id" uuid NOT NULL,
+      "text" text NOT NULL,
+      "is_hidden" boolean NOT NULL DEFAULT false,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_20217715cfbfb00b83e26aff071" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_2fb2207064f7eef1f7158bbef6" ON "network_posts"  ("author_id")`);
+    await queryRunner.query(`CREATE INDEX "IDX_37d999f675a489b7e1a870c209" ON "network_posts"  ("workspace_id")`);
+    await queryRunner.query(`CREATE INDEX "IDX_c7b8e73d68f732e4d38a57c01e" ON "network_posts"  ("created_at", "id")`);
     await queryRunner.query(
       `CREATE TYPE "public"."reports_target_type_enum" AS ENUM('post', 'room', 'message', 'user', 'assistant_answer', 'question')`,
     );
@@ -408,6 +463,30 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       `ALTER TABLE "memberships" ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
+      `ALTER TABLE "threads" ADD CONSTRAINT "FK_5dc9fecca4e2b8d31642000d03f" FOREIGN KEY ("first_user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "threads" ADD CONSTRAINT "FK_38e1c99a3d9fcdf2808c93b2ff2" FOREIGN KEY ("second_user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "messages" ADD CONSTRAINT "FK_bb3af7f695d50083e6523290d41" FOREIGN KEY ("thread_id") REFERENCES "threads"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "messages" ADD CONSTRAINT "FK_22133395bd13b970ccd0c34ab22" FOREIGN KEY ("sender_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "thread_members" ADD CONSTRAINT "FK_33943cc5429c74f55f06b42eea2" FOREIGN KEY ("thread_id") REFERENCES "threads"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "thread_members" ADD CONSTRAINT "FK_c8b35f932d7abdf92351b041b55" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "network_posts" ADD CONSTRAINT "FK_2fb2207064f7eef1f7158bbef62" FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "network_posts" ADD CONSTRAINT "FK_37d999f675a489b7e1a870c2097" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
       `ALTER TABLE "reports" ADD CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead" FOREIGN KEY ("reporter_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
@@ -430,6 +509,14 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_3abfd40996946f66e4e4f8cb706"`);
     await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_af66c04d96c3fd3ba7612fdf5e9"`);
     await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead"`);
+    await queryRunner.query(`ALTER TABLE "network_posts" DROP CONSTRAINT "FK_37d999f675a489b7e1a870c2097"`);
+    await queryRunner.query(`ALTER TABLE "network_posts" DROP CONSTRAINT "FK_2fb2207064f7eef1f7158bbef62"`);
+    await queryRunner.query(`ALTER TABLE "thread_members" DROP CONSTRAINT "FK_c8b35f932d7abdf92351b041b55"`);
+    await queryRunner.query(`ALTER TABLE "thread_members" DROP CONSTRAINT "FK_33943cc5429c74f55f06b42eea2"`);
+    await queryRunner.query(`ALTER TABLE "messages" DROP CONSTRAINT "FK_22133395bd13b970ccd0c34ab22"`);
+    await queryRunner.query(`ALTER TABLE "messages" DROP CONSTRAINT "FK_bb3af7f695d50083e6523290d41"`);
+    await queryRunner.query(`ALTER TABLE "threads" DROP CONSTRAINT "FK_38e1c99a3d9fcdf2808c93b2ff2"`);
+    await queryRunner.query(`ALTER TABLE "threads" DROP CONSTRAINT "FK_5dc9fecca4e2b8d31642000d03f"`);
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"`);
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_9b76ecf1dda18a6adec17fe71c4"`);
     await queryRunner.query(`ALTER TABLE "workspaces" DROP CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea"`);
@@ -464,6 +551,18 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TYPE "public"."reports_status_enum"`);
     await queryRunner.query(`DROP TYPE "public"."reports_reason_enum"`);
     await queryRunner.query(`DROP TYPE "public"."reports_target_type_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_c7b8e73d68f732e4d38a57c01e"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_37d999f675a489b7e1a870c209"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_2fb2207064f7eef1f7158bbef6"`);
+    await queryRunner.query(`DROP TABLE "network_posts"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_ecba782a6677281bed8f19cfc4"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_83b5ec1b5d82ab3686950e6128"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_64a23c458a6f7966431daacf65"`);
+    await queryRunner.query(`DROP TABLE "thread_members"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_22133395bd13b970ccd0c34ab2"`);
+    await queryRunner.query(`DROP TABLE "messages"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_38e1c99a3d9fcdf2808c93b2ff"`);
+    await queryRunner.query(`DROP TABLE "threads"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_41c05ab184052e20a218c45b23"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_a41ecb9a996cb126eff0c3183b"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_c90a4c13476dc3267e6dd17461"`);

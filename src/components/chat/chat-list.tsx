@@ -1,0 +1,60 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GUTTER } from '@/constants/theme';
+
+interface ChatListProps<Item> {
+  /** Oldest first. */
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Called near the oldest item, to load earlier ones. */
+  onStartReached?: () => void;
+  /** The list scrolls to its end when this changes to a new value, such as the id of a message being sent. */
+  scrollToEndKey?: string;
+}
+
+/**
+ * Opens at its last item and stays there as items arrive or the keyboard opens, unless the user has scrolled back. Put
+ * it in a Screen with `isResizedByKeyboard`.
+ */
+export function ChatList<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  footer,
+  onStartReached,
+  scrollToEndKey,
+}: ChatListProps<Item>) {
+  const listRef = useRef<LegendListRef>(null);
+
+  useEffect(() => {
+    if (scrollToEndKey) void listRef.current?.scrollToEnd({ animated: false });
+  }, [scrollToEndKey]);
+
+  return (
+    <LegendList
+      ref={listRef}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item }) => <View className="pb-1.5">{renderItem(item)}</View>}
+      extraData={renderItem}
+      estimatedItemSize={80}
+      recycleItems={false}
+      initialScrollAtEnd
+      maintainScrollAtEnd
+      maintainVisibleContentPosition
+      onStartReached={onStartReached}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={{ flex: 1 }}
+      contentContainerStyle={{ paddingHorizontal: GUTTER }}
+      ListHeaderComponent={<View className="gap-3 pb-2 pt-1">{header}</View>}
+      ListFooterComponent={<View className="gap-3">{footer}</View>}
+    />
+  );
+}
