@@ -1,6 +1,7 @@
 import { AuthModule } from './auth/auth.module.js';
 import { BlocksModule } from './blocks/blocks.module.js';
 import { DirectoryModule } from './directory/directory.module.js';
+import { ListingsModule } from './listings/listings.module.js';
 import { MembersModule } from './members/members.module.js';
 import { MessagesModule } from './messages/messages.module.js';
 import { NetworkModule } from './network/network.module.js';
@@ -20,6 +21,7 @@ export const AREA_MODULES = [
   SourcesModule,
   UsersModule,
   // Features
+  ListingsModule,
   MessagesModule,
   NetworkModule,
   // Workflows that span areas

@@ -2,6 +2,7 @@ import { account } from './en/account';
 import { auth } from './en/auth';
 import { claims } from './en/claims';
 import { common } from './en/common';
+import { directory } from './en/directory';
 import { home } from './en/home';
 import { messages } from './en/messages';
 import { problems } from './en/problems';
@@ -14,6 +15,7 @@ export const en = {
   auth,
   claims,
   common,
+  directory,
   home,
   messages,
   problems,

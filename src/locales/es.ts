@@ -3,6 +3,7 @@ import { account } from './es/account';
 import { auth } from './es/auth';
 import { claims } from './es/claims';
 import { common } from './es/common';
+import { directory } from './es/directory';
 import { home } from './es/home';
 import { messages } from './es/messages';
 import { problems } from './es/problems';
@@ -16,6 +17,7 @@ export const es: typeof en = {
   auth,
   claims,
   common,
+  directory,
   home,
   messages,
   problems,

@@ -7,6 +7,7 @@ import { User } from '../../src/users/user.entity.js';
 import { SEED_ACCOUNTS } from './accounts.js';
 import type { SeedContext, SeedUsers } from './seed-context.js';
 import { seedFacilities } from './seed-facilities.js';
+import { seedListings } from './seed-listings.js';
 import { seedSavedContacts } from './seed-saved-contacts.js';
 import { OTHER_OWNER_NAMES, seedWorkspaces } from './seed-workspaces.js';
 
@@ -14,6 +15,7 @@ const AREA_SEEDS: ((context: SeedContext) => Promise<void>)[] = [
   // Each area's seed builds on the context and on the seeds above it.
   seedPurchases,
   seedSavedContacts,
+  seedListings,
 ];
 
 async function seedUsers(manager: EntityManager, now: Date): Promise<SeedUsers> {

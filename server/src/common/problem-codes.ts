@@ -24,6 +24,10 @@ export const PROBLEM_CODES = [
   // Account
   'deletion_pending',
   // Directory and listings
+  'listing_access_exists',
+  'listing_access_required',
+  'too_many_listing_requests',
+  'too_many_contacts',
   // Claims and moderation
   'unreadable_photo',
   'claim_exists',

@@ -11,6 +11,8 @@ import { ProofPhoto } from '../claims/proof-photo.entity.js';
 import { Facility } from '../directory/facility.entity.js';
 import { SavedContact } from '../directory/saved-contact.entity.js';
 import { LibraryItem } from '../library/library-item.entity.js';
+import { ListingAccessRequest } from '../listings/listing-access-request.entity.js';
+import { Listing } from '../listings/listing.entity.js';
 import { Membership } from '../members/membership.entity.js';
 import { Workspace } from '../members/workspace.entity.js';
 import { Message } from '../messages/message.entity.js';
@@ -35,6 +37,8 @@ export const ENTITIES = [
   LegalParagraph,
   LegalSection,
   LibraryItem,
+  Listing,
+  ListingAccessRequest,
   LicenseCheck,
   Membership,
   ProofPhoto,

@@ -35,6 +35,10 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   getSavedContact: SIGNED_IN,
   saveContact: SIGNED_IN,
   removeSavedContact: SIGNED_IN,
+  getListingState: SIGNED_IN,
+  saveListing: SIGNED_IN,
+  deleteListing: SIGNED_IN,
+  requestListingAccess: SIGNED_IN,
   // Claims and moderation
   submitClaim: SIGNED_IN,
   listOwnClaims: SIGNED_IN,

@@ -23,6 +23,10 @@ export const problems = {
   deletion_pending: 'This account is being deleted.',
   // Account
   // Directory and listings
+  listing_access_exists: 'You already asked for access to this listing.',
+  listing_access_required: 'You need approved access to edit this listing.',
+  too_many_listing_requests: 'You have too many requests in review. Wait for a decision first.',
+  too_many_contacts: 'Your saved contacts are full. Remove one to save another.',
   // Claims and moderation
   unreadable_photo: "That photo couldn't be read. Take or choose another one.",
   claim_exists: 'You already have a claim on this facility.',

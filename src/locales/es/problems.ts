@@ -23,6 +23,10 @@ export const problems = {
   deletion_pending: 'Esta cuenta se está eliminando.',
   // Account
   // Directory and listings
+  listing_access_exists: 'Ya solicitó acceso a esta ficha.',
+  listing_access_required: 'Necesita un acceso aprobado para editar esta ficha.',
+  too_many_listing_requests: 'Tiene demasiadas solicitudes en revisión. Espere una decisión.',
+  too_many_contacts: 'Su lista de contactos está llena. Quite uno para guardar otro.',
   // Claims and moderation
   unreadable_photo: 'No se pudo leer esa foto. Tome o elija otra.',
   claim_exists: 'Ya tiene un reclamo de este centro.',

@@ -213,6 +213,41 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "effective_on" date,
       CONSTRAINT "PK_373853d99451df2762ce3a102c2" PRIMARY KEY ("id")
     )`);
+    await queryRunner.query(
+      `CREATE TYPE "public"."listing_access_requests_status_enum" AS ENUM('pending', 'approved', 'rejected', 'revoked')`,
+    );
+    await queryRunner.query(`CREATE TABLE "listing_access_requests" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "facility_id" uuid NOT NULL,
+      "user_id" uuid NOT NULL,
+      "note" text NOT NULL,
+      "status" "public"."listing_access_requests_status_enum" NOT NULL,
+      "rejection_reason" text,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      "reviewed_at" TIMESTAMP(3) WITH TIME ZONE,
+      CONSTRAINT "PK_8617f227b339acf5dd8eb80810f" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_6a8591904f52a60925930dfbb7" ON "listing_access_requests"  ("created_at", "id") WHERE status = 'pending'`,
+    );
+    await queryRunner.query(
+      `CREATE INDEX "IDX_119a9b80beaeb34b16c9077997" ON "listing_access_requests"  ("user_id", "facility_id", "created_at")`,
+    );
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_f0d21b97ac1b7c9390253777c3" ON "listing_access_requests"  ("facility_id", "user_id") WHERE status IN ('pending', 'approved')`,
+    );
+    await queryRunner.query(`CREATE TABLE "listings" (
+      "facility_id" uuid NOT NULL,
+      "access_request_id" uuid NOT NULL,
+      "description" text NOT NULL,
+      "phone" text,
+      "website" text,
+      "languages" text array NOT NULL,
+      "payment_types" text array NOT NULL,
+      "updated_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_257437b47fa1afe9bd066c296aa" PRIMARY KEY ("facility_id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_69d66ba91f18b3d506b1349603" ON "listings"  ("access_request_id")`);
     await queryRunner.query(`CREATE TABLE "workspaces" (
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
       "facility_id" uuid NOT NULL,
@@ -454,6 +489,18 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       `ALTER TABLE "saved_contacts" ADD CONSTRAINT "FK_3511cc295e4f3ace351fbccaaea" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
+      `ALTER TABLE "listing_access_requests" ADD CONSTRAINT "FK_0b9d30b0f5d149d3a49f5cf1d25" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "listing_access_requests" ADD CONSTRAINT "FK_049c73947be3bad57abc356a1b9" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "listings" ADD CONSTRAINT "FK_257437b47fa1afe9bd066c296aa" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "listings" ADD CONSTRAINT "FK_69d66ba91f18b3d506b13496038" FOREIGN KEY ("access_request_id") REFERENCES "listing_access_requests"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
       `ALTER TABLE "workspaces" ADD CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
@@ -520,6 +567,10 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"`);
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_9b76ecf1dda18a6adec17fe71c4"`);
     await queryRunner.query(`ALTER TABLE "workspaces" DROP CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea"`);
+    await queryRunner.query(`ALTER TABLE "listings" DROP CONSTRAINT "FK_69d66ba91f18b3d506b13496038"`);
+    await queryRunner.query(`ALTER TABLE "listings" DROP CONSTRAINT "FK_257437b47fa1afe9bd066c296aa"`);
+    await queryRunner.query(`ALTER TABLE "listing_access_requests" DROP CONSTRAINT "FK_049c73947be3bad57abc356a1b9"`);
+    await queryRunner.query(`ALTER TABLE "listing_access_requests" DROP CONSTRAINT "FK_0b9d30b0f5d149d3a49f5cf1d25"`);
     await queryRunner.query(`ALTER TABLE "saved_contacts" DROP CONSTRAINT "FK_3511cc295e4f3ace351fbccaaea"`);
     await queryRunner.query(`ALTER TABLE "saved_contacts" DROP CONSTRAINT "FK_248db49c85a1bbbaf1c0e4d84c2"`);
     await queryRunner.query(`ALTER TABLE "proof_photos" DROP CONSTRAINT "FK_62aecd85ae9a9a5b5cd055dabea"`);
@@ -573,6 +624,13 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TYPE "public"."memberships_role_enum"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_5fbb192b3f1809bf5ba133030d"`);
     await queryRunner.query(`DROP TABLE "workspaces"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_69d66ba91f18b3d506b1349603"`);
+    await queryRunner.query(`DROP TABLE "listings"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_f0d21b97ac1b7c9390253777c3"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_119a9b80beaeb34b16c9077997"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_6a8591904f52a60925930dfbb7"`);
+    await queryRunner.query(`DROP TABLE "listing_access_requests"`);
+    await queryRunner.query(`DROP TYPE "public"."listing_access_requests_status_enum"`);
     await queryRunner.query(`DROP TABLE "library_items"`);
     await queryRunner.query(`DROP TYPE "public"."library_items_tier_enum"`);
     await queryRunner.query(`DROP TYPE "public"."library_items_section_enum"`);
