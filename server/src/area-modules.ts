@@ -9,6 +9,7 @@ import { ReportSubmissionModule } from './moderation/report-submission.module.js
 import { ClaimsModule } from './claims/claims.module.js';
 import { OwnershipModule } from './ownership/ownership.module.js';
 import { SourcesModule } from './sources/sources.module.js';
+import { StaffTrainingModule } from './training/staff-training.module.js';
 import { UsersModule } from './users/users.module.js';
 
 export const AREA_MODULES = [
@@ -24,6 +25,7 @@ export const AREA_MODULES = [
   ListingsModule,
   MessagesModule,
   NetworkModule,
+  StaffTrainingModule,
   // Workflows that span areas
   ReportSubmissionModule,
   OwnershipModule,

@@ -9,6 +9,7 @@ import type { SeedContext, SeedUsers } from './seed-context.js';
 import { seedFacilities } from './seed-facilities.js';
 import { seedListings } from './seed-listings.js';
 import { seedSavedContacts } from './seed-saved-contacts.js';
+import { seedTraining } from './seed-training.js';
 import { OTHER_OWNER_NAMES, seedWorkspaces } from './seed-workspaces.js';
 
 const AREA_SEEDS: ((context: SeedContext) => Promise<void>)[] = [
@@ -16,6 +17,7 @@ const AREA_SEEDS: ((context: SeedContext) => Promise<void>)[] = [
   seedPurchases,
   seedSavedContacts,
   seedListings,
+  seedTraining,
 ];
 
 async function seedUsers(manager: EntityManager, now: Date): Promise<SeedUsers> {

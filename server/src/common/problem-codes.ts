@@ -42,6 +42,14 @@ export const PROBLEM_CODES = [
   'license_not_verifiable',
   'action_not_applicable',
   // Members
+  'already_member',
+  'already_invited',
+  'invite_not_pending',
+  'invite_sent_recently',
+  'resend_limit_reached',
+  'too_many_invites',
+  'member_limit_reached',
+  'owner_cannot_leave',
   // Rooms
   // Network and messages
   'recipient_unavailable',
@@ -50,6 +58,11 @@ export const PROBLEM_CODES = [
   'own_account',
   // Library and sources
   // Training
+  'module_not_published',
+  'assignee_not_member',
+  'already_assigned',
+  'assignment_complete',
+  'due_date_out_of_range',
   // Study
   // Assistant
 ] as const;

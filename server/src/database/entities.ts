@@ -25,17 +25,21 @@ import { LegalParagraph } from '../sources/legal-paragraph.entity.js';
 import { LegalSection } from '../sources/legal-section.entity.js';
 import { Question } from '../study/question.entity.js';
 import { Recording } from '../study/recording.entity.js';
+import { Assignment } from '../training/assignment.entity.js';
+import { LessonCompletion } from '../training/lesson-completion.entity.js';
 import { TrainingModule } from '../training/training-module.entity.js';
 import { Purchase } from '../users/purchase.entity.js';
 import { User } from '../users/user.entity.js';
 
 export const ENTITIES = [
+  Assignment,
   Block,
   Claim,
   DraftTemplate,
   Facility,
   LegalParagraph,
   LegalSection,
+  LessonCompletion,
   LibraryItem,
   Listing,
   ListingAccessRequest,

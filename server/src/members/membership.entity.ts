@@ -1,4 +1,5 @@
 import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn, type Relation } from 'typeorm';
+import { LANGUAGES, type Language } from '../common/schemas.js';
 import { TimestampColumn } from '../database/timestamp-column.js';
 import { User } from '../users/user.entity.js';
 import { Workspace } from './workspace.entity.js';
@@ -39,6 +40,16 @@ export class Membership {
   /** Null for an owner who came in through a claim. */
   @Column('text', { nullable: true })
   invitedEmail!: string | null;
+
+  /** The language of the invite e-mail, for an address without an account. */
+  @Column('enum', { enum: LANGUAGES, default: 'en' })
+  inviteLanguage!: Language;
+
+  @Column('int', { default: 0 })
+  resendCount!: number;
+
+  @TimestampColumn({ nullable: true })
+  resentAt!: Date | null;
 
   @TimestampColumn()
   createdAt!: Date;

@@ -48,6 +48,12 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   transferOwnership: ['owner'],
   // Members
   listOwnMemberships: SIGNED_IN,
+  listMembers: ['owner', 'manager'],
+  revokeMember: ['owner'],
+  leaveWorkspace: ['owner', 'manager', 'staff'],
+  inviteMember: ['owner', 'manager'],
+  resendInvite: ['owner', 'manager'],
+  cancelInvite: ['owner', 'manager'],
   // Rooms
   // Network and messages
   listNetworkPosts: SIGNED_IN,
@@ -70,6 +76,15 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   getLegalSection: SIGNED_IN,
   // Library and attention
   // Training
+  listTrainingModules: ['owner', 'manager'],
+  countAssignments: ['owner', 'manager'],
+  listAssignments: ['owner', 'manager'],
+  assignModule: ['owner', 'manager'],
+  getAssignment: ['owner', 'manager'],
+  changeAssignmentDueDate: ['owner', 'manager'],
+  removeAssignment: ['owner', 'manager'],
+  getOwnTraining: SIGNED_IN,
+  completeLesson: ['owner', 'manager', 'staff'],
   // Study
   // Assistant
 };

@@ -41,6 +41,14 @@ export const problems = {
   license_not_verifiable: 'A date can be verified only while the state lists the license as active.',
   action_not_applicable: "That action doesn't apply to this report.",
   // Members
+  already_member: 'This person is already a member of this facility.',
+  already_invited: 'This address already has an invite. You can resend it from Members.',
+  invite_not_pending: 'This invite was already accepted or cancelled.',
+  invite_sent_recently: 'This invite just went out. Wait 10 minutes before you resend it.',
+  resend_limit_reached: 'This invite was resent 5 times. Check that the address is right.',
+  too_many_invites: 'A facility can send 50 invites a day. Try again tomorrow.',
+  member_limit_reached: 'A facility can have 500 members and invites. Remove some first.',
+  owner_cannot_leave: 'Transfer ownership before you leave this facility.',
   // Rooms
   // Network and messages
   recipient_unavailable: "Messages aren't available here. Try calling the facility.",
@@ -49,6 +57,11 @@ export const problems = {
   own_account: "You can't block or report yourself.",
   // Library and sources
   // Training
+  module_not_published: 'This module can no longer be assigned. Choose another.',
+  assignee_not_member: 'Someone you chose is no longer a member. Choose again.',
+  already_assigned: 'Everyone you chose is already working on this module.',
+  assignment_complete: 'This training is complete, so it stays in the record as it is.',
+  due_date_out_of_range: 'Choose a date from today to two years ahead.',
   // Study
   // Assistant
 };

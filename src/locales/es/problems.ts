@@ -41,6 +41,14 @@ export const problems = {
   license_not_verifiable: 'Solo se puede verificar una fecha mientras el estado indique que la licencia está activa.',
   action_not_applicable: 'Esa acción no se aplica a este reporte.',
   // Members
+  already_member: 'Esta persona ya es miembro de este centro.',
+  already_invited: 'Esta dirección ya tiene una invitación. Puede reenviarla desde Miembros.',
+  invite_not_pending: 'Esta invitación ya fue aceptada o cancelada.',
+  invite_sent_recently: 'La invitación se acaba de enviar. Espere 10 minutos para reenviarla.',
+  resend_limit_reached: 'Esta invitación ya se reenvió 5 veces. Revise que la dirección sea correcta.',
+  too_many_invites: 'Un centro puede enviar 50 invitaciones al día. Inténtelo mañana.',
+  member_limit_reached: 'Un centro puede tener 500 miembros e invitaciones. Quite algunos primero.',
+  owner_cannot_leave: 'Transfiera la propiedad antes de salir de este centro.',
   // Rooms
   // Network and messages
   recipient_unavailable: 'Aquí no se pueden enviar mensajes. Pruebe a llamar al centro.',
@@ -49,6 +57,11 @@ export const problems = {
   own_account: 'No puede bloquear ni reportar su propia cuenta.',
   // Library and sources
   // Training
+  module_not_published: 'Este módulo ya no se puede asignar. Elija otro.',
+  assignee_not_member: 'Una de las personas elegidas ya no es miembro. Elija de nuevo.',
+  already_assigned: 'Todas las personas elegidas ya tienen este módulo pendiente.',
+  assignment_complete: 'Esta capacitación ya se completó y queda así en el registro.',
+  due_date_out_of_range: 'Elija una fecha entre hoy y dentro de dos años.',
   // Study
   // Assistant
 };

@@ -260,6 +260,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     );
     await queryRunner.query(`CREATE TYPE "public"."memberships_role_enum" AS ENUM('owner', 'manager', 'staff')`);
     await queryRunner.query(`CREATE TYPE "public"."memberships_status_enum" AS ENUM('invited', 'active', 'revoked')`);
+    await queryRunner.query(`CREATE TYPE "public"."memberships_invite_language_enum" AS ENUM('en', 'es')`);
     await queryRunner.query(`CREATE TABLE "memberships" (
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
       "workspace_id" uuid NOT NULL,
@@ -267,6 +268,9 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "role" "public"."memberships_role_enum" NOT NULL,
       "status" "public"."memberships_status_enum" NOT NULL,
       "invited_email" text,
+      "invite_language" "public"."memberships_invite_language_enum" NOT NULL DEFAULT 'en',
+      "resend_count" integer NOT NULL DEFAULT '0',
+      "resent_at" TIMESTAMP(3) WITH TIME ZONE,
       "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
       CONSTRAINT "PK_25d28bd932097a9e90495ede7b4" PRIMARY KEY ("id")
     )`);
@@ -451,6 +455,34 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "lessons" jsonb NOT NULL,
       CONSTRAINT "PK_eb8283e63be7f65abc59c5d96a3" PRIMARY KEY ("id")
     )`);
+    await queryRunner.query(`CREATE TABLE "assignments" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "request_id" uuid NOT NULL,
+      "workspace_id" uuid NOT NULL,
+      "module_id" text NOT NULL,
+      "user_id" uuid,
+      "due_date" date NOT NULL,
+      "assigned_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      "completed_at" TIMESTAMP(3) WITH TIME ZONE,
+      CONSTRAINT "PK_c54ca359535e0012b04dcbd80ee" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_3e96b2dc80534b727b58b87b85" ON "assignments"  ("user_id")`);
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_d6d00c41880fbc1568da9be9aa" ON "assignments"  ("request_id", "workspace_id", "module_id", "user_id")`,
+    );
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_7c874310f7ddec817c2f5068d5" ON "assignments"  ("workspace_id", "user_id", "module_id") WHERE completed_at IS NULL`,
+    );
+    await queryRunner.query(
+      `CREATE INDEX "IDX_30c77cf363aacfe88063050b7d" ON "assignments"  ("workspace_id", "due_date", "module_id", "id")`,
+    );
+    await queryRunner.query(`CREATE TABLE "lesson_completions" (
+      "assignment_id" uuid NOT NULL,
+      "lesson_id" text NOT NULL,
+      "lesson_title" jsonb NOT NULL,
+      "completed_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_a5b15af76b99bf6f570e85e4a68" PRIMARY KEY ("assignment_id", "lesson_id")
+    )`);
     await queryRunner.query(`CREATE TYPE "public"."purchases_status_enum" AS ENUM('paid', 'cancelled', 'refunded')`);
     await queryRunner.query(`CREATE TABLE "purchases" (
       "email_hash" text NOT NULL,
@@ -548,9 +580,25 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(
       `ALTER TABLE "legal_paragraphs" ADD CONSTRAINT "FK_8bc5e7cf7fcbef6b28598c9ffa0" FOREIGN KEY ("section_citation") REFERENCES "legal_sections"("citation") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
+    await queryRunner.query(
+      `ALTER TABLE "assignments" ADD CONSTRAINT "FK_8ab17ce9ce965517f7200d83c98" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "assignments" ADD CONSTRAINT "FK_a27b75778c882eb47f906832a09" FOREIGN KEY ("module_id") REFERENCES "training_modules"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "assignments" ADD CONSTRAINT "FK_3e96b2dc80534b727b58b87b85f" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "lesson_completions" ADD CONSTRAINT "FK_fadb234fcb6b4dd10b3dfea8dc5" FOREIGN KEY ("assignment_id") REFERENCES "assignments"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`ALTER TABLE "lesson_completions" DROP CONSTRAINT "FK_fadb234fcb6b4dd10b3dfea8dc5"`);
+    await queryRunner.query(`ALTER TABLE "assignments" DROP CONSTRAINT "FK_3e96b2dc80534b727b58b87b85f"`);
+    await queryRunner.query(`ALTER TABLE "assignments" DROP CONSTRAINT "FK_a27b75778c882eb47f906832a09"`);
+    await queryRunner.query(`ALTER TABLE "assignments" DROP CONSTRAINT "FK_8ab17ce9ce965517f7200d83c98"`);
     await queryRunner.query(`ALTER TABLE "legal_paragraphs" DROP CONSTRAINT "FK_8bc5e7cf7fcbef6b28598c9ffa0"`);
     await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_8b4ceaae93d15034c3a27996dfe"`);
     await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_3abfd40996946f66e4e4f8cb706"`);
@@ -583,6 +631,12 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"`);
     await queryRunner.query(`DROP TABLE "purchases"`);
     await queryRunner.query(`DROP TYPE "public"."purchases_status_enum"`);
+    await queryRunner.query(`DROP TABLE "lesson_completions"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_30c77cf363aacfe88063050b7d"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_7c874310f7ddec817c2f5068d5"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_d6d00c41880fbc1568da9be9aa"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_3e96b2dc80534b727b58b87b85"`);
+    await queryRunner.query(`DROP TABLE "assignments"`);
     await queryRunner.query(`DROP TABLE "training_modules"`);
     await queryRunner.query(`DROP TYPE "public"."training_modules_status_enum"`);
     await queryRunner.query(`DROP TABLE "recordings"`);
@@ -620,6 +674,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_9b76ecf1dda18a6adec17fe71c"`);
     await queryRunner.query(`DROP TABLE "memberships"`);
+    await queryRunner.query(`DROP TYPE "public"."memberships_invite_language_enum"`);
     await queryRunner.query(`DROP TYPE "public"."memberships_status_enum"`);
     await queryRunner.query(`DROP TYPE "public"."memberships_role_enum"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_5fbb192b3f1809bf5ba133030d"`);

@@ -5,6 +5,7 @@ import { LibraryItem } from '../../library/library-item.entity.js';
 import { loadCitedTexts } from '../../sources/cited-text.js';
 import { Question } from '../../study/question.entity.js';
 import { Recording } from '../../study/recording.entity.js';
+import { completeFinishedAssignments } from '../../training/complete-assignments.js';
 import { TrainingModule } from '../../training/training-module.entity.js';
 import type { ImportProblem, ImportSummary } from '../import-summary.js';
 import { findLawAsOf } from '../law/import-law.js';
@@ -51,6 +52,7 @@ export async function importContent(
     await writeContentRows(manager, DraftTemplate, content.draftTemplates, now),
   ];
   await rebuildSearchIndex(manager);
+  await completeFinishedAssignments(manager);
   const sumCounts = (key: Exclude<keyof ImportSummary, 'problems'>) =>
     summaries.reduce((total, summary) => total + summary[key], 0);
   const unresolvedCitations = await listUnresolvedCitations(manager);

@@ -1,0 +1,46 @@
+import { Injectable } from '@nestjs/common';
+import { EntityManager, In } from 'typeorm';
+import { ConflictError, NotFoundError } from '../common/api-error.js';
+import { INVITABLE_ROLES } from './invitable-roles.js';
+import type { MemberList } from './members.schemas.js';
+import { Membership } from './membership.entity.js';
+import { lockWorkspaceAs } from './workspace-lock.js';
+
+@Injectable()
+export class MembersService {
+  constructor(private readonly manager: EntityManager) {}
+
+  /** Not paged: InvitesService caps the size of a workspace. */
+  async listMembers({ workspaceId, role: actorRole }: Membership): Promise<MemberList> {
+    const invitableRoles = INVITABLE_ROLES[actorRole];
+    const memberships = await this.manager.find(Membership, {
+      where: [
+        { workspaceId, status: 'active' },
+        { workspaceId, status: 'invited', role: In(invitableRoles) },
+      ],
+      relations: { user: true },
+      order: { role: 'ASC', user: { displayName: 'ASC' }, invitedEmail: 'ASC' },
+    });
+    return {
+      members: memberships.flatMap(({ id, user, role }) => (user ? [{ id, user, role }] : [])),
+      invites: memberships.flatMap(({ id, status, invitedEmail, role, resentAt, createdAt }) =>
+        status === 'invited' && invitedEmail
+          ? [{ id, email: invitedEmail, role, sentAt: (resentAt ?? createdAt).toISOString() }]
+          : [],
+      ),
+      invitableRoles,
+    };
+  }
+
+  async revokeMember(actor: Membership, membershipId: string): Promise<void> {
+    await this.manager.transaction(async (manager) => {
+      await lockWorkspaceAs(manager, actor);
+      const membership = await manager.findOneBy(Membership, { id: membershipId, workspaceId: actor.workspaceId });
+      if (!membership) throw new NotFoundError('Membership', membershipId);
+      if (membership.role === 'owner' && membership.status === 'active') {
+        throw new ConflictError('owner_cannot_leave', 'The owner must transfer ownership first');
+      }
+      await manager.update(Membership, { id: membershipId }, { status: 'revoked' });
+    });
+  }
+}
