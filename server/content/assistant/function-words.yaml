@@ -32,8 +32,10 @@ weakWords: >-
   require required requirement requirements requires right rule rules run said same say says see send show soon start
   still take takes taking tell thing things time times today told tomorrow tonight try two use used using want wants
   way without work yesterday
+  anyway approximately ask asking assisted brand covered covers currently enough explain guy hear heard idea living lately
+  little man maybe morning pretty quick recently regarding seem seems sure think trying understand wondering woman
   casa dar darle dice dicen días doy florida ley necesita necesitan necesitamos necesito obligatorio pasa permite
-  permitido piden poner ponerle requisitos señor señora tiempo usar
+  permitido piden poner ponerle requisitos señor señora tiempo usar viene vienen saber sabe cierto verdad realmente exactamente ayer hoy mañana
 
 # A short question that opens with one of these phrases, or contains one of these words, continues the previous one.
 followUpOpeners: and, also, but, or, so, then, even, same, what about, how about, what if, what else, for, y, pero, también, entonces, qué tal, para

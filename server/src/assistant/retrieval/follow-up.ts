@@ -1,4 +1,5 @@
-import type { AnalyzedQuestion, Concept } from './question-analyzer.js';
+import type { Concept } from './concept.js';
+import type { AnalyzedQuestion } from './question-analyzer.js';
 
 /** The number of previous questions through which a chain of follow-ups reaches its topic. */
 export const MAX_CONTEXT_QUESTION_COUNT = 3;
@@ -13,7 +14,7 @@ export interface ResolvedQuestion extends Pick<AnalyzedQuestion, 'concepts' | 'i
 
 export function isFollowUp({ concepts, hasBackReference }: AnalyzedQuestion): boolean {
   const totalWeight = concepts.reduce((sum, { weight }) => sum + weight, 0);
-  const hasOnlyWeakWords = concepts.every(({ weight }) => weight < 1);
+  const hasOnlyWeakWords = concepts.length > 0 && concepts.every(({ isWeak }) => isWeak);
   return hasOnlyWeakWords || (hasBackReference && totalWeight <= MAX_FOLLOW_UP_WEIGHT);
 }
 

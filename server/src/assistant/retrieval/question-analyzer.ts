@@ -1,5 +1,6 @@
 import type { EntityManager } from 'typeorm';
 import type { Language } from '../../common/schemas.js';
+import type { Concept } from './concept.js';
 import { Glossary } from './glossary.js';
 import { isOutOfScope } from './scope.js';
 import { findCorrections } from './spelling.js';
@@ -8,15 +9,6 @@ import { readVocabulary, type Vocabulary } from './vocabulary.js';
 
 const MAX_WORD_COUNT = 150;
 const WEAK_WORD_WEIGHT = 0.4;
-
-/** A word or glossary phrase of a question. A document matches it through the best one of its terms. */
-export interface Concept {
-  /** The terms of the words as typed. */
-  typedTerms: string[];
-  /** The terms that the glossary gives for them. */
-  expandedTerms: string[];
-  weight: number;
-}
 
 export interface AnalyzedQuestion {
   concepts: Concept[];
@@ -41,7 +33,13 @@ export class QuestionAnalyzer {
     private readonly glossaryStemmers: Stemmers,
   ) {
     const { en, es } = vocabulary.glossaries;
-    this.glossaries = { en: new Glossary(en, glossaryStemmers.en), es: new Glossary(es, glossaryStemmers.es) };
+    const englishGlossary = new Glossary(en, glossaryStemmers.en);
+    const expandTranslation = (words: string[]) => {
+      const match = englishGlossary.matchPrefix(words, glossaryStemmers.en);
+      return match?.wordCount === words.length ? [words, ...match.expansions] : [words];
+    };
+    const spanishEntries = es.map((entry) => ({ ...entry, expansions: entry.expansions.flatMap(expandTranslation) }));
+    this.glossaries = { en: englishGlossary, es: new Glossary(spanishEntries, glossaryStemmers.es) };
   }
 
   static async create(manager: EntityManager): Promise<QuestionAnalyzer> {
@@ -112,12 +110,14 @@ export class QuestionAnalyzer {
       const phrase = remainingWords.slice(0, match?.wordCount ?? 1);
       index += phrase.length;
       if (phrase.length === 1 && phrase.every((word) => this.isStopWord(word, languages))) continue;
+      const isWeak = this.vocabulary.weakWords.has(phrase.join(' '));
       concepts.push({
         typedTerms: this.listPhraseTerms(phrase, stemmers.en),
         expandedTerms: (match?.expansions ?? []).flatMap((expansion) =>
           this.listPhraseTerms(expansion, this.glossaryStemmers.en),
         ),
-        weight: phrase.every((word) => this.vocabulary.weakWords.has(word)) ? WEAK_WORD_WEIGHT : 1,
+        weight: isWeak ? WEAK_WORD_WEIGHT : 1,
+        isWeak,
       });
     }
     return concepts;

@@ -5,7 +5,8 @@ import { DOCUMENT_KINDS, type DocumentKind } from './search-document.entity.js';
 /** The share that the best document of each kind has in a section's score. */
 const KIND_WEIGHTS: Record<DocumentKind, number> = {
   passage: 1,
-  section: 0.6,
+  section: 0.8,
+  topic: 0.8,
   library: 0.5,
   question: 0.4,
   lesson: 0.1,
@@ -49,7 +50,7 @@ function groupBySection(documents: ScoredDocument[]): Map<string, ScoredDocument
 
 /** Returns the citation that the documents of one section support most. */
 function selectPinpoint(section: string, documents: ScoredDocument[]): string {
-  const pinpointDocuments = documents.filter(({ kind }) => kind !== 'section');
+  const pinpointDocuments = documents.filter(({ kind }) => kind !== 'section' && kind !== 'topic');
   const candidates = [...new Set(pinpointDocuments.flatMap(({ citations }) => citations))].map((citation) => {
     // Content that cites a paragraph also supports those nested in it.
     const supportingDocuments = pinpointDocuments.filter(({ kind, citations }) =>
@@ -60,8 +61,7 @@ function selectPinpoint(section: string, documents: ScoredDocument[]): string {
   return candidates.toSorted((first, second) => second.score - first.score)[0]?.citation ?? section;
 }
 
-/** Returns the best paragraph of each of the best sections, best first. */
-export function rankPassages(documents: ScoredDocument[]): Passage[] {
+function rankSections(documents: ScoredDocument[]): Passage[] {
   const sections = [...groupBySection(documents)]
     .map(([section, sectionDocuments]) => ({ section, sectionDocuments, score: sumBestScores(sectionDocuments) }))
     .toSorted((first, second) => second.score - first.score)
@@ -70,4 +70,18 @@ export function rankPassages(documents: ScoredDocument[]): Passage[] {
   return sections
     .filter(({ score }) => score >= minScore)
     .map(({ section, sectionDocuments, score }) => ({ citation: selectPinpoint(section, sectionDocuments), score }));
+}
+
+/** Returns `typedCitations`, then the best paragraph of each of the best other sections. */
+export function rankPassages(documents: ScoredDocument[], typedCitations: string[]): Passage[] {
+  const rankedPassages = rankSections(documents);
+  const typedPassages = typedCitations.map((typedCitation) => ({
+    // The question's other words narrow a typed section to one of its paragraphs.
+    citation:
+      rankedPassages.find(({ citation }) => getSectionCitation(citation) === typedCitation)?.citation ?? typedCitation,
+    score: rankedPassages[0]?.score ?? 1,
+  }));
+  const typedSections = new Set(typedCitations.map(getSectionCitation));
+  const otherPassages = rankedPassages.filter(({ citation }) => !typedSections.has(getSectionCitation(citation)));
+  return [...typedPassages, ...otherPassages].slice(0, MAX_PASSAGE_COUNT);
 }

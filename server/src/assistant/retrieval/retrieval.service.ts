@@ -1,13 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, In } from 'typeorm';
 import { LibraryItem, type AccessTier } from '../../library/library-item.entity.js';
+import { computeConfidence, MIN_CONFIDENCE } from './confidence.js';
 import { isFollowUp, MAX_CONTEXT_QUESTION_COUNT, resolveQuestion, type ResolvedQuestion } from './follow-up.js';
 import { QuestionAnalyzer } from './question-analyzer.js';
 import { getSectionCitation, rankPassages, type Passage } from './rank-passages.js';
 import { scoreDocuments, type ScoredDocument } from './score-documents.js';
+import { findTypedCitations, removeTypedCitations } from './typed-citations.js';
 
 const MAX_GUIDANCE_COUNT = 2;
-const MIN_GUIDANCE_SHARE_OF_BEST_SCORE = 0.7;
+const MIN_GUIDANCE_SHARE_OF_BEST_SCORE = 0.65;
 
 export interface RetrievalRequest {
   question: string;
@@ -32,26 +34,36 @@ export class RetrievalService {
 
   constructor(private readonly dataSource: DataSource) {}
 
-  async findPassages(request: RetrievalRequest): Promise<RetrievalResult> {
-    const { concepts, contextConcepts, isOutOfScope } = await this.analyzeRequest(request);
-    if (isOutOfScope) return { passages: [], guidance: [] };
-    const documents = await scoreDocuments(
-      this.dataSource.manager,
-      [...concepts, ...contextConcepts],
-      request.readableTiers,
-    );
-    const passages = rankPassages(documents);
+  async findPassages({ question, previousQuestions, readableTiers }: RetrievalRequest): Promise<RetrievalResult> {
+    const typedCitations = await findTypedCitations(this.dataSource.manager, question);
+    const resolvedQuestion = await this.analyzeInContext(question, typedCitations.length > 0 ? [] : previousQuestions);
+    if (resolvedQuestion.isOutOfScope) return { passages: [], guidance: [] };
+    const documents = await this.findDocuments(resolvedQuestion, readableTiers);
+    const passages = rankPassages(documents, typedCitations);
     return { passages, guidance: await this.loadGuidance(documents, passages) };
   }
 
-  private async analyzeRequest({ question, previousQuestions }: RetrievalRequest): Promise<ResolvedQuestion> {
+  private async analyzeInContext(question: string, previousQuestions: string[]): Promise<ResolvedQuestion> {
     const analyzer = (this.analyzer ??= await QuestionAnalyzer.create(this.dataSource.manager));
-    const analyzedQuestion = await analyzer.analyzeQuestion(question);
+    const analyzeQuestion = (text: string) => analyzer.analyzeQuestion(removeTypedCitations(text));
+    const analyzedQuestion = await analyzeQuestion(question);
     const contextQuestions = isFollowUp(analyzedQuestion) ? previousQuestions.slice(-MAX_CONTEXT_QUESTION_COUNT) : [];
-    return resolveQuestion(
-      analyzedQuestion,
-      await Promise.all(contextQuestions.map((text) => analyzer.analyzeQuestion(text))),
+    return resolveQuestion(analyzedQuestion, await Promise.all(contextQuestions.map(analyzeQuestion)));
+  }
+
+  /** Returns the matching documents, best first, or none when they explain too little of the question. */
+  private async findDocuments(
+    { concepts, contextConcepts }: ResolvedQuestion,
+    readableTiers: AccessTier[],
+  ): Promise<ScoredDocument[]> {
+    const { manager } = this.dataSource;
+    const allConcepts = [...concepts, ...contextConcepts];
+    // A document must match a subject that the question itself names, so that context cannot answer a new topic.
+    const subjectConcepts = (concepts.every(({ isWeak }) => isWeak) ? contextConcepts : concepts).filter(
+      ({ isWeak }) => !isWeak,
     );
+    const documents = await scoreDocuments(manager, { concepts: allConcepts, subjectConcepts, readableTiers });
+    return (await computeConfidence(manager, allConcepts, documents)) >= MIN_CONFIDENCE ? documents : [];
   }
 
   /** Returns the library items that match about as well as the best document and cite a section of `passages`. */

@@ -7,6 +7,7 @@ import { filterCitedParagraphs } from '../../sources/paragraph-text.js';
 import { Question } from '../../study/question.entity.js';
 import { TrainingModule } from '../../training/training-module.entity.js';
 import type { SearchDocument } from './search-document.entity.js';
+import { readTopics } from './vocabulary.js';
 
 const MAX_HEADING_LENGTH = 200;
 
@@ -80,6 +81,21 @@ async function loadContentDocuments(manager: EntityManager): Promise<SourceDocum
   ];
 }
 
+async function readTopicDocuments(legalDocuments: SourceDocument[]): Promise<SourceDocument[]> {
+  const loadedCitations = new Set(legalDocuments.flatMap(({ citations }) => citations));
+  return Object.entries(await readTopics())
+    .filter(([citation]) => loadedCitations.has(citation))
+    .flatMap(([citation, topics]) =>
+      topics.map((body): SourceDocument => ({
+        kind: 'topic',
+        citations: [citation],
+        libraryItemId: null,
+        heading: '',
+        body,
+      })),
+    );
+}
+
 /** Drops each citation of a repealed section or a removed paragraph. One whose section is not loaded stays. */
 async function removeStaleCitations(manager: EntityManager, documents: SourceDocument[]): Promise<SourceDocument[]> {
   const citedTexts = await loadCitedTexts(
@@ -94,5 +110,6 @@ async function removeStaleCitations(manager: EntityManager, documents: SourceDoc
 
 export async function loadSourceDocuments(manager: EntityManager): Promise<SourceDocument[]> {
   const contentDocuments = await removeStaleCitations(manager, await loadContentDocuments(manager));
-  return [...(await loadLegalDocuments(manager)), ...contentDocuments];
+  const legalDocuments = await loadLegalDocuments(manager);
+  return [...legalDocuments, ...(await readTopicDocuments(legalDocuments)), ...contentDocuments];
 }

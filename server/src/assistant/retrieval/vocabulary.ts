@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { z } from 'zod';
 import { SERVER_DIRECTORY } from '../../config/server-directory.js';
 import { readYamlFile } from '../../imports/yaml-file.js';
+import { parseCitation } from '../../sources/citation.js';
 import { splitWords } from './terms.js';
 
 const VOCABULARY_DIRECTORY = join(SERVER_DIRECTORY, 'content/assistant');
@@ -30,6 +31,11 @@ const scopeRulesSchema = z.record(
   z.strictObject({ allOf: z.array(phrasesSchema).min(1), noneOf: phrasesSchema.default([]) }),
 );
 
+const topicsSchema = z.record(
+  z.string().refine((citation) => parseCitation(citation) !== null, 'Expected a citation'),
+  z.string().transform((text) => text.split(';')),
+);
+
 export type GlossaryEntry = z.infer<typeof glossarySchema>[number];
 export type FunctionWords = z.infer<typeof functionWordsSchema>;
 export type ScopeRule = z.infer<typeof scopeRulesSchema>[string];
@@ -43,6 +49,10 @@ async function readVocabularyFile<Data>(name: string, schema: z.ZodType<Data>): 
 
 export function readFunctionWords(): Promise<FunctionWords> {
   return readVocabularyFile('function-words.yaml', functionWordsSchema);
+}
+
+export function readTopics(): Promise<Record<string, string[]>> {
+  return readVocabularyFile('topics.yaml', topicsSchema);
 }
 
 export async function readVocabulary() {
