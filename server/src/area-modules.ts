@@ -8,6 +8,7 @@ import { NetworkModule } from './network/network.module.js';
 import { ReportSubmissionModule } from './moderation/report-submission.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
 import { OwnershipModule } from './ownership/ownership.module.js';
+import { RoomsModule } from './rooms/rooms.module.js';
 import { SourcesModule } from './sources/sources.module.js';
 import { StaffTrainingModule } from './training/staff-training.module.js';
 import { UsersModule } from './users/users.module.js';
@@ -26,6 +27,7 @@ export const AREA_MODULES = [
   MessagesModule,
   NetworkModule,
   StaffTrainingModule,
+  RoomsModule,
   // Workflows that span areas
   ReportSubmissionModule,
   OwnershipModule,

@@ -1,3 +1,8 @@
+import { findHealthDetails } from './sensitive-data/health-details';
+import { findBirthDates, findIdentifiers } from './sensitive-data/numbers';
+import { findResidentNames } from './sensitive-data/people';
+import { foldText, mergeSpans } from './sensitive-data/spans';
+
 export interface SensitiveMatch {
   kind: 'birthDate' | 'identifier' | 'healthDetail' | 'residentName';
   /** The matched part of the text, as typed. */
@@ -5,15 +10,14 @@ export interface SensitiveMatch {
   index: number;
 }
 
-const PATTERNS: [SensitiveMatch['kind'], RegExp][] = [
-  ['birthDate', /\b(?:dob|date of birth|born|fecha de nacimiento)\W{1,4}\d[\d/.-]{3,9}/gi],
-  ['identifier', /\b(?:(?:mrn|ssn|expediente)\W{1,4}\d{4,12}|\d{3}-\d{2}-\d{4})\b/gi],
-  ['healthDetail', /\b(?:diagnosed with|diagnosticad[oa] con) \S{1,30}/gi],
-];
-
-/** Finds what looks like a resident's private details. */
+/** Finds what looks like a resident's private details, in English or Spanish. Matches are in order and never overlap. */
 export function findSensitiveData(text: string): SensitiveMatch[] {
-  return PATTERNS.flatMap(([kind, pattern]) =>
-    Array.from(text.matchAll(pattern), (match) => ({ kind, text: match[0], index: match.index })),
-  );
+  const foldedText = foldText(text);
+  const spans = mergeSpans({
+    birthDate: findBirthDates(foldedText),
+    identifier: findIdentifiers(foldedText),
+    healthDetail: findHealthDetails(text, foldedText),
+    residentName: findResidentNames(foldedText),
+  });
+  return spans.map(({ kind, start, end }) => ({ kind, text: text.slice(start, end), index: start }));
 }

@@ -8,6 +8,7 @@ import { SEED_ACCOUNTS } from './accounts.js';
 import type { SeedContext, SeedUsers } from './seed-context.js';
 import { seedFacilities } from './seed-facilities.js';
 import { seedListings } from './seed-listings.js';
+import { seedRooms } from './seed-rooms.js';
 import { seedSavedContacts } from './seed-saved-contacts.js';
 import { seedTraining } from './seed-training.js';
 import { OTHER_OWNER_NAMES, seedWorkspaces } from './seed-workspaces.js';
@@ -15,6 +16,7 @@ import { OTHER_OWNER_NAMES, seedWorkspaces } from './seed-workspaces.js';
 const AREA_SEEDS: ((context: SeedContext) => Promise<void>)[] = [
   // Each area's seed builds on the context and on the seeds above it.
   seedPurchases,
+  seedRooms,
   seedSavedContacts,
   seedListings,
   seedTraining,

@@ -51,6 +51,12 @@ export const PROBLEM_CODES = [
   'member_limit_reached',
   'owner_cannot_leave',
   // Rooms
+  'claim_required',
+  'license_expired',
+  'license_inactive',
+  'room_post_closed',
+  'too_many_room_posts',
+  'date_too_late',
   // Network and messages
   'recipient_unavailable',
   'recipient_is_self',

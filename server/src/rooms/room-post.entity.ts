@@ -7,6 +7,7 @@ export const ROOM_TYPES = ['private', 'semi_private', 'shared'] as const;
 export const ROOM_POST_STATUSES = ['open', 'closed'] as const;
 
 @Entity('room_posts')
+@Index(['updatedAt', 'id'], { where: "status = 'open'" })
 export class RoomPost {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
@@ -52,6 +53,7 @@ export class RoomPost {
   @TimestampColumn()
   createdAt!: Date;
 
+  /** The last edit or "Still available". Closing leaves it alone. */
   @TimestampColumn()
   updatedAt!: Date;
 }

@@ -55,6 +55,15 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   resendInvite: ['owner', 'manager'],
   cancelInvite: ['owner', 'manager'],
   // Rooms
+  listRoomPosts: SIGNED_IN,
+  getRoomEligibility: SIGNED_IN,
+  listOwnRoomPosts: SIGNED_IN,
+  getOwnRoomPost: SIGNED_IN,
+  createRoomPost: SIGNED_IN,
+  updateRoomPost: SIGNED_IN,
+  confirmRoomAvailability: SIGNED_IN,
+  closeRoomPost: SIGNED_IN,
+  deleteRoomPost: SIGNED_IN,
   // Network and messages
   listNetworkPosts: SIGNED_IN,
   createNetworkPost: ['owner'],

@@ -50,6 +50,12 @@ export const problems = {
   member_limit_reached: 'A facility can have 500 members and invites. Remove some first.',
   owner_cannot_leave: 'Transfer ownership before you leave this facility.',
   // Rooms
+  claim_required: "Only the facility's confirmed owner can post its rooms.",
+  license_expired: 'The license date on file has passed. Request a license check to post rooms.',
+  license_inactive: "The state list doesn't show this license as active, so rooms can't be posted.",
+  room_post_closed: 'This post is closed. Post the room again instead.',
+  too_many_room_posts: 'A facility can have 20 open posts. Close one first.',
+  date_too_late: 'Choose a date within the next 365 days.',
   // Network and messages
   recipient_unavailable: "Messages aren't available here. Try calling the facility.",
   recipient_is_self: "This is yours, so there's no one to message.",

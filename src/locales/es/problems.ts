@@ -50,6 +50,13 @@ export const problems = {
   member_limit_reached: 'Un centro puede tener 500 miembros e invitaciones. Quite algunos primero.',
   owner_cannot_leave: 'Transfiera la propiedad antes de salir de este centro.',
   // Rooms
+  claim_required: 'Solo el dueño confirmado del centro puede anunciar sus cuartos.',
+  license_expired:
+    'La fecha de la licencia registrada ya pasó. Pida una verificación de licencia para anunciar cuartos.',
+  license_inactive: 'La lista estatal no muestra esta licencia como activa, así que no se pueden anunciar cuartos.',
+  room_post_closed: 'Este anuncio está cerrado. Vuelva a anunciar el cuarto.',
+  too_many_room_posts: 'Un centro puede tener 20 anuncios abiertos. Cierre uno primero.',
+  date_too_late: 'Elija una fecha dentro de los próximos 365 días.',
   // Network and messages
   recipient_unavailable: 'Aquí no se pueden enviar mensajes. Pruebe a llamar al centro.',
   recipient_is_self: 'Esto es suyo, así que no hay a quién escribirle.',

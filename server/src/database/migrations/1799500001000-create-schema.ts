@@ -384,6 +384,9 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     )`);
     await queryRunner.query(`CREATE INDEX "IDX_3abfd40996946f66e4e4f8cb70" ON "room_posts"  ("facility_id")`);
     await queryRunner.query(`CREATE INDEX "IDX_8b4ceaae93d15034c3a27996df" ON "room_posts"  ("author_id")`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_480a7312c85dbc30856b68ed43" ON "room_posts"  ("updated_at", "id") WHERE status = 'open'`,
+    );
     await queryRunner.query(`CREATE TABLE "legal_sections" (
       "citation" text NOT NULL,
       "title" text NOT NULL,
@@ -645,6 +648,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TYPE "public"."questions_topic_enum"`);
     await queryRunner.query(`DROP TABLE "legal_paragraphs"`);
     await queryRunner.query(`DROP TABLE "legal_sections"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_480a7312c85dbc30856b68ed43"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_8b4ceaae93d15034c3a27996df"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_3abfd40996946f66e4e4f8cb70"`);
     await queryRunner.query(`DROP TABLE "room_posts"`);

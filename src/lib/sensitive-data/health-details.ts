@@ -1,0 +1,64 @@
+import { HEALTH_TERM, SERVICE_SUFFIX } from './health-terms';
+import { DIAGNOSIS_CODE } from './numbers';
+import { findIndividuals, findProfessionals, findPronouns } from './people';
+import { compileWords, findSpans, joinTerms, mergeSpans, type Span } from './spans';
+
+const MAX_SUFFIX_LENGTH = 30;
+
+/** People in general. A pronoun after one of these refers to nobody in particular. */
+const GENERIC_PERSON = compileWords(
+  joinTerms(`(?:an?|any|each|every|una?|cada|algun) (?:new )?(?:residente?|person|persona|patient|paciente|cliente?|senior|employee|aide|caregiver),
+    resident(?:e?s), patients, pacientes, cliente?s, people, personas, seniors, adult(?:o?s), famil(?:ies|ias), those,
+    some(?:one|body), anyone, alguien, quienes, your (?:mom|mother|dad|father|parent|loved one|husband|wife|client),
+    loved ones?, ser querido, si su [a-z]~`),
+);
+
+/** Wording about a service, a skill or a rule. */
+const SERVICE_CONTEXT = compileWords(
+  joinTerms(`we (?:also |do |can |now )?(?:offer|accept|provide|handle|serve|welcome|speciali[sz]e)(?! h(?:er|im)), speciali[sz]~,
+    experienced?, trained, training, certified, certifica~, teach~, taught, (?:class|course|talk|seminar|workshop|webinar)(?:e?s)?,
+    treats, works? (?:with|at|for|in), worked, knows (?:how|about), (?:can|may) (?:give|administer|assist|handle), sells, delivers,
+    (?:good|great) with, questions? about, asked about, ofrece~, aceptamos, atendemos, cuidamos, brindamos, trabaja~, especiali~,
+    experiencia, cursos?, clases?, charla, taller, capacita~, entrena~, cuidados? (?:de|para), unidad de, programa, centro de,
+    servicios? de, vende, pregunt[ao] (?:por|sobre)`),
+);
+
+const SENTENCE_END = /[.!?](?=\s)|\n/g;
+
+function findMentions(text: string, foldedText: string) {
+  const terms = findSpans(foldedText, HEALTH_TERM);
+  function isServiceName({ end }: Span): boolean {
+    return SERVICE_SUFFIX.test(foldedText.slice(end, end + MAX_SUFFIX_LENGTH));
+  }
+  return mergeSpans({
+    professional: findProfessionals(foldedText),
+    individual: findIndividuals(text, foldedText),
+    pronoun: findPronouns(foldedText),
+    generic: findSpans(foldedText, GENERIC_PERSON),
+    service: [...findSpans(foldedText, SERVICE_CONTEXT), ...terms.filter(isServiceName)],
+    term: terms,
+    sentenceEnd: findSpans(foldedText, SENTENCE_END),
+  });
+}
+
+/**
+ * Finds the health terms that describe one person, which is what separates "she has dementia" from "we accept
+ * residents with dementia". A term belongs to the last subject before it, or else to the first one in its sentence.
+ */
+export function findHealthDetails(text: string, foldedText: string): Span[] {
+  const details = findSpans(foldedText, DIAGNOSIS_CODE);
+  let subject: 'individual' | 'generic' | 'service' | null = null;
+  let unassignedTerms: Span[] = [];
+  for (const mention of findMentions(text, foldedText)) {
+    const { kind } = mention;
+    if (kind === 'individual' || (kind === 'pronoun' && subject !== 'generic')) {
+      subject = 'individual';
+      for (const term of unassignedTerms) details.push(term);
+    } else if (kind === 'generic' || kind === 'service') subject = kind;
+    else if (kind === 'sentenceEnd' && subject !== 'individual') subject = null;
+    else if (kind === 'term' && subject === 'individual') details.push(mention);
+    else if (kind === 'term' && subject === null) unassignedTerms.push(mention);
+    if (subject !== null || kind === 'sentenceEnd') unassignedTerms = [];
+  }
+  return details;
+}

@@ -1,0 +1,99 @@
+import { FIRST_NAMES } from './first-names';
+import { HEALTH_TERM } from './health-terms';
+import { compileWords, findSpans, joinTerms, type Span } from './spans';
+
+const FIRST_NAME = joinTerms(FIRST_NAMES);
+const WORD = '[a-z]{1,20}';
+const TITLE = joinTerms('mrs?, ms, miss, mister, sra?, srta, senora?, senorita, dona?');
+const TITLED_NAME = `${TITLE}(?:\\. ?| )${WORD}`;
+const RESIDENT = joinTerms(
+  'residente?, patient, paciente, cliente?, pt, applicant, referral, admit, admission, roommate',
+);
+const RELATIVE =
+  joinTerms(`mom, mother, dad, father, husband, wife, aunt, uncle, brother, sister, son, daughter, cousin,
+  grand(?:ma|pa|mother|father), neighbor, friend, partner, mama, madre, papa, padre, espos[oa], marido, ti[oa],
+  abuel(?:it)?[oa], herman[oa], suegr[oa], hij[oa], prim[oa], vecin[oa], amig[oa]`);
+const ADULT = joinTerms('lady, gentleman, woman, man, guy, female, male, veteran, senora?, viejit[oa], ancian[oa]');
+
+const INDIVIDUAL = compileWords(
+  TITLED_NAME,
+  FIRST_NAME,
+  `(?:my|our|her|his|their|mi|su|nuestr[oa]|(?:la|el)(?= ${RELATIVE} de)) (?:${WORD} )?${RELATIVE}`,
+  `(?:my|our|this|that|new|newest|mi|nuestr[oa]|est[ea]|nuev[oa]) (?:${RESIDENT}|${ADULT})(?! (?:rights|handbook|contract|council|record|file))`,
+  `(?:i have|i've got|we have|tengo|tenemos|sending you) (?:an?|una?|one) (?:${RESIDENT}|${ADULT})`,
+  `(?:the|la|el|al) ${ADULT}`,
+  `${RESIDENT}(?= in (?:room|bed|\\d)| del? (?:cuarto|la (?:habitacion|cama)|\\d)| [a-z]\\.[a-z]| ?[:#])`,
+  `(?:room|rm|bed|cuarto|cama) \\d{1,3}[a-d]?(?='s| (?:is on|takes|was diagnosed|toma))`,
+  'mom|dad|grandma|grandpa|mami|papi|abuel[oa]|pt',
+  // An age.
+  '(?:[5-9]\\d|10\\d)(?:[ -]?(?:y/?o|y\\.o|yrs?[ -]old|years?[ -]old|anos(?! de| o mas| en))|[mf]| (?:fe)?male)',
+);
+
+const PERSON_VERB =
+  joinTerms(`has, had, is, was, takes, took, uses, needs, gets, got, suffers, refuse[sd], fell, tested,
+  started, came back, went, missed, wears, tiene, tuvo, toma, usa, necesita, padece, sufre, es, esta, fue, le, se`);
+const NOT_A_NAME =
+  joinTerms(`it, this, that, there, here, what, which, who, where, when, how, why, if, and, but, or, so, also, we, i,
+  you, they, he, she, the, one, each, every~, any~, some~, no~, all, most, now, today, still, just, room, house, home, staff,
+  care, training, facility, pharmacy, price, rate, rent, state, florida, ahca, medica(?:re|id), walgreens, walmart, publix,
+  que, quien, cual, como, cuando, cuanto~, donde, si, ya, y, pero, aqui, hoy, ahora, tambien, solo, eso, esto, usted,
+  alguien, nadie, cada, todo, casa, centro, cuarto, farmacia, precio, [a-z]~(?:ing|ion|ment|ty|cy)`);
+/** A capitalized word that acts as a person, or that an age follows. It reads the text as typed. */
+const UNLISTED_NAME = new RegExp(
+  `[A-ZÁÉÍÓÚ][a-zà-ÿ]{2,15}(?=,? \\(?(?:[5-9]\\d|10\\d)[,)]| (?:${PERSON_VERB}|está)(?![a-z])|'s (?:meds|dose|blood))`,
+  'g',
+);
+const EXCLUDED_NAME = new RegExp(`^${NOT_A_NAME}$`);
+
+const PRONOUN = compileWords(
+  joinTerms(`he, she, him, his, her, ella, el(?= (?:tiene|es|esta|toma|usa|padece|sufre|fue|necesita)\\b),
+    (?:the|el|la|al|del) (?:resident(?!s| rights)|residente|patient|paciente|cliente?),
+    l[eoa] (?:dio|[a-z]~(?:aron|ieron|amos|imos)|dan|toca|receto|diagnostico), su (?:diagnostico|dosis)`),
+);
+
+/** A sentence that leaves out its subject, as Spanish and chart notes do. */
+const IMPLIED_SUBJECT = new RegExp(
+  `(?:^|[.!\\n] {0,2})${joinTerms(`tiene, tuvo, padece, sufre, toma, usa, es(?= diabet| hipert| bipolar| alergi), esta (?:tomando|en|con),
+    fue(?= diagnos| opera), has, takes, suffers, currently on, (?:was |just |recently )?(?=diagnosed), (?=diagnosticad[oa]\\b),
+    history of, h/o, (?=hx), allergic to, (?=alergic[oa])`)}\\b`,
+  'g',
+);
+const CHART_LABEL = compileWords(
+  'dx|(?:primary|admitting) diagnosis',
+  '(?:diagnos[ie]s|diagnosticos?|meds|medications?|medicamentos|allergies|alergias|pmh|hx|name|nombre)(?= ?:)',
+);
+
+/** Someone who works with residents, or a business with a person's name. */
+const PROFESSIONAL = compileWords(
+  `${joinTerms(`dra?, doctora?, nurse, enfermer[oa], administrator, administradora?, owner, ask for, call, contact, text, hi,
+    hello, dear, thanks, hola, gracias, llam(?:e|en|ar) a, pregunte por, st, saint, santa, san, casa, villa`)}[.,]? (?:(?:la|el) )?(?:${TITLED_NAME}|${FIRST_NAME})`,
+  `dra?\\.? ${WORD}`,
+  `${FIRST_NAME}(?:'s)?(?: ${WORD})? (?:manor|house|home|place|gardens?|villas?|alf|pharmacy|center)`,
+);
+
+const NAMED_RESIDENT = compileWords(
+  `(?:residente?|patient|paciente)[,:]? (?:named |name: )?(?:${TITLED_NAME}|${FIRST_NAME})`,
+);
+
+/** Finds mentions of one particular person. */
+export function findIndividuals(text: string, foldedText: string): Span[] {
+  const unlistedNames = findSpans(text, UNLISTED_NAME).filter(({ start, end }) => {
+    const word = foldedText.slice(start, end);
+    return !EXCLUDED_NAME.test(word) && word.search(HEALTH_TERM) === -1;
+  });
+  return [...findSpans(foldedText, INDIVIDUAL), ...unlistedNames, ...findSpans(foldedText, CHART_LABEL)];
+}
+
+/** Finds references to a person whom the text may or may not have identified. */
+export function findPronouns(foldedText: string): Span[] {
+  const impliedSubjects = findSpans(foldedText, IMPLIED_SUBJECT).map(({ end }) => ({ start: end, end }));
+  return [...findSpans(foldedText, PRONOUN), ...impliedSubjects];
+}
+
+export function findProfessionals(foldedText: string): Span[] {
+  return findSpans(foldedText, PROFESSIONAL);
+}
+
+export function findResidentNames(foldedText: string): Span[] {
+  return findSpans(foldedText, NAMED_RESIDENT);
+}
