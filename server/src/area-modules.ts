@@ -3,6 +3,7 @@ import { BlocksModule } from './blocks/blocks.module.js';
 import { DirectoryModule } from './directory/directory.module.js';
 import { ListingsModule } from './listings/listings.module.js';
 import { MembersModule } from './members/members.module.js';
+import { ModerationModule } from './moderation/moderation.module.js';
 import { MessagesModule } from './messages/messages.module.js';
 import { NetworkModule } from './network/network.module.js';
 import { ReportSubmissionModule } from './moderation/report-submission.module.js';
@@ -29,6 +30,7 @@ export const AREA_MODULES = [
   StaffTrainingModule,
   RoomsModule,
   // Workflows that span areas
+  ModerationModule,
   ReportSubmissionModule,
   OwnershipModule,
 ];

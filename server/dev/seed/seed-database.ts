@@ -9,6 +9,7 @@ import type { SeedContext, SeedUsers } from './seed-context.js';
 import { seedFacilities } from './seed-facilities.js';
 import { seedListings } from './seed-listings.js';
 import { seedRooms } from './seed-rooms.js';
+import { seedReviewQueue } from './seed-review-queue.js';
 import { seedSavedContacts } from './seed-saved-contacts.js';
 import { seedTraining } from './seed-training.js';
 import { OTHER_OWNER_NAMES, seedWorkspaces } from './seed-workspaces.js';
@@ -19,6 +20,7 @@ const AREA_SEEDS: ((context: SeedContext) => Promise<void>)[] = [
   seedRooms,
   seedSavedContacts,
   seedListings,
+  seedReviewQueue,
   seedTraining,
 ];
 

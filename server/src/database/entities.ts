@@ -15,6 +15,7 @@ import { ListingAccessRequest } from '../listings/listing-access-request.entity.
 import { Listing } from '../listings/listing.entity.js';
 import { Membership } from '../members/membership.entity.js';
 import { Workspace } from '../members/workspace.entity.js';
+import { Decision } from '../moderation/decision.entity.js';
 import { Message } from '../messages/message.entity.js';
 import { ThreadMember } from '../messages/thread-member.entity.js';
 import { Thread } from '../messages/thread.entity.js';
@@ -35,6 +36,7 @@ export const ENTITIES = [
   Assignment,
   Block,
   Claim,
+  Decision,
   DraftTemplate,
   Facility,
   LegalParagraph,

@@ -1,4 +1,4 @@
-import { In, type EntityManager } from 'typeorm';
+import { In, type EntityManager, type FindOperator } from 'typeorm';
 import { ListingAccessRequest } from './listing-access-request.entity.js';
 import { Listing } from './listing.entity.js';
 
@@ -8,7 +8,7 @@ import { Listing } from './listing.entity.js';
  */
 export async function revokeListingAccess(
   manager: EntityManager,
-  { facilityId, userId }: { facilityId: string; userId?: string },
+  { facilityId, userId }: { facilityId: string; userId?: string | FindOperator<string> },
 ): Promise<void> {
   await manager.update(
     ListingAccessRequest,

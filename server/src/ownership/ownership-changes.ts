@@ -1,8 +1,9 @@
-import { IsNull, type EntityManager } from 'typeorm';
+import { IsNull, Not, type EntityManager } from 'typeorm';
 import type { Claim } from '../claims/claim.entity.js';
 import { findFacilityOwner } from '../claims/facility-owner.js';
 import { ConflictError } from '../common/api-error.js';
 import { formatFloridaDate } from '../common/calendar-date.js';
+import { revokeListingAccess } from '../listings/revoke-listing-access.js';
 import { Membership } from '../members/membership.entity.js';
 import { Workspace } from '../members/workspace.entity.js';
 import { User } from '../users/user.entity.js';
@@ -39,7 +40,11 @@ export async function grantOwnership(
   if (owner && owner.id !== replacedOwnerId) {
     throw new ConflictError('facility_owned', `replacedOwnerId must be ${owner.id}, the facility's current owner`);
   }
-  if (owner) await revokeClaim(manager, { facilityId, userId: owner.id }, formatFloridaDate(now));
+  if (owner) {
+    await revokeClaim(manager, { facilityId, userId: owner.id }, formatFloridaDate(now));
+    // Whoever edited the listing for the former owner loses access too.
+    await revokeListingAccess(manager, { facilityId, userId: Not(userId) });
+  }
   await archiveWorkspace(manager, facilityId, now);
   const { id: workspaceId } = await manager.save(manager.create(Workspace, { facilityId, createdAt: now }));
   await manager.insert(Membership, { workspaceId, userId, role: 'owner', status: 'active', createdAt: now });

@@ -1,7 +1,8 @@
 import { Body, Controller, Post } from '@nestjs/common';
-import { Access, CurrentMembership } from '../auth/access.decorators.js';
+import { Access, CurrentMembership, CurrentUser } from '../auth/access.decorators.js';
 import { IdParam, ReturnsNoContent } from '../common/route.decorators.js';
 import type { Membership } from '../members/membership.entity.js';
+import type { User } from '../users/user.entity.js';
 import { ownershipTransferSchema, type OwnershipTransfer } from './ownership.schemas.js';
 import { TransfersService } from './transfers.service.js';
 
@@ -13,10 +14,11 @@ export class OwnershipController {
   @Access({ memberRoles: ['owner'] })
   @ReturnsNoContent()
   transferOwnership(
-    @IdParam('workspaceId') workspaceId: string,
+    @IdParam('workspaceId') _workspaceId: string,
+    @CurrentUser() user: User,
     @CurrentMembership() membership: Membership,
     @Body({ schema: ownershipTransferSchema }) body: OwnershipTransfer,
   ): Promise<void> {
-    return this.transfersService.transferOwnership(workspaceId, membership.id, body.membershipId);
+    return this.transfersService.transferOwnership(user.id, membership, body.membershipId);
   }
 }

@@ -1,11 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { EntityManager, Not } from 'typeorm';
 import { acquireOwnershipLock } from '../claims/ownership-lock.js';
-import { ConflictError, ForbiddenError } from '../common/api-error.js';
+import { ConflictError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { JobsService, type JobQueue } from '../jobs/jobs.service.js';
 import { MailTransport } from '../mail/mail-transport.js';
 import { Membership } from '../members/membership.entity.js';
+import { lockWorkspaceAs } from '../members/workspace-lock.js';
+import { Workspace } from '../members/workspace.entity.js';
 import { lockAvailableUser } from './ownership-changes.js';
 import { revokeClaim } from './revoke-claim.js';
 import { buildTransferMail } from './transfer.mail.js';
@@ -26,18 +28,16 @@ export class TransfersService {
     });
   }
 
-  transferOwnership(workspaceId: string, ownerMembershipId: string, membershipId: string): Promise<void> {
+  transferOwnership(userId: string, owner: Membership, membershipId: string): Promise<void> {
+    const { workspaceId } = owner;
     return this.manager.transaction(async (manager) => {
       await acquireOwnershipLock(manager);
-      // The guard read the caller's role before the lock, and another transfer may have committed since.
-      const owner = await manager.findOne(Membership, {
-        where: { id: ownerMembershipId, role: 'owner', status: 'active' },
-        relations: { workspace: true },
-      });
-      if (!owner?.userId) throw new ForbiddenError('workspaceId requires an active membership with role owner');
-      const successor = await manager.findOne(Membership, {
-        where: { id: membershipId, workspaceId, role: Not('owner'), status: 'active' },
-        lock: { mode: 'for_no_key_update' },
+      await lockWorkspaceAs(manager, owner);
+      const successor = await manager.findOneBy(Membership, {
+        id: membershipId,
+        workspaceId,
+        role: Not('owner'),
+        status: 'active',
       });
       if (!successor?.userId) {
         throw new ConflictError('successor_not_active', `membershipId ${membershipId} is not another active member`);
@@ -46,11 +46,8 @@ export class TransfersService {
 
       await manager.update(Membership, { id: owner.id }, { role: 'manager' });
       await manager.update(Membership, { id: successor.id }, { role: 'owner' });
-      await revokeClaim(
-        manager,
-        { facilityId: owner.workspace.facilityId, userId: owner.userId },
-        this.clock.getToday(),
-      );
+      const { facilityId } = await manager.findOneByOrFail(Workspace, { id: workspaceId });
+      await revokeClaim(manager, { facilityId, userId }, this.clock.getToday());
       await this.mailQueue.enqueue(manager, { membershipId });
     });
   }

@@ -285,6 +285,58 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(
       `CREATE UNIQUE INDEX "IDX_41c05ab184052e20a218c45b23" ON "memberships"  ("workspace_id") WHERE role = 'owner' AND status = 'active'`,
     );
+    await queryRunner.query(
+      `CREATE TYPE "public"."reports_target_type_enum" AS ENUM('post', 'room', 'message', 'user', 'assistant_answer', 'question')`,
+    );
+    await queryRunner.query(
+      `CREATE TYPE "public"."reports_reason_enum" AS ENUM('resident_information', 'unavailable', 'misleading', 'spam', 'harassment', 'impersonation', 'incorrect', 'unclear', 'offensive', 'other')`,
+    );
+    await queryRunner.query(`CREATE TYPE "public"."reports_status_enum" AS ENUM('open', 'actioned', 'dismissed')`);
+    await queryRunner.query(`CREATE TABLE "reports" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "reporter_id" uuid NOT NULL,
+      "target_type" "public"."reports_target_type_enum" NOT NULL,
+      "target_id" text NOT NULL,
+      "author_id" uuid,
+      "content_copy" text NOT NULL,
+      "reason" "public"."reports_reason_enum" NOT NULL,
+      "status" "public"."reports_status_enum" NOT NULL,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_d9013193989303580053c0b5ef6" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_af66c04d96c3fd3ba7612fdf5e" ON "reports"  ("author_id")`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_8607783566c4379d6771d10195" ON "reports"  ("target_type", "target_id", "created_at") WHERE status = 'open'`,
+    );
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_bf067600036fe4a807d6d7c74e" ON "reports"  ("reporter_id", "target_type", "target_id")`,
+    );
+    await queryRunner.query(
+      `CREATE TYPE "public"."decisions_action_enum" AS ENUM('claim_confirmed', 'owner_replaced', 'claim_rejected', 'license_verified', 'license_check_rejected', 'listing_approved', 'listing_rejected', 'report_dismissed', 'content_hidden', 'account_suspended', 'account_reinstated', 'ai_enabled', 'ai_disabled')`,
+    );
+    await queryRunner.query(
+      `CREATE TYPE "public"."decisions_target_type_enum" AS ENUM('post', 'room', 'message', 'user', 'assistant_answer', 'question')`,
+    );
+    await queryRunner.query(`CREATE TABLE "decisions" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "action" "public"."decisions_action_enum" NOT NULL,
+      "moderator_id" uuid,
+      "subject_id" uuid,
+      "facility_id" uuid,
+      "claim_id" uuid,
+      "license_check_id" uuid,
+      "listing_request_id" uuid,
+      "target_type" "public"."decisions_target_type_enum",
+      "verified_license_expires" date,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_48eee6fa229cd5e43648f6a2ec3" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_2e8e9792c6a79e0ddf5b3a050d" ON "decisions"  ("moderator_id")`);
+    await queryRunner.query(`CREATE INDEX "IDX_0f82f7d72b65f4395ea9a114fa" ON "decisions"  ("subject_id")`);
+    await queryRunner.query(`CREATE INDEX "IDX_ab99e983cc60fb9c241dd4311b" ON "decisions"  ("claim_id")`);
+    await queryRunner.query(`CREATE INDEX "IDX_d4b4284c8ad45ed1e63bac9396" ON "decisions"  ("license_check_id")`);
+    await queryRunner.query(`CREATE INDEX "IDX_3ab39b64c2bb561810688a7ae1" ON "decisions"  ("listing_request_id")`);
+    await queryRunner.query(`CREATE INDEX "IDX_3e22916b929d9591a8d0df90b4" ON "decisions"  ("created_at", "id")`);
     await queryRunner.query(`CREATE TABLE "threads" (
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
       "first_user_id" uuid NOT NULL,
@@ -340,29 +392,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`CREATE INDEX "IDX_2fb2207064f7eef1f7158bbef6" ON "network_posts"  ("author_id")`);
     await queryRunner.query(`CREATE INDEX "IDX_37d999f675a489b7e1a870c209" ON "network_posts"  ("workspace_id")`);
     await queryRunner.query(`CREATE INDEX "IDX_c7b8e73d68f732e4d38a57c01e" ON "network_posts"  ("created_at", "id")`);
-    await queryRunner.query(
-      `CREATE TYPE "public"."reports_target_type_enum" AS ENUM('post', 'room', 'message', 'user', 'assistant_answer', 'question')`,
-    );
-    await queryRunner.query(
-      `CREATE TYPE "public"."reports_reason_enum" AS ENUM('resident_information', 'unavailable', 'misleading', 'spam', 'harassment', 'impersonation', 'incorrect', 'unclear', 'offensive', 'other')`,
-    );
-    await queryRunner.query(`CREATE TYPE "public"."reports_status_enum" AS ENUM('open', 'actioned', 'dismissed')`);
-    await queryRunner.query(`CREATE TABLE "reports" (
-      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-      "reporter_id" uuid NOT NULL,
-      "target_type" "public"."reports_target_type_enum" NOT NULL,
-      "target_id" text NOT NULL,
-      "author_id" uuid,
-      "content_copy" text NOT NULL,
-      "reason" "public"."reports_reason_enum" NOT NULL,
-      "status" "public"."reports_status_enum" NOT NULL,
-      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-      CONSTRAINT "PK_d9013193989303580053c0b5ef6" PRIMARY KEY ("id")
-    )`);
-    await queryRunner.query(`CREATE INDEX "IDX_af66c04d96c3fd3ba7612fdf5e" ON "reports"  ("author_id")`);
-    await queryRunner.query(
-      `CREATE UNIQUE INDEX "IDX_bf067600036fe4a807d6d7c74e" ON "reports"  ("reporter_id", "target_type", "target_id")`,
-    );
     await queryRunner.query(
       `CREATE TYPE "public"."room_posts_room_type_enum" AS ENUM('private', 'semi_private', 'shared')`,
     );
@@ -545,6 +574,30 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       `ALTER TABLE "memberships" ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
+      `ALTER TABLE "reports" ADD CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead" FOREIGN KEY ("reporter_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "reports" ADD CONSTRAINT "FK_af66c04d96c3fd3ba7612fdf5e9" FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "decisions" ADD CONSTRAINT "FK_2e8e9792c6a79e0ddf5b3a050d8" FOREIGN KEY ("moderator_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "decisions" ADD CONSTRAINT "FK_0f82f7d72b65f4395ea9a114fa4" FOREIGN KEY ("subject_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "decisions" ADD CONSTRAINT "FK_e4622699ccd8144b4c577dc6284" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "decisions" ADD CONSTRAINT "FK_ab99e983cc60fb9c241dd4311bc" FOREIGN KEY ("claim_id") REFERENCES "claims"("id") ON DELETE SET NULL ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "decisions" ADD CONSTRAINT "FK_d4b4284c8ad45ed1e63bac9396b" FOREIGN KEY ("license_check_id") REFERENCES "license_checks"("id") ON DELETE SET NULL ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "decisions" ADD CONSTRAINT "FK_3ab39b64c2bb561810688a7ae1d" FOREIGN KEY ("listing_request_id") REFERENCES "listing_access_requests"("id") ON DELETE SET NULL ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
       `ALTER TABLE "threads" ADD CONSTRAINT "FK_5dc9fecca4e2b8d31642000d03f" FOREIGN KEY ("first_user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
@@ -567,12 +620,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     );
     await queryRunner.query(
       `ALTER TABLE "network_posts" ADD CONSTRAINT "FK_37d999f675a489b7e1a870c2097" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
-    );
-    await queryRunner.query(
-      `ALTER TABLE "reports" ADD CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead" FOREIGN KEY ("reporter_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
-    );
-    await queryRunner.query(
-      `ALTER TABLE "reports" ADD CONSTRAINT "FK_af66c04d96c3fd3ba7612fdf5e9" FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
       `ALTER TABLE "room_posts" ADD CONSTRAINT "FK_3abfd40996946f66e4e4f8cb706" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
@@ -605,8 +652,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "legal_paragraphs" DROP CONSTRAINT "FK_8bc5e7cf7fcbef6b28598c9ffa0"`);
     await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_8b4ceaae93d15034c3a27996dfe"`);
     await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_3abfd40996946f66e4e4f8cb706"`);
-    await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_af66c04d96c3fd3ba7612fdf5e9"`);
-    await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead"`);
     await queryRunner.query(`ALTER TABLE "network_posts" DROP CONSTRAINT "FK_37d999f675a489b7e1a870c2097"`);
     await queryRunner.query(`ALTER TABLE "network_posts" DROP CONSTRAINT "FK_2fb2207064f7eef1f7158bbef62"`);
     await queryRunner.query(`ALTER TABLE "thread_members" DROP CONSTRAINT "FK_c8b35f932d7abdf92351b041b55"`);
@@ -615,6 +660,14 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "messages" DROP CONSTRAINT "FK_bb3af7f695d50083e6523290d41"`);
     await queryRunner.query(`ALTER TABLE "threads" DROP CONSTRAINT "FK_38e1c99a3d9fcdf2808c93b2ff2"`);
     await queryRunner.query(`ALTER TABLE "threads" DROP CONSTRAINT "FK_5dc9fecca4e2b8d31642000d03f"`);
+    await queryRunner.query(`ALTER TABLE "decisions" DROP CONSTRAINT "FK_3ab39b64c2bb561810688a7ae1d"`);
+    await queryRunner.query(`ALTER TABLE "decisions" DROP CONSTRAINT "FK_d4b4284c8ad45ed1e63bac9396b"`);
+    await queryRunner.query(`ALTER TABLE "decisions" DROP CONSTRAINT "FK_ab99e983cc60fb9c241dd4311bc"`);
+    await queryRunner.query(`ALTER TABLE "decisions" DROP CONSTRAINT "FK_e4622699ccd8144b4c577dc6284"`);
+    await queryRunner.query(`ALTER TABLE "decisions" DROP CONSTRAINT "FK_0f82f7d72b65f4395ea9a114fa4"`);
+    await queryRunner.query(`ALTER TABLE "decisions" DROP CONSTRAINT "FK_2e8e9792c6a79e0ddf5b3a050d8"`);
+    await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_af66c04d96c3fd3ba7612fdf5e9"`);
+    await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead"`);
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"`);
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_9b76ecf1dda18a6adec17fe71c4"`);
     await queryRunner.query(`ALTER TABLE "workspaces" DROP CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea"`);
@@ -654,12 +707,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TABLE "room_posts"`);
     await queryRunner.query(`DROP TYPE "public"."room_posts_status_enum"`);
     await queryRunner.query(`DROP TYPE "public"."room_posts_room_type_enum"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_bf067600036fe4a807d6d7c74e"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_af66c04d96c3fd3ba7612fdf5e"`);
-    await queryRunner.query(`DROP TABLE "reports"`);
-    await queryRunner.query(`DROP TYPE "public"."reports_status_enum"`);
-    await queryRunner.query(`DROP TYPE "public"."reports_reason_enum"`);
-    await queryRunner.query(`DROP TYPE "public"."reports_target_type_enum"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_c7b8e73d68f732e4d38a57c01e"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_37d999f675a489b7e1a870c209"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_2fb2207064f7eef1f7158bbef6"`);
@@ -672,6 +719,22 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TABLE "messages"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_38e1c99a3d9fcdf2808c93b2ff"`);
     await queryRunner.query(`DROP TABLE "threads"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_3e22916b929d9591a8d0df90b4"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_3ab39b64c2bb561810688a7ae1"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_d4b4284c8ad45ed1e63bac9396"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_ab99e983cc60fb9c241dd4311b"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_0f82f7d72b65f4395ea9a114fa"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_2e8e9792c6a79e0ddf5b3a050d"`);
+    await queryRunner.query(`DROP TABLE "decisions"`);
+    await queryRunner.query(`DROP TYPE "public"."decisions_target_type_enum"`);
+    await queryRunner.query(`DROP TYPE "public"."decisions_action_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_bf067600036fe4a807d6d7c74e"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_8607783566c4379d6771d10195"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_af66c04d96c3fd3ba7612fdf5e"`);
+    await queryRunner.query(`DROP TABLE "reports"`);
+    await queryRunner.query(`DROP TYPE "public"."reports_status_enum"`);
+    await queryRunner.query(`DROP TYPE "public"."reports_reason_enum"`);
+    await queryRunner.query(`DROP TYPE "public"."reports_target_type_enum"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_41c05ab184052e20a218c45b23"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_a41ecb9a996cb126eff0c3183b"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_c90a4c13476dc3267e6dd17461"`);

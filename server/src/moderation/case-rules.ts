@@ -1,0 +1,62 @@
+import type { EntityManager, EntityTarget, FindOptionsRelations, FindOptionsWhere } from 'typeorm';
+import { Claim } from '../claims/claim.entity.js';
+import { findFacilityOwner } from '../claims/facility-owner.js';
+import { ConflictError, NotFoundError } from '../common/api-error.js';
+import type { Facility } from '../directory/facility.entity.js';
+import type { User } from '../users/user.entity.js';
+
+/** What claims, license checks and listing requests have in common. */
+export interface FacilityRequest {
+  id: string;
+  userId: string;
+  user: User;
+  facilityId: string;
+  facility: Facility;
+  status: string;
+  rejectionReason: string | null;
+  reviewedAt: Date | null;
+}
+
+export function assertNotOwnCase(isOwnCase: boolean): void {
+  if (isOwnCase) throw new ConflictError('own_case', 'The moderator is a party to the case');
+}
+
+export function createAlreadyDecidedError(id: string): ConflictError {
+  return new ConflictError('already_decided', `${id} is already decided`);
+}
+
+/** A moderator is a party to her own request, and to every request for a facility that she owns or is claiming. */
+export async function isPartyToRequest(manager: EntityManager, request: FacilityRequest, moderatorId: string) {
+  const { userId, facilityId } = request;
+  return (
+    userId === moderatorId ||
+    (await findFacilityOwner(manager, facilityId))?.id === moderatorId ||
+    (await manager.existsBy(Claim, { facilityId, userId: moderatorId, status: 'pending' }))
+  );
+}
+
+export async function loadRequest<Request extends FacilityRequest>(
+  manager: EntityManager,
+  entity: EntityTarget<Request>,
+  id: string,
+): Promise<Request> {
+  const request = await manager.findOne(entity, {
+    where: { id } as FindOptionsWhere<Request>,
+    relations: { user: true, facility: true } as FindOptionsRelations<Request>,
+  });
+  if (!request) throw new NotFoundError('Request', id);
+  return request;
+}
+
+/** Returns a pending request that `moderatorId` may decide. The caller holds the ownership lock. */
+export async function loadDecidableRequest<Request extends FacilityRequest>(
+  manager: EntityManager,
+  entity: EntityTarget<Request>,
+  id: string,
+  moderatorId: string,
+): Promise<Request> {
+  const request = await loadRequest(manager, entity, id);
+  if (request.status !== 'pending') throw createAlreadyDecidedError(id);
+  assertNotOwnCase(await isPartyToRequest(manager, request, moderatorId));
+  return request;
+}
