@@ -12,6 +12,7 @@ import { OwnershipModule } from './ownership/ownership.module.js';
 import { RoomsModule } from './rooms/rooms.module.js';
 import { SourcesModule } from './sources/sources.module.js';
 import { StaffTrainingModule } from './training/staff-training.module.js';
+import { StudyModule } from './study/study.module.js';
 import { UsersModule } from './users/users.module.js';
 
 export const AREA_MODULES = [
@@ -29,6 +30,7 @@ export const AREA_MODULES = [
   NetworkModule,
   StaffTrainingModule,
   RoomsModule,
+  StudyModule,
   // Workflows that span areas
   ModerationModule,
   ReportSubmissionModule,

@@ -12,6 +12,7 @@ import { seedRooms } from './seed-rooms.js';
 import { seedReviewQueue } from './seed-review-queue.js';
 import { seedSavedContacts } from './seed-saved-contacts.js';
 import { seedTraining } from './seed-training.js';
+import { seedStudy } from './seed-study.js';
 import { OTHER_OWNER_NAMES, seedWorkspaces } from './seed-workspaces.js';
 
 const AREA_SEEDS: ((context: SeedContext) => Promise<void>)[] = [
@@ -22,6 +23,7 @@ const AREA_SEEDS: ((context: SeedContext) => Promise<void>)[] = [
   seedListings,
   seedReviewQueue,
   seedTraining,
+  seedStudy,
 ];
 
 async function seedUsers(manager: EntityManager, now: Date): Promise<SeedUsers> {

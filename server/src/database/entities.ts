@@ -24,10 +24,12 @@ import { Report } from '../reports/report.entity.js';
 import { RoomPost } from '../rooms/room-post.entity.js';
 import { LegalParagraph } from '../sources/legal-paragraph.entity.js';
 import { LegalSection } from '../sources/legal-section.entity.js';
+import { LatestAttempt } from '../study/latest-attempt.entity.js';
 import { Question } from '../study/question.entity.js';
 import { Recording } from '../study/recording.entity.js';
 import { Assignment } from '../training/assignment.entity.js';
 import { LessonCompletion } from '../training/lesson-completion.entity.js';
+import { StudyAttempt } from '../study/study-attempt.entity.js';
 import { TrainingModule } from '../training/training-module.entity.js';
 import { Purchase } from '../users/purchase.entity.js';
 import { User } from '../users/user.entity.js';
@@ -39,6 +41,7 @@ export const ENTITIES = [
   Decision,
   DraftTemplate,
   Facility,
+  LatestAttempt,
   LegalParagraph,
   LegalSection,
   LessonCompletion,
@@ -63,6 +66,7 @@ export const ENTITIES = [
   SignInCode,
   Thread,
   ThreadMember,
+  StudyAttempt,
   TrainingModule,
   User,
   Workspace,

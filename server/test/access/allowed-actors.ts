@@ -110,5 +110,13 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   getOwnTraining: SIGNED_IN,
   completeLesson: ['owner', 'manager', 'staff'],
   // Study
+  listSampleQuestions: EVERYONE,
+  selectSessionQuestions: SIGNED_IN,
+  selectExamQuestions: [], // No actor has examPrepAccess.
+  getStudyProgress: SIGNED_IN,
+  recordStudyAttempts: SIGNED_IN,
+  listRecordings: SIGNED_IN,
+  getRecording: SIGNED_IN,
+  getRecordingAudio: SIGNED_IN,
   // Assistant
 };
