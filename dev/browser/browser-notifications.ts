@@ -7,6 +7,9 @@ const NOTIFICATIONS_KEY = 'dev.notifications';
 /** Dispatch `new CustomEvent('dev.notificationOpen', { detail: url })` on `window` to simulate a tap. */
 const OPEN_EVENT = 'dev.notificationOpen';
 
+/** Store a URL under this key to simulate a launch from a notification. */
+const LAUNCH_URL_KEY = 'dev.launchNotificationUrl';
+
 function listNotifications() {
   return readList<Pick<LocalNotification, 'id'>>(NOTIFICATIONS_KEY);
 }
@@ -36,6 +39,9 @@ export const browserNotifications: Notifications = {
       }
     }
     window.addEventListener(OPEN_EVENT, handleOpen);
+    const launchUrl = localStorage.getItem(LAUNCH_URL_KEY);
+    localStorage.removeItem(LAUNCH_URL_KEY);
+    if (launchUrl) listener(launchUrl);
     return () => {
       window.removeEventListener(OPEN_EVENT, handleOpen);
     };

@@ -1,4 +1,5 @@
 import type { EditEnvelope, EditSender, EditSenderContext } from './queued-edit';
+import { sendStudyAttempts, type StudyAttemptsPayload } from './study-senders';
 
 /** The payload of each kind of offline edit. Queued edits outlive app updates, so a change needs a store migration. */
 export interface EditPayloads {
@@ -6,6 +7,7 @@ export interface EditPayloads {
   // Library
   // Training
   // Study
+  studyAttempts: StudyAttemptsPayload;
 }
 
 export type EditKind = keyof EditPayloads;
@@ -15,6 +17,7 @@ const EDIT_SENDERS: { [Kind in EditKind]: EditSender<EditPayloads[Kind]> } = {
   // Library
   // Training
   // Study
+  studyAttempts: sendStudyAttempts,
 };
 
 export function sendEdit<Kind extends EditKind>(

@@ -35,6 +35,7 @@ export const ICONS = {
   facility: { ios: 'building', material: 'home_work' },
   flag: { ios: 'flag', material: 'flag' },
   gavel: { ios: 'scroll', material: 'gavel' },
+  grid: { ios: 'square.grid.2x2', material: 'grid_view' },
   help: { ios: 'questionmark.circle', material: 'help' },
   home: { ios: 'house', material: 'home' },
   info: { ios: 'info.circle', material: 'info' },
@@ -62,12 +63,15 @@ export const ICONS = {
   share: { ios: 'square.and.arrow.up', material: 'ios_share' },
   shield: { ios: 'exclamationmark.shield', material: 'privacy_tip' },
   signOut: { ios: 'rectangle.portrait.and.arrow.right', material: 'logout' },
+  skipBack: { ios: 'gobackward', material: 'fast_rewind' },
+  skipForward: { ios: 'goforward', material: 'fast_forward' },
   study: { ios: 'graduationcap', material: 'school' },
   swap: { ios: 'arrow.left.arrow.right', material: 'swap_horiz' },
   textSize: { ios: 'textformat.size', material: 'format_size' },
   training: { ios: 'lightbulb', material: 'model_training' },
   warning: { ios: 'exclamationmark.triangle', material: 'warning' },
   work: { ios: 'briefcase', material: 'work' },
+  wrongCircle: { ios: 'xmark.circle.fill', material: 'cancel' },
 } satisfies Record<string, { ios: SFSymbol; material: AndroidSymbol }>;
 
 export type IconName = keyof typeof ICONS;

@@ -6,8 +6,10 @@ import { directory } from './en/directory';
 import { home } from './en/home';
 import { messages } from './en/messages';
 import { problems } from './en/problems';
+import { reminders } from './en/reminders';
 import { safety } from './en/safety';
 import { sources } from './en/sources';
+import { study } from './en/study';
 import { workspaces } from './en/workspaces';
 
 export const en = {
@@ -19,7 +21,9 @@ export const en = {
   home,
   messages,
   problems,
+  reminders,
   safety,
   sources,
+  study,
   workspaces,
 };

@@ -7,8 +7,10 @@ import { directory } from './es/directory';
 import { home } from './es/home';
 import { messages } from './es/messages';
 import { problems } from './es/problems';
+import { reminders } from './es/reminders';
 import { safety } from './es/safety';
 import { sources } from './es/sources';
+import { study } from './es/study';
 import { workspaces } from './es/workspaces';
 
 /** Model-translated. The type makes a missing string a compile error. */
@@ -21,7 +23,9 @@ export const es: typeof en = {
   home,
   messages,
   problems,
+  reminders,
   safety,
   sources,
+  study,
   workspaces,
 };

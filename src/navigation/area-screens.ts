@@ -6,8 +6,20 @@ import { RegisterScreen } from '@/screens/auth/register-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { WelcomeScreen } from '@/screens/auth/welcome-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
+import { ReminderEditorScreen } from '@/screens/reminders/reminder-editor-screen';
+import { RemindersScreen } from '@/screens/reminders/reminders-screen';
+import { StudyReminderScreen } from '@/screens/reminders/study-reminder-screen';
 import { BlockedAccountsScreen } from '@/screens/safety/blocked-accounts-screen';
 import { SourceReaderScreen } from '@/screens/sources/source-reader-screen';
+import { ExamSessionScreen } from '@/screens/study/exam-session-screen';
+import { PracticeExamScreen } from '@/screens/study/practice-exam-screen';
+import { QuestionReviewScreen } from '@/screens/study/question-review-screen';
+import { RecordingPlayerScreen } from '@/screens/study/recording-player-screen';
+import { RecordingsScreen } from '@/screens/study/recordings-screen';
+import { SampleQuizScreen } from '@/screens/study/sample-quiz-screen';
+import { StudyScreen } from '@/screens/study/study-screen';
+import { StudySessionScreen } from '@/screens/study/study-session-screen';
+import { StudySetupScreen } from '@/screens/study/study-setup-screen';
 
 import type { AccountParams, GuestParams, ScreenTable, TabParams } from './route-params';
 
@@ -17,6 +29,7 @@ export const TAB_SCREENS: Partial<Record<keyof TabParams, ComponentType>> = {
   // Rooms
   // Network
   // Study
+  Study: StudyScreen,
 };
 
 export const GUEST_SCREENS: Partial<ScreenTable<GuestParams>> = {
@@ -24,6 +37,7 @@ export const GUEST_SCREENS: Partial<ScreenTable<GuestParams>> = {
   SignIn: SignInScreen,
   EnterCode: EnterCodeScreen,
   Register: RegisterScreen,
+  SampleQuiz: SampleQuizScreen,
 };
 
 export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
@@ -39,7 +53,17 @@ export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
   // Library and sources
   SourceReader: SourceReaderScreen,
   // Attention and reminders
+  Reminders: RemindersScreen,
+  ReminderEditor: ReminderEditorScreen,
+  StudyReminder: StudyReminderScreen,
   // Training
   // Study
+  StudySetup: StudySetupScreen,
+  StudySession: StudySessionScreen,
+  PracticeExam: PracticeExamScreen,
+  ExamSession: ExamSessionScreen,
+  QuestionReview: QuestionReviewScreen,
+  Recordings: RecordingsScreen,
+  RecordingPlayer: RecordingPlayerScreen,
   // Assistant
 };

@@ -1,5 +1,6 @@
 import { useProfile } from '@/hooks/account/use-profile';
 import { useProfileSync } from '@/hooks/account/use-profile-sync';
+import { useGuestNotificationCleanup } from '@/hooks/reminders/use-notification-sync';
 import { useSession } from '@/providers/session-provider';
 import { OnboardingScreen } from '@/screens/account/onboarding-screen';
 
@@ -26,6 +27,7 @@ function AccountNavigator() {
 }
 
 export function RootNavigator() {
+  useGuestNotificationCleanup();
   const { account } = useSession();
   return account ? <AccountNavigator /> : <StackNavigator screens={GUEST_SCREENS} />;
 }

@@ -1,5 +1,8 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
+import type { QuizKind } from '@/lib/quiz';
+import type { SessionScope } from '@/lib/study-progress';
+
 export interface TabParams {
   Home: undefined;
   Directory: undefined;
@@ -53,6 +56,13 @@ export interface AccountParams {
   TrainingAdmin: undefined;
   MyTraining: undefined;
   // Study
+  StudySetup: { scope: SessionScope };
+  StudySession: undefined;
+  PracticeExam: undefined;
+  ExamSession: undefined;
+  QuestionReview: { kind: QuizKind; questionId: string };
+  Recordings: undefined;
+  RecordingPlayer: { recordingId: string };
   // Assistant
   Conversations: undefined;
 }
