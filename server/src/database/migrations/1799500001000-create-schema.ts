@@ -455,6 +455,13 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "is_sample" boolean NOT NULL,
       CONSTRAINT "PK_08a6d4b0f49ff300bf3a0ca60ac" PRIMARY KEY ("id")
     )`);
+    await queryRunner.query(`CREATE TABLE "latest_attempts" (
+      "user_id" uuid NOT NULL,
+      "question_id" text NOT NULL,
+      "is_correct" boolean NOT NULL,
+      "answered_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_df00189a83ebcf6f0d45d98831a" PRIMARY KEY ("user_id", "question_id")
+    )`);
     await queryRunner.query(
       `CREATE TYPE "public"."recordings_topic_enum" AS ENUM('law-and-rules', 'resident-rights', 'special-needs', 'food-service', 'medication', 'fire-safety', 'dementia-care')`,
     );
@@ -514,6 +521,15 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "lesson_title" jsonb NOT NULL,
       "completed_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
       CONSTRAINT "PK_a5b15af76b99bf6f570e85e4a68" PRIMARY KEY ("assignment_id", "lesson_id")
+    )`);
+    await queryRunner.query(`CREATE TABLE "study_attempts" (
+      "user_id" uuid NOT NULL,
+      "edit_id" uuid NOT NULL,
+      "question_id" text NOT NULL,
+      "choice_index" smallint NOT NULL,
+      "is_correct" boolean NOT NULL,
+      "answered_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_6871496004d82346d927e61b7fa" PRIMARY KEY ("user_id", "edit_id", "question_id")
     )`);
     await queryRunner.query(`CREATE TYPE "public"."purchases_status_enum" AS ENUM('paid', 'cancelled', 'refunded')`);
     await queryRunner.query(`CREATE TABLE "purchases" (
@@ -631,6 +647,12 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       `ALTER TABLE "legal_paragraphs" ADD CONSTRAINT "FK_8bc5e7cf7fcbef6b28598c9ffa0" FOREIGN KEY ("section_citation") REFERENCES "legal_sections"("citation") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
+      `ALTER TABLE "latest_attempts" ADD CONSTRAINT "FK_36e9cd878b83fe2f353649569b1" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "latest_attempts" ADD CONSTRAINT "FK_b4380a06d69acda89a8a72cb707" FOREIGN KEY ("question_id") REFERENCES "questions"("id") ON DELETE RESTRICT ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
       `ALTER TABLE "assignments" ADD CONSTRAINT "FK_8ab17ce9ce965517f7200d83c98" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
@@ -642,13 +664,23 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(
       `ALTER TABLE "lesson_completions" ADD CONSTRAINT "FK_fadb234fcb6b4dd10b3dfea8dc5" FOREIGN KEY ("assignment_id") REFERENCES "assignments"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
+    await queryRunner.query(
+      `ALTER TABLE "study_attempts" ADD CONSTRAINT "FK_68928575b5fa028652b2726bb09" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "study_attempts" ADD CONSTRAINT "FK_988495020a0eb8cecdff7fa8206" FOREIGN KEY ("question_id") REFERENCES "questions"("id") ON DELETE RESTRICT ON UPDATE NO ACTION`,
+    );
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`ALTER TABLE "study_attempts" DROP CONSTRAINT "FK_988495020a0eb8cecdff7fa8206"`);
+    await queryRunner.query(`ALTER TABLE "study_attempts" DROP CONSTRAINT "FK_68928575b5fa028652b2726bb09"`);
     await queryRunner.query(`ALTER TABLE "lesson_completions" DROP CONSTRAINT "FK_fadb234fcb6b4dd10b3dfea8dc5"`);
     await queryRunner.query(`ALTER TABLE "assignments" DROP CONSTRAINT "FK_3e96b2dc80534b727b58b87b85f"`);
     await queryRunner.query(`ALTER TABLE "assignments" DROP CONSTRAINT "FK_a27b75778c882eb47f906832a09"`);
     await queryRunner.query(`ALTER TABLE "assignments" DROP CONSTRAINT "FK_8ab17ce9ce965517f7200d83c98"`);
+    await queryRunner.query(`ALTER TABLE "latest_attempts" DROP CONSTRAINT "FK_b4380a06d69acda89a8a72cb707"`);
+    await queryRunner.query(`ALTER TABLE "latest_attempts" DROP CONSTRAINT "FK_36e9cd878b83fe2f353649569b1"`);
     await queryRunner.query(`ALTER TABLE "legal_paragraphs" DROP CONSTRAINT "FK_8bc5e7cf7fcbef6b28598c9ffa0"`);
     await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_8b4ceaae93d15034c3a27996dfe"`);
     await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_3abfd40996946f66e4e4f8cb706"`);
@@ -687,6 +719,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"`);
     await queryRunner.query(`DROP TABLE "purchases"`);
     await queryRunner.query(`DROP TYPE "public"."purchases_status_enum"`);
+    await queryRunner.query(`DROP TABLE "study_attempts"`);
     await queryRunner.query(`DROP TABLE "lesson_completions"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_30c77cf363aacfe88063050b7d"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_7c874310f7ddec817c2f5068d5"`);
@@ -697,6 +730,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TYPE "public"."training_modules_status_enum"`);
     await queryRunner.query(`DROP TABLE "recordings"`);
     await queryRunner.query(`DROP TYPE "public"."recordings_topic_enum"`);
+    await queryRunner.query(`DROP TABLE "latest_attempts"`);
     await queryRunner.query(`DROP TABLE "questions"`);
     await queryRunner.query(`DROP TYPE "public"."questions_topic_enum"`);
     await queryRunner.query(`DROP TABLE "legal_paragraphs"`);
