@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { SignInResult } from '@/api/generated/types.gen';
@@ -21,12 +21,22 @@ async function loadDevice(): Promise<Device> {
   return { ...(await import('@/device/native-device')).nativeDevice, crashReporter: noopCrashReporter };
 }
 
+/** The real adapters open only https links, and the dev server serves its legal pages over http. */
+function allowDevServerLinks(device: Device): Device {
+  async function openUrl(url: string): Promise<boolean> {
+    if (!url.startsWith(`${apiUrl}/`)) return device.linking.openUrl(url);
+    await Linking.openURL(url);
+    return true;
+  }
+  return { ...device, linking: { ...device.linking, openUrl } };
+}
+
 function DevApp() {
   const [device, setDevice] = useState<Device>();
   const [launchCount, setLaunchCount] = useState(0);
 
   useEffect(() => {
-    void loadDevice().then(setDevice);
+    void loadDevice().then(allowDevServerLinks).then(setDevice);
   }, []);
 
   if (!device) return null;

@@ -29,7 +29,8 @@ const inbox = new InboxTransport();
 const app = await createDevServer(config, inbox);
 const previewDirectory = join(SERVER_DIRECTORY, '../dev/dist');
 app.use((request: Request, response: Response, next: NextFunction) => {
-  const isDeepLink = request.headers['sec-fetch-dest'] === 'document' && !/^\/legal\/|\.json$/.test(request.path);
+  const isDeepLink =
+    request.headers['sec-fetch-dest'] === 'document' && !/^\/(legal\/|get$)|\.json$/.test(request.path);
   if (!isDeepLink) return next();
   response.removeHeader('Content-Security-Policy');
   response.sendFile('index.html', { root: previewDirectory });

@@ -1,3 +1,5 @@
+import { AccountModule } from './account/account.module.js';
+import { LegalPagesModule } from './legal-pages/legal-pages.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { BlocksModule } from './blocks/blocks.module.js';
 import { DirectoryModule } from './directory/directory.module.js';
@@ -32,6 +34,8 @@ export const AREA_MODULES = [
   RoomsModule,
   StudyModule,
   // Workflows that span areas
+  AccountModule,
+  LegalPagesModule,
   ModerationModule,
   ReportSubmissionModule,
   OwnershipModule,

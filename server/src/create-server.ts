@@ -9,6 +9,7 @@ import { logRequest } from './common/request-log.middleware.js';
 import type { ServerDependencies } from './core.module.js';
 
 const BODY_LIMIT = '100kb';
+const FORM_LIMIT = '4kb';
 const CLAIM_BODY_LIMIT = '6mb';
 
 /** A claim carries its proof photo as base64. */
@@ -38,5 +39,6 @@ export async function createServer(
   app.use(logRequest, disableCaching, compression({ threshold: '32kb' }));
   app.useBodyParser('json', { limit: CLAIM_BODY_LIMIT, type: isClaimUpload });
   app.useBodyParser('json', { limit: BODY_LIMIT });
+  app.useBodyParser('urlencoded', { limit: FORM_LIMIT, extended: false });
   return app;
 }

@@ -47,6 +47,7 @@ export const ICONS = {
   members: { ios: 'person.2', material: 'group' },
   message: { ios: 'bubble.left', material: 'chat_bubble' },
   more: { ios: 'ellipsis', material: 'more_horiz' },
+  motion: { ios: 'wind', material: 'animation' },
   network: { ios: 'bubble.left.and.bubble.right', material: 'forum' },
   offline: { ios: 'icloud.slash', material: 'cloud_off' },
   pause: { ios: 'pause.fill', material: 'pause' },

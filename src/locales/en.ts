@@ -8,6 +8,7 @@ import { messages } from './en/messages';
 import { problems } from './en/problems';
 import { reminders } from './en/reminders';
 import { safety } from './en/safety';
+import { settings } from './en/settings';
 import { sources } from './en/sources';
 import { study } from './en/study';
 import { workspaces } from './en/workspaces';
@@ -23,6 +24,7 @@ export const en = {
   problems,
   reminders,
   safety,
+  settings,
   sources,
   study,
   workspaces,

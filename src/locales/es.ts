@@ -9,6 +9,7 @@ import { messages } from './es/messages';
 import { problems } from './es/problems';
 import { reminders } from './es/reminders';
 import { safety } from './es/safety';
+import { settings } from './es/settings';
 import { sources } from './es/sources';
 import { study } from './es/study';
 import { workspaces } from './es/workspaces';
@@ -25,6 +26,7 @@ export const es: typeof en = {
   problems,
   reminders,
   safety,
+  settings,
   sources,
   study,
   workspaces,

@@ -1,5 +1,10 @@
 import type { ComponentType } from 'react';
 
+import { ProfileScreen } from '@/screens/account/profile-screen';
+import { ModeAndFocusScreen } from '@/screens/account/mode-and-focus-screen';
+import { NotificationSettingsScreen } from '@/screens/account/notification-settings-screen';
+import { LegalNoticesScreen } from '@/screens/account/legal-notices-screen';
+import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
 import { SettingsScreen } from '@/screens/account/settings-screen';
 import { EnterCodeScreen } from '@/screens/auth/enter-code-screen';
 import { RegisterScreen } from '@/screens/auth/register-screen';
@@ -43,6 +48,11 @@ export const GUEST_SCREENS: Partial<ScreenTable<GuestParams>> = {
 export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
   // Account
   Settings: SettingsScreen,
+  Profile: ProfileScreen,
+  ModeAndFocus: ModeAndFocusScreen,
+  NotificationSettings: NotificationSettingsScreen,
+  LegalNotices: LegalNoticesScreen,
+  DeleteAccount: DeleteAccountScreen,
   // Directory and listings
   // Claims and moderation
   // Members

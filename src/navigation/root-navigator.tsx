@@ -2,6 +2,7 @@ import { useProfile } from '@/hooks/account/use-profile';
 import { useProfileSync } from '@/hooks/account/use-profile-sync';
 import { useGuestNotificationCleanup } from '@/hooks/reminders/use-notification-sync';
 import { useSession } from '@/providers/session-provider';
+import { DeletionPendingScreen } from '@/screens/account/deletion-pending-screen';
 import { OnboardingScreen } from '@/screens/account/onboarding-screen';
 
 import { AccountTasks } from './account-tasks';
@@ -14,6 +15,10 @@ import { TabNavigator } from './tab-navigator';
 function AccountNavigator() {
   useProfileSync();
   const profile = useProfile();
+
+  if (profile.deletionRequestedAt) {
+    return <StackNavigator key="deletion" screens={{ Root: DeletionPendingScreen }} />;
+  }
 
   if (profile.mode === null && !profile.isTrainingOnly) {
     return <StackNavigator key="onboarding" screens={{ Root: OnboardingScreen }} />;

@@ -23,6 +23,11 @@ export interface GuestParams {
 export interface AccountParams {
   // Account
   Settings: undefined;
+  Profile: undefined;
+  ModeAndFocus: undefined;
+  NotificationSettings: undefined;
+  LegalNotices: undefined;
+  DeleteAccount: undefined;
   // Directory and listings
   FacilityDetail: { facilityId: string };
   SavedContacts: undefined;

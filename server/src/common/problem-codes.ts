@@ -23,6 +23,7 @@ export const PROBLEM_CODES = [
   'account_suspended',
   // Account
   'deletion_pending',
+  'ownership_transfer_required',
   // Directory and listings
   'listing_access_exists',
   'listing_access_required',

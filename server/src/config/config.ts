@@ -14,6 +14,8 @@ const configSchema = databaseConfigSchema.extend({
   MAIL_FROM: z.email({ error: 'expected an e-mail address' }),
   OPERATOR_NAME: z.string({ error: "expected the operator's legal name" }).min(1),
   SUPPORT_EMAIL: z.email({ error: 'expected an e-mail address' }),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
   STRICT_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(20),

@@ -25,6 +25,18 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   // Account
   getProfile: SIGNED_IN,
   updateProfile: SIGNED_IN,
+  exportAccount: SIGNED_IN,
+  getDeletionPlan: SIGNED_IN,
+  requestDeletion: SIGNED_IN,
+  cancelDeletion: SIGNED_IN,
+  getOperator: EVERYONE,
+  getDownloadPage: EVERYONE,
+  getTermsPage: EVERYONE,
+  getPrivacyPage: EVERYONE,
+  getSupportPage: EVERYONE,
+  getDeletionPage: EVERYONE,
+  submitDeletionEmail: EVERYONE,
+  submitDeletionCode: EVERYONE,
   // Directory and listings
   searchFacilities: SIGNED_IN,
   getFacility: SIGNED_IN,

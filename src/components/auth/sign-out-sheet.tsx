@@ -2,22 +2,28 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { useSignOut } from '@/hooks/auth/use-sign-out';
+import { useSignOut, type SignOutScope } from '@/hooks/auth/use-sign-out';
 import { useQueuedEditCount } from '@/hooks/common/use-edit-queue';
 
-export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
+interface SignOutSheetProps {
+  /** Null while the sheet is closed. */
+  scope: SignOutScope | null;
+  onClose: () => void;
+}
+
+export function SignOutSheet({ scope, onClose }: SignOutSheetProps) {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const unsentCount = useQueuedEditCount();
   return (
     <ConfirmSheet
-      isOpen={isOpen}
+      isOpen={scope !== null}
       onClose={onClose}
-      title={t('account.signOutTitle')}
+      title={t(scope === 'everywhere' ? 'settings.signOutEverywhereTitle' : 'account.signOutTitle')}
       message={t('account.signOutMessage')}
       confirmLabel={t('account.signOut')}
       isBusy={signOut.isPending}
-      onConfirm={() => signOut.mutate('here')}
+      onConfirm={() => signOut.mutate(scope ?? 'here')}
     >
       {unsentCount > 0 && (
         <Banner tone="warning" icon="warning" message={t('account.unsentChanges', { count: unsentCount })} />

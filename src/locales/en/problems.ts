@@ -22,6 +22,7 @@ export const problems = {
   account_suspended: 'This account is suspended. Reply to our e-mail if you think that is a mistake.',
   deletion_pending: 'This account is being deleted.',
   // Account
+  ownership_transfer_required: 'Transfer ownership of your facility first.',
   // Directory and listings
   listing_access_exists: 'You already asked for access to this listing.',
   listing_access_required: 'You need approved access to edit this listing.',

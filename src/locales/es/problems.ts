@@ -22,6 +22,7 @@ export const problems = {
   account_suspended: 'Esta cuenta está suspendida. Responda a nuestro correo si cree que es un error.',
   deletion_pending: 'Esta cuenta se está eliminando.',
   // Account
+  ownership_transfer_required: 'Primero transfiera la propiedad de su centro.',
   // Directory and listings
   listing_access_exists: 'Ya solicitó acceso a esta ficha.',
   listing_access_required: 'Necesita un acceso aprobado para editar esta ficha.',

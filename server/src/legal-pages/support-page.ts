@@ -1,0 +1,62 @@
+import type { Language } from '../common/schemas.js';
+import type { Operator } from './legal-pages.schemas.js';
+import type { Page } from './render-page.js';
+
+export function buildSupportPage({ name, supportEmail }: Operator, language: Language): Page {
+  return {
+    en: {
+      title: 'Support',
+      sections: [
+        {
+          paragraphs: [
+            `${name} supports Sabal. Write to ${supportEmail}, and leave resident details out of your message.`,
+          ],
+        },
+        {
+          heading: 'My code did not arrive',
+          paragraphs: ['Check your spam, then ask for a new code. Only the newest code works, for 10 minutes.'],
+        },
+        {
+          heading: 'My license details are wrong',
+          paragraphs: [
+            "They come from AHCA's list. Once your claim is confirmed, request a license check on your facility's page.",
+          ],
+        },
+        {
+          heading: 'My exam prep is locked',
+          paragraphs: ['Sign in with the e-mail address that you used for the purchase.'],
+        },
+        {
+          heading: 'Someone is misusing Sabal',
+          paragraphs: ['Open the menu on the post, room or message, and choose Report or Block.'],
+        },
+      ],
+    },
+    es: {
+      title: 'Ayuda',
+      sections: [
+        { paragraphs: [`${name} da soporte a Sabal. Escriba a ${supportEmail} y no incluya datos de residentes.`] },
+        {
+          heading: 'No me llegó el código',
+          paragraphs: [
+            'Revise el correo no deseado y pida un código nuevo. Solo sirve el más reciente, durante 10 minutos.',
+          ],
+        },
+        {
+          heading: 'Los datos de mi licencia están mal',
+          paragraphs: [
+            'Provienen de la lista de AHCA. Cuando se confirme su solicitud, pida una verificación de licencia en la página de su centro.',
+          ],
+        },
+        {
+          heading: 'Mi preparación para el examen está bloqueada',
+          paragraphs: ['Inicie sesión con el correo que usó para la compra.'],
+        },
+        {
+          heading: 'Alguien está usando mal Sabal',
+          paragraphs: ['Abra el menú de la publicación, el cuarto o el mensaje, y elija Reportar o Bloquear.'],
+        },
+      ],
+    },
+  }[language];
+}
