@@ -4,6 +4,7 @@ import { claims } from './en/claims';
 import { common } from './en/common';
 import { directory } from './en/directory';
 import { home } from './en/home';
+import { listings } from './en/listings';
 import { messages } from './en/messages';
 import { problems } from './en/problems';
 import { reminders } from './en/reminders';
@@ -20,6 +21,7 @@ export const en = {
   common,
   directory,
   home,
+  listings,
   messages,
   problems,
   reminders,

@@ -5,6 +5,7 @@ import { claims } from './es/claims';
 import { common } from './es/common';
 import { directory } from './es/directory';
 import { home } from './es/home';
+import { listings } from './es/listings';
 import { messages } from './es/messages';
 import { problems } from './es/problems';
 import { reminders } from './es/reminders';
@@ -22,6 +23,7 @@ export const es: typeof en = {
   common,
   directory,
   home,
+  listings,
   messages,
   problems,
   reminders,

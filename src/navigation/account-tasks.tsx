@@ -1,5 +1,6 @@
 import { RefusedEditsSheet } from '@/components/app/refused-edits-sheet';
 import { useEditQueueSync } from '@/hooks/common/use-edit-queue-sync';
+import { useDirectorySync } from '@/hooks/directory/use-directory-sync';
 import { useLostWorkspaceCleanup } from '@/hooks/members/use-lost-workspace-cleanup';
 import { useNotificationLinks } from '@/hooks/reminders/use-notification-links';
 import { useNotificationSync } from '@/hooks/reminders/use-notification-sync';
@@ -7,6 +8,7 @@ import { useNotificationSync } from '@/hooks/reminders/use-notification-sync';
 /** The background work of a signed-in account, whichever screen is open. */
 export function AccountTasks() {
   useEditQueueSync();
+  useDirectorySync();
   useLostWorkspaceCleanup();
   useNotificationSync();
   useNotificationLinks();

@@ -10,10 +10,16 @@ import { EnterCodeScreen } from '@/screens/auth/enter-code-screen';
 import { RegisterScreen } from '@/screens/auth/register-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { WelcomeScreen } from '@/screens/auth/welcome-screen';
+import { ContactNoteScreen } from '@/screens/directory/contact-note-screen';
+import { DirectoryScreen } from '@/screens/directory/directory-screen';
+import { FacilityDetailScreen } from '@/screens/directory/facility-detail-screen';
+import { SavedContactsScreen } from '@/screens/directory/saved-contacts-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
 import { ReminderEditorScreen } from '@/screens/reminders/reminder-editor-screen';
 import { RemindersScreen } from '@/screens/reminders/reminders-screen';
 import { StudyReminderScreen } from '@/screens/reminders/study-reminder-screen';
+import { ListingAccessFormScreen } from '@/screens/listings/listing-access-form-screen';
+import { ListingEditorScreen } from '@/screens/listings/listing-editor-screen';
 import { BlockedAccountsScreen } from '@/screens/safety/blocked-accounts-screen';
 import { SourceReaderScreen } from '@/screens/sources/source-reader-screen';
 import { ExamSessionScreen } from '@/screens/study/exam-session-screen';
@@ -31,6 +37,7 @@ import type { AccountParams, GuestParams, ScreenTable, TabParams } from './route
 export const TAB_SCREENS: Partial<Record<keyof TabParams, ComponentType>> = {
   Home: HomeScreen,
   // Directory
+  Directory: DirectoryScreen,
   // Rooms
   // Network
   // Study
@@ -54,6 +61,11 @@ export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
   LegalNotices: LegalNoticesScreen,
   DeleteAccount: DeleteAccountScreen,
   // Directory and listings
+  FacilityDetail: FacilityDetailScreen,
+  SavedContacts: SavedContactsScreen,
+  ContactNote: ContactNoteScreen,
+  ListingAccessForm: ListingAccessFormScreen,
+  ListingEditor: ListingEditorScreen,
   // Claims and moderation
   // Members
   // Rooms

@@ -11,6 +11,7 @@ export const DEEP_LINKS: LinkingOptions<StackParamList> = {
       Root: { screens: { Home: '', Directory: 'directory', Rooms: 'rooms', Network: 'network', Study: 'study' } },
       Settings: 'settings',
       FacilityDetail: 'facilities/:facilityId',
+      SavedContacts: 'contacts',
       MyRoomPosts: 'rooms/mine',
       Messages: 'messages',
       Library: 'library',

@@ -31,6 +31,9 @@ export interface AccountParams {
   // Directory and listings
   FacilityDetail: { facilityId: string };
   SavedContacts: undefined;
+  ContactNote: { facilityId: string };
+  ListingAccessForm: { facilityId: string };
+  ListingEditor: { facilityId: string };
   // Claims and moderation
   ClaimForm: { facilityId: string };
   MyClaims: undefined;

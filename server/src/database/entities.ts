@@ -6,6 +6,7 @@ import { Session } from '../auth/session.entity.js';
 import { SignInCode } from '../auth/sign-in-code.entity.js';
 import { Block } from '../blocks/block.entity.js';
 import { Claim } from '../claims/claim.entity.js';
+import { DirectoryRevision } from '../directory/directory-revision.entity.js';
 import { LicenseCheck } from '../claims/license-check.entity.js';
 import { ProofPhoto } from '../claims/proof-photo.entity.js';
 import { Facility } from '../directory/facility.entity.js';
@@ -39,6 +40,7 @@ export const ENTITIES = [
   Block,
   Claim,
   Decision,
+  DirectoryRevision,
   DraftTemplate,
   Facility,
   LatestAttempt,

@@ -55,7 +55,7 @@ export const countyCountListSchema = createListSchema(
 ).meta({ id: 'CountyCountList' });
 
 export const directoryVersionSchema = z
-  .object({ version: z.string(), facilityCount: z.int(), listAsOf: listAsOfSchema })
+  .object({ version: z.string(), listAsOf: listAsOfSchema })
   .meta({ id: 'DirectoryVersion' });
 
 export const directoryDownloadPageSchema = createPageSchema(

@@ -5,6 +5,7 @@ import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { buildPage, decodeCursor, type PageQuery } from '../common/pagination.js';
 import { COUNTIES } from './counties.js';
+import { DirectoryRevision } from './directory-revision.entity.js';
 import {
   mapFacility,
   type CountyCountList,
@@ -12,10 +13,10 @@ import {
   type DirectoryVersion,
   type FacilityResponse,
 } from './directory.schemas.js';
-import { buildLicenseExpiresSql, Facility } from './facility.entity.js';
+import { Facility } from './facility.entity.js';
 import { findListDate } from './list-date.js';
 
-/** A page stays well under 512 KB, so the app can store it as one value. */
+/** A page of about 230 KB arrives within the app's timeout on a slow connection. */
 const DOWNLOAD_PAGE_SIZE = 500;
 
 @Injectable()
@@ -40,18 +41,10 @@ export class DirectoryService {
     return { items: COUNTIES.map((county) => ({ county, facilityCount: counts.get(county) ?? 0 })) };
   }
 
-  /** The version is a checksum of the rows and the number of passed dates, so no writer has to maintain it. */
+  /** The version changes with each write to a facility, and not with the date: the app derives a passed date itself. */
   async getDirectoryVersion(): Promise<DirectoryVersion> {
-    const [totals] = await this.manager.query<[Omit<DirectoryVersion, 'listAsOf'>]>(
-      `SELECT count(*)::int AS "facilityCount", concat(
-         to_hex(bit_xor(hash_record_extended(facility, 0))), '-', count(*) FILTER (
-           WHERE license_status = 'active' AND ${buildLicenseExpiresSql('facility')} < $1
-         )
-       ) AS version
-       FROM facilities facility WHERE is_listed`,
-      [this.clock.getToday()],
-    );
-    return { ...totals, listAsOf: await findListDate(this.manager) };
+    const revisions = await this.manager.find(DirectoryRevision, { order: { id: 'ASC' } });
+    return { version: revisions.map(({ id }) => id).join(), listAsOf: await findListDate(this.manager) };
   }
 
   /** Pages by id alone, which no import changes, so an import between two pages skips and repeats no row. */

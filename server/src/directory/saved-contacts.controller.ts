@@ -1,17 +1,14 @@
-import { Body, Controller, Delete, Get, Put, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Put } from '@nestjs/common';
 import { Access, CurrentUser } from '../auth/access.decorators.js';
-import { pageQuerySchema, type PageQuery } from '../common/pagination.js';
 import { IdParam, Returns, ReturnsNoContent } from '../common/route.decorators.js';
 import type { User } from '../users/user.entity.js';
 import {
   saveContactRequestSchema,
-  savedContactPageSchema,
+  savedContactListSchema,
   savedContactSchema,
-  savedContactStateSchema,
   type SaveContactRequest,
-  type SavedContactPage,
+  type SavedContactList,
   type SavedContactResponse,
-  type SavedContactState,
 } from './saved-contacts.schemas.js';
 import { SavedContactsService } from './saved-contacts.service.js';
 
@@ -21,18 +18,9 @@ export class SavedContactsController {
   constructor(private readonly savedContactsService: SavedContactsService) {}
 
   @Get()
-  @Returns(savedContactPageSchema)
-  listSavedContacts(
-    @CurrentUser() user: User,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Promise<SavedContactPage> {
-    return this.savedContactsService.listSavedContacts(user.id, query);
-  }
-
-  @Get(':facilityId')
-  @Returns(savedContactStateSchema)
-  getSavedContact(@CurrentUser() user: User, @IdParam('facilityId') facilityId: string): Promise<SavedContactState> {
-    return this.savedContactsService.getSavedContact(user.id, facilityId);
+  @Returns(savedContactListSchema)
+  listSavedContacts(@CurrentUser() user: User): Promise<SavedContactList> {
+    return this.savedContactsService.listSavedContacts(user.id);
   }
 
   @Put(':facilityId')

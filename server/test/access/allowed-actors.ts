@@ -44,7 +44,6 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   getDirectoryVersion: SIGNED_IN,
   downloadDirectory: SIGNED_IN,
   listSavedContacts: SIGNED_IN,
-  getSavedContact: SIGNED_IN,
   saveContact: SIGNED_IN,
   removeSavedContact: SIGNED_IN,
   getListingState: SIGNED_IN,

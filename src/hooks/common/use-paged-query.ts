@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useInfiniteQuery, type keepPreviousData, type QueryKey } from '@tanstack/react-query';
 
 export interface Page<Item> {
   items: Item[];
@@ -11,6 +11,7 @@ interface PagedQueryOptions<ResponsePage> {
   enabled?: boolean;
   staleTime?: number;
   refetchInterval?: number;
+  placeholderData?: typeof keepPreviousData;
 }
 
 /** Reads a keyset-paged route. `data` is the first page's other fields with the items of every loaded page. */

@@ -8,6 +8,8 @@ export const directory = {
   serverUnavailable: "Sabal didn't answer, so this is the list saved on this phone.",
   noMatchesTitle: 'No facilities found',
   noMatchesMessage: 'Check the spelling, or try fewer words or filters.',
+  noSpecialtyMatchesMessage:
+    'Many facilities have no specialty on record. Add “Not recorded” to the filter to see them too.',
   clearAll: 'Show all facilities',
   noListTitle: 'The directory is not ready yet',
   noListMessage: "The state's list of facilities hasn't been loaded. Check back soon.",
@@ -38,7 +40,6 @@ export const directory = {
   licenseExpires: 'Expiry date on file',
   licenseSource: "From the state's (AHCA) list as of {{date}}.",
   capacity: 'Capacity',
-  contact: 'Contact',
   address: 'Address',
   phone: 'Phone',
   noPhone: 'Not in the state list',

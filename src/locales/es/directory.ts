@@ -10,6 +10,8 @@ export const directory: typeof english = {
   serverUnavailable: 'Sabal no respondió; esta es la lista guardada en este teléfono.',
   noMatchesTitle: 'No se encontraron centros',
   noMatchesMessage: 'Revise la ortografía o use menos palabras o filtros.',
+  noSpecialtyMatchesMessage:
+    'Muchos centros no tienen especialidad registrada. Añada «Sin datos» al filtro para verlos también.',
   clearAll: 'Ver todos los centros',
   noListTitle: 'El directorio aún no está listo',
   noListMessage: 'La lista estatal de centros no se ha cargado. Vuelva pronto.',
@@ -40,7 +42,6 @@ export const directory: typeof english = {
   licenseExpires: 'Vencimiento registrado',
   licenseSource: 'Según la lista estatal (AHCA) del {{date}}.',
   capacity: 'Capacidad',
-  contact: 'Contacto',
   address: 'Dirección',
   phone: 'Teléfono',
   noPhone: 'No figura en la lista estatal',

@@ -1,0 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { saveListingMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiClient } from '@/providers/api-provider';
+
+export function useSaveListing() {
+  const client = useApiClient();
+  return useMutation(saveListingMutation({ client }));
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ContactCard } from '@/components/directory/contact-card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { LastSyncedText } from '@/components/ui/last-synced-text';
+import { QueryList } from '@/components/ui/query-list';
+import { Screen } from '@/components/ui/screen';
+import { useIsOnline } from '@/hooks/common/use-is-online';
+import { useSavedContacts } from '@/hooks/directory/use-saved-contacts';
+import { useShareFacility } from '@/hooks/directory/use-share-facility';
+
+export function SavedContactsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const query = useSavedContacts();
+  const { shareCards } = useShareFacility();
+  const title = t('directory.savedContacts');
+  const facilities = query.data?.items.map(({ facility }) => facility) ?? [];
+  const hasContacts = facilities.length > 0;
+  return (
+    <Screen
+      title={title}
+      subtitle={hasContacts ? t('directory.contactCount', { count: facilities.length }) : undefined}
+      offlineDetail={t('directory.offlineDetail')}
+      action={
+        hasContacts && (
+          <IconButton icon="share" label={t('directory.shareAll')} onPress={() => shareCards(title, facilities)} />
+        )
+      }
+    >
+      <QueryList
+        query={query}
+        getKey={({ id }) => id}
+        renderItem={(contact) => <ContactCard contact={contact} />}
+        estimatedItemSize={220}
+        header={!isOnline && <LastSyncedText syncedAtMs={query.dataUpdatedAt} />}
+        emptyState={
+          <EmptyState
+            illustration="house"
+            title={t('directory.noContactsTitle')}
+            message={t('directory.noContactsMessage')}
+            action={{
+              label: t('directory.browse'),
+              onPress: () => navigation.navigate('Root', { screen: 'Directory' }, { pop: true }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
