@@ -1,0 +1,84 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect } from '@playwright/test';
+
+import { setFaults } from '../support/dev-server';
+import { openFacility, searchDirectory, waitForStoredDirectory } from '../support/directory';
+import { getTextbox, getVisibleText, goOffline, launchAs, listDeviceCalls, pressButton } from '../support/phone';
+import { test } from '../support/test';
+
+test('calls a facility and shares it with its license number', async ({ page }) => {
+  await launchAs(page, 'consultant', { path: '/directory' });
+  await openFacility(page, 'Casa Mirasol');
+
+  await pressButton(page, 'Call');
+  await pressButton(page, 'Share');
+  await pressButton(page, /^Share as text/);
+
+  expect(await listDeviceCalls(page)).toEqual([
+    { method: 'openUrl', value: 'tel:3055550142' },
+    { method: 'shareText', value: expect.stringMatching(/^Casa Mirasol\n.*\n.*\nAssisted living facility license #90412$/) },
+  ]);
+});
+
+test('saves a contact with a note, and shares its card without the note', async ({ page }) => {
+  await launchAs(page, 'consultant', { path: '/directory' });
+  await searchDirectory(page, 'marlin');
+  await pressButton(page, 'Save contact: Marlin Court');
+  await pressButton(page, 'Saved contacts');
+  await pressButton(page, 'Edit note: Marlin Court');
+  await getTextbox(page, 'Your note').fill('Ask for Rosa');
+  await pressButton(page, 'Save');
+
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Share all contacts');
+
+  await expect(getVisibleText(page, 'Ask for Rosa')).toBeVisible();
+  const card = await readFile(await (await download).path(), 'utf8');
+  expect(card).toContain('FN:Marlin Court\r\n');
+  expect(card).not.toContain('Rosa');
+});
+
+test('searches, filters and opens facilities and contacts after a cold start offline', async ({ page }) => {
+  await launchAs(page, 'agent');
+  await waitForStoredDirectory(page);
+  await goOffline(page);
+  await page.goto('/directory');
+
+  await searchDirectory(page, 'CARINO');
+  await expect(getVisibleText(page, '5 facilities')).toBeVisible();
+  await expect(getVisibleText(page, /^Last synced/)).toBeVisible();
+  await pressButton(page, 'County');
+  await page.getByRole('radio', { name: /^Miami-Dade \d+ facilities/ }).click();
+  await openFacility(page, 'Casa Mirasol');
+  await expect(getVisibleText(page, '90412')).toBeVisible();
+  await page.goto('/contacts');
+  await expect(getVisibleText(page, 'Tours on Tuesdays')).toBeVisible();
+});
+
+test("searches the phone's copy when the server fails", async ({ page }) => {
+  await launchAs(page, 'agent', { path: '/directory' });
+  await waitForStoredDirectory(page);
+  await setFaults({ path: '/facilities', outcome: 500 });
+
+  await searchDirectory(page, 'mirasol');
+
+  await expect(getVisibleText(page, "Sabal didn't answer")).toBeVisible();
+  await expect(getVisibleText(page, '2 facilities')).toBeVisible();
+});
+
+test('publishes a listing with a phone and website as people type them', async ({ page }) => {
+  await launchAs(page, 'owner', { path: '/directory' });
+  await openFacility(page, 'Casa Mirasol');
+  await pressButton(page, 'Edit listing');
+
+  await getTextbox(page, 'Contact phone').fill('+1 305-555-0199');
+  await getTextbox(page, 'Website').fill('mirasol.example');
+  await page.getByRole('checkbox', { name: 'French' }).click();
+  await pressButton(page, 'Publish listing');
+
+  await expect(getVisibleText(page, 'English, Spanish, French')).toBeVisible();
+  await pressButton(page, /^\(305\) 555-0199/);
+  await pressButton(page, /^mirasol\.example/);
+  expect((await listDeviceCalls(page)).map(({ value }) => value)).toEqual(['tel:3055550199', 'https://mirasol.example']);
+});
