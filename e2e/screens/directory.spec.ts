@@ -10,7 +10,7 @@ test('the directory, its filters and saved contacts', async ({ page }) => {
   await launchAs(page, 'agent', { path: '/directory' });
   await waitForStoredDirectory(page);
   await pressButton(page, 'County');
-  await expect(page.getByRole('radio', { name: 'Alachua' })).toBeInViewport();
+  await expect(page.getByRole('radio', { name: 'Broward' })).toBeInViewport();
   await captureScreen(page, 'directory-counties');
   await page.getByRole('radio', { name: 'Miami-Dade' }).click();
   await searchDirectory(page, 'hialeah');

@@ -17,7 +17,10 @@ test('calls a facility and shares it with its license number', async ({ page }) 
 
   expect(await listDeviceCalls(page)).toEqual([
     { method: 'openUrl', value: 'tel:3055550142' },
-    { method: 'shareText', value: expect.stringMatching(/^Casa Mirasol\n.*\n.*\nAssisted living facility license #90412$/) },
+    {
+      method: 'shareText',
+      value: expect.stringMatching(/^Casa Mirasol\n.*\n.*\nAssisted living facility license #90412$/),
+    },
   ]);
 });
 
@@ -80,5 +83,8 @@ test('publishes a listing with a phone and website as people type them', async (
   await expect(getVisibleText(page, 'English, Spanish, French')).toBeVisible();
   await pressButton(page, /^\(305\) 555-0199/);
   await pressButton(page, /^mirasol\.example/);
-  expect((await listDeviceCalls(page)).map(({ value }) => value)).toEqual(['tel:3055550199', 'https://mirasol.example']);
+  expect((await listDeviceCalls(page)).map(({ value }) => value)).toEqual([
+    'tel:3055550199',
+    'https://mirasol.example',
+  ]);
 });

@@ -18,9 +18,12 @@ describe('directory encoding', () => {
     ['licensed', '2027-03-01', 'licensed'],
     ['licensed', '2027-03-02', 'date_passed'],
     ['renewal_in_review', '2027-03-02', 'renewal_in_review'],
-  ] as const)('shows a stored %s license that ends on March 1, on %s, as %s', (licenseDisplayCode, today, expectedCode) => {
-    const text = encodeFacilities([buildDownloadedFacility({ licenseDisplayCode, licenseExpires: '2027-03-01' })]);
+  ] as const)(
+    'shows a stored %s license that ends on March 1, on %s, as %s',
+    (licenseDisplayCode, today, expectedCode) => {
+      const text = encodeFacilities([buildDownloadedFacility({ licenseDisplayCode, licenseExpires: '2027-03-01' })]);
 
-    expect(decodeFacilities(text, today)).toMatchObject([{ licenseDisplayCode: expectedCode }]);
-  });
+      expect(decodeFacilities(text, today)).toMatchObject([{ licenseDisplayCode: expectedCode }]);
+    },
+  );
 });

@@ -2,9 +2,25 @@ import { buildDownloadedFacility } from '../../test/factories/directory';
 import { searchDirectory, type DirectorySearch } from './search-directory';
 
 const FACILITIES = [
-  buildDownloadedFacility({ name: 'CARINO ALF', searchText: 'carino alf / tampa / lee 33614 1', beds: 6, specialties: null }),
-  buildDownloadedFacility({ name: "MARY'S HOME", searchText: 'marys home / tampa / lee 33614 2', beds: 16, specialties: [], county: 'Lee' }),
-  buildDownloadedFacility({ name: 'San José ALF', searchText: 'san jose alf / tampa / lee 33614 3', beds: 17, specialties: ['ecc', 'lns'] }),
+  buildDownloadedFacility({
+    name: 'CARINO ALF',
+    searchText: 'carino alf / tampa / lee 33614 1',
+    beds: 6,
+    specialties: null,
+  }),
+  buildDownloadedFacility({
+    name: "MARY'S HOME",
+    searchText: 'marys home / tampa / lee 33614 2',
+    beds: 16,
+    specialties: [],
+    county: 'Lee',
+  }),
+  buildDownloadedFacility({
+    name: 'San José ALF',
+    searchText: 'san jose alf / tampa / lee 33614 3',
+    beds: 17,
+    specialties: ['ecc', 'lns'],
+  }),
 ];
 
 describe('searchDirectory', () => {

@@ -8,7 +8,10 @@ describe('buildVCard', () => {
     const card = buildVCard(buildDownloadedFacility({ name: 'A, B; C\\D\r\nTEL:911', street: '1 Oak St; Unit 2' }), '');
 
     expect(card.split('\r\n')).toEqual(
-      expect.arrayContaining(['FN:A\\, B\\; C\\\\D\\nTEL:911', 'ADR;TYPE=WORK:;;1 Oak St\\; Unit 2;Hialeah;FL;33012;USA']),
+      expect.arrayContaining([
+        'FN:A\\, B\\; C\\\\D\\nTEL:911',
+        'ADR;TYPE=WORK:;;1 Oak St\\; Unit 2;Hialeah;FL;33012;USA',
+      ]),
     );
   });
 

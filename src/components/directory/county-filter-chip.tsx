@@ -9,18 +9,20 @@ import { useDisclosure } from '@/hooks/common/use-disclosure';
 interface CountyFilterChipProps {
   value: County | undefined;
   onChange: (county: County | undefined) => void;
-  /** Shows the number of facilities under each county. */
+  /** Shows the number of facilities under each county, and leaves out the counties with none. */
   counts?: CountyCount[];
 }
 
 export function CountyFilterChip({ value, onChange, counts }: CountyFilterChipProps) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const options = counts?.map(({ county, facilityCount }) => ({
-    value: county,
-    label: county,
-    description: t('directory.facilityCount', { count: facilityCount }),
-  }));
+  const options = counts
+    ?.filter(({ facilityCount }) => facilityCount > 0)
+    .map(({ county, facilityCount }) => ({
+      value: county,
+      label: county,
+      description: t('directory.facilityCount', { count: facilityCount }),
+    }));
   return (
     <>
       <FilterChip

@@ -37,7 +37,8 @@ export function SaveContactButton({
       <IconButton
         icon={isSaved ? 'bookmarkSaved' : 'bookmark'}
         label={t(isSaved ? 'directory.removeNamed' : 'directory.saveNamed', { name })}
-        variant={isSaved ? 'primary' : variant}
+        variant={variant}
+        color={isSaved ? 'brand' : undefined}
         onPress={toggleContact}
       />
       <ConfirmSheet

@@ -26,7 +26,7 @@ function NoteForm({ facilityId, note = '' }: { facilityId: string; note: string 
   });
   return (
     <Screen
-      title={t('directory.saveContact')}
+      title={t('directory.noteTitle')}
       subtitle={facility?.name}
       offlineDetail={t('directory.savingNeedsConnection')}
       footer={<Button label={t('common.save')} isBusy={saveContact.isPending} onPress={submitForm} />}
@@ -53,7 +53,7 @@ export function ContactNoteScreen({ route }: RouteProps<'ContactNote'>) {
   const query = useSavedContacts();
   if (query.data) return <NoteForm facilityId={facilityId} note={findContact(query.data, facilityId)?.note} />;
   return (
-    <Screen title={t('directory.saveContact')}>
+    <Screen title={t('directory.noteTitle')}>
       <ScrollContent>
         <QueryFallback query={query} />
       </ScrollContent>

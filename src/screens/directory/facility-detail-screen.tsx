@@ -14,6 +14,7 @@ import { getVisibleData, QueryContent, RefreshFailureBanner } from '@/components
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { CardsSkeleton } from '@/components/ui/skeleton';
+import { useProfile } from '@/hooks/account/use-profile';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useFacility } from '@/hooks/directory/use-facility';
 import { useListingState } from '@/hooks/listings/use-listing-state';
@@ -24,6 +25,8 @@ export function FacilityDetailScreen({ route }: RouteProps<'FacilityDetail'>) {
   const { facilityId } = route.params;
   const query = useFacility(facilityId);
   const listingQuery = useListingState(facilityId);
+  // An owner usually opens a facility to claim it, so the claim comes before the details.
+  const isOwnerMode = useProfile().mode === 'owner';
   const shareSheet = useDisclosure();
   const shownFacility = getVisibleData(query);
   const listingState = listingQuery.data;
@@ -47,9 +50,10 @@ export function FacilityDetailScreen({ route }: RouteProps<'FacilityDetail'>) {
             <>
               <LastSyncedText syncedAtMs={query.syncedAtMs} />
               <FacilitySummary facility={facility} />
+              {isOwnerMode && <FacilityClaimSection facility={facility} />}
               <LicenseSection facility={facility} />
               {listingState?.listing && <ListingSection listing={listingState.listing} />}
-              <FacilityClaimSection facility={facility} />
+              {!isOwnerMode && <FacilityClaimSection facility={facility} />}
               {!query.error && <RefreshFailureBanner query={listingQuery} />}
               {listingState && <ListingAccessCard facilityId={facilityId} access={listingState.access} />}
               <ShareFacilitySheet facility={facility} isOpen={shareSheet.isOpen} onClose={shareSheet.close} />

@@ -154,6 +154,10 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(
       `CREATE UNIQUE INDEX "IDX_f42095e8e6bf9fed79fcda7c22" ON "claims"  ("facility_id") WHERE status = 'confirmed'`,
     );
+    await queryRunner.query(`CREATE TABLE "directory_revisions" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      CONSTRAINT "PK_258aef7303959f84df76dfd9c63" PRIMARY KEY ("id")
+    )`);
     await queryRunner.query(
       `CREATE TYPE "public"."license_checks_status_enum" AS ENUM('pending', 'verified', 'rejected')`,
     );
@@ -797,6 +801,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP INDEX "public"."IDX_27f70c912b3de5d82c79286b29"`);
     await queryRunner.query(`DROP TABLE "license_checks"`);
     await queryRunner.query(`DROP TYPE "public"."license_checks_status_enum"`);
+    await queryRunner.query(`DROP TABLE "directory_revisions"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_f42095e8e6bf9fed79fcda7c22"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_482adad8143a60ae8329fbea79"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_76d6e1408beb5fae26a1b34c98"`);
