@@ -8,5 +8,6 @@ import { GUTTER } from '@/constants/theme';
 export function useContentPadding() {
   const tabBarHeight = use(TabBarLayoutContext)?.height;
   const { bottom } = useSafeAreaInsets();
-  return { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: (tabBarHeight ?? bottom) + GUTTER };
+  // Legend List ignores paddingHorizontal in the browser preview.
+  return { paddingLeft: GUTTER, paddingRight: GUTTER, paddingTop: 4, paddingBottom: (tabBarHeight ?? bottom) + GUTTER };
 }
