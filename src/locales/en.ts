@@ -6,6 +6,7 @@ import { directory } from './en/directory';
 import { home } from './en/home';
 import { listings } from './en/listings';
 import { messages } from './en/messages';
+import { network } from './en/network';
 import { problems } from './en/problems';
 import { reminders } from './en/reminders';
 import { safety } from './en/safety';
@@ -23,6 +24,7 @@ export const en = {
   home,
   listings,
   messages,
+  network,
   problems,
   reminders,
   safety,

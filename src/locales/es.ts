@@ -7,6 +7,7 @@ import { directory } from './es/directory';
 import { home } from './es/home';
 import { listings } from './es/listings';
 import { messages } from './es/messages';
+import { network } from './es/network';
 import { problems } from './es/problems';
 import { reminders } from './es/reminders';
 import { safety } from './es/safety';
@@ -25,6 +26,7 @@ export const es: typeof en = {
   home,
   listings,
   messages,
+  network,
   problems,
   reminders,
   safety,

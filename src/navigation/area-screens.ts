@@ -20,6 +20,10 @@ import { RemindersScreen } from '@/screens/reminders/reminders-screen';
 import { StudyReminderScreen } from '@/screens/reminders/study-reminder-screen';
 import { ListingAccessFormScreen } from '@/screens/listings/listing-access-form-screen';
 import { ListingEditorScreen } from '@/screens/listings/listing-editor-screen';
+import { ChatScreen } from '@/screens/messages/chat-screen';
+import { MessagesScreen } from '@/screens/messages/messages-screen';
+import { ComposePostScreen } from '@/screens/network/compose-post-screen';
+import { NetworkScreen } from '@/screens/network/network-screen';
 import { BlockedAccountsScreen } from '@/screens/safety/blocked-accounts-screen';
 import { SourceReaderScreen } from '@/screens/sources/source-reader-screen';
 import { ExamSessionScreen } from '@/screens/study/exam-session-screen';
@@ -40,6 +44,7 @@ export const TAB_SCREENS: Partial<Record<keyof TabParams, ComponentType>> = {
   Directory: DirectoryScreen,
   // Rooms
   // Network
+  Network: NetworkScreen,
   // Study
   Study: StudyScreen,
 };
@@ -70,6 +75,9 @@ export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
   // Members
   // Rooms
   // Network and messages
+  Messages: MessagesScreen,
+  Chat: ChatScreen,
+  ComposePost: ComposePostScreen,
   // Blocks and reports
   BlockedAccounts: BlockedAccountsScreen,
   // Library and sources

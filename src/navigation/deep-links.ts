@@ -14,6 +14,7 @@ export const DEEP_LINKS: LinkingOptions<StackParamList> = {
       SavedContacts: 'contacts',
       MyRoomPosts: 'rooms/mine',
       Messages: 'messages',
+      Chat: 'messages/:threadId',
       Library: 'library',
       LibraryItem: 'library/:itemId',
       SourceReader: 'source',

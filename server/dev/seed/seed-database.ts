@@ -10,6 +10,8 @@ import { seedFacilities } from './seed-facilities.js';
 import { seedListings } from './seed-listings.js';
 import { seedRooms } from './seed-rooms.js';
 import { seedReviewQueue } from './seed-review-queue.js';
+import { seedMessages } from './seed-messages.js';
+import { seedNetwork } from './seed-network.js';
 import { seedSavedContacts } from './seed-saved-contacts.js';
 import { seedTraining } from './seed-training.js';
 import { seedStudy } from './seed-study.js';
@@ -24,6 +26,8 @@ const AREA_SEEDS: ((context: SeedContext) => Promise<void>)[] = [
   seedReviewQueue,
   seedTraining,
   seedStudy,
+  seedNetwork,
+  seedMessages,
 ];
 
 async function seedUsers(manager: EntityManager, now: Date): Promise<SeedUsers> {

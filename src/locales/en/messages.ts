@@ -18,15 +18,11 @@ export const messages = {
   privacyNotice: 'Keep resident names and medical details out of messages.',
   hidden: 'This message is hidden.',
   copy: 'Copy text',
-  reportMessage: 'Report message',
-  reportPerson: 'Report {{name}}',
-  blockPerson: 'Block {{name}}',
   topics: {
-    room: 'About a room',
     post: 'About a network post',
     facility: 'About the facility',
   },
-  roomTypes: {
+  roomTopics: {
     private: 'Private room',
     semi_private: 'Semi-private room',
     shared: 'Shared room',

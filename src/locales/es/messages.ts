@@ -20,15 +20,11 @@ export const messages: typeof english = {
   privacyNotice: 'No incluya nombres ni datos médicos de residentes en los mensajes.',
   hidden: 'Este mensaje está oculto.',
   copy: 'Copiar el texto',
-  reportMessage: 'Reportar el mensaje',
-  reportPerson: 'Reportar a {{name}}',
-  blockPerson: 'Bloquear a {{name}}',
   topics: {
-    room: 'Sobre un cuarto',
     post: 'Sobre una publicación de la red',
     facility: 'Sobre el centro',
   },
-  roomTypes: {
+  roomTopics: {
     private: 'Cuarto privado',
     semi_private: 'Cuarto semiprivado',
     shared: 'Cuarto compartido',

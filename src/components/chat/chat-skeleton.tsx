@@ -1,0 +1,12 @@
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+
+export function ChatSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="h-16 w-3/4" />
+      <SkeletonBlock className="h-11 w-3/5 self-end" />
+      <SkeletonBlock className="h-11 w-1/2" />
+      <SkeletonBlock className="h-16 w-2/3 self-end" />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { createNetworkPostMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiClient } from '@/providers/api-provider';
+
+export function useCreateNetworkPost() {
+  const client = useApiClient();
+  return useMutation(createNetworkPostMutation({ client }));
+}
