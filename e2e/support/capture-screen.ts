@@ -8,7 +8,9 @@ const TARGET_SELECTOR = ['button', 'link', 'tab', 'checkbox', 'radio'].map((role
 async function waitForPaint(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
-    await Promise.allSettled(Array.from(document.images, (image) => image.decode()));
+    // A lazy image on a hidden screen never loads.
+    const visibleImages = Array.from(document.images).filter((image) => image.checkVisibility());
+    await Promise.allSettled(visibleImages.map((image) => image.decode()));
     await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   });
 }

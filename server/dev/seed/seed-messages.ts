@@ -3,6 +3,7 @@ import { Message } from '../../src/messages/message.entity.js';
 import { ThreadMember } from '../../src/messages/thread-member.entity.js';
 import { Thread } from '../../src/messages/thread.entity.js';
 import type { Topic } from '../../src/messages/topic.js';
+import { RoomPost } from '../../src/rooms/room-post.entity.js';
 import type { User } from '../../src/users/user.entity.js';
 import type { OwnedFacility, SeedContext } from './seed-context.js';
 import { getCyclicItem } from './seed-facilities.js';
@@ -12,7 +13,8 @@ const DAY_MINUTES = 24 * 60;
 interface SeedThread {
   starter: User;
   recipient: OwnedFacility;
-  room?: Topic['room'];
+  /** Starts the thread from the facility's open room post. */
+  isAboutRoom?: boolean;
   lines: [sender: 'starter' | 'owner', ageMinutes: number, text: string][];
   /** How many of the last lines the owner has not read. */
   unreadCount?: number;
@@ -23,10 +25,10 @@ function buildThreads({ users, workspaces }: SeedContext): SeedThread[] {
     {
       starter: users.agent,
       recipient: workspaces.casaMirasol,
-      room: { roomType: 'semi_private', monthlyRate: 4200 },
+      isAboutRoom: true,
       unreadCount: 2,
       lines: [
-        ['starter', DAY_MINUTES + 50, 'Good morning! Is the semi-private room still open?'],
+        ['starter', DAY_MINUTES + 50, 'Good morning! Is the private room still open?'],
         ['owner', DAY_MINUTES + 35, 'It is. The rate includes meals and laundry.'],
         ['starter', DAY_MINUTES + 30, 'Wonderful. The family prefers Spanish. Is that a problem at night?'],
         ['owner', DAY_MINUTES + 28, 'Not at all, every shift speaks it.'],
@@ -69,14 +71,15 @@ function buildThreads({ users, workspaces }: SeedContext): SeedThread[] {
 }
 
 async function seedThread({ manager, now }: SeedContext, seed: SeedThread): Promise<void> {
-  const { starter, recipient, room = null, lines, unreadCount = 0 } = seed;
+  const { starter, recipient, isAboutRoom, lines, unreadCount = 0 } = seed;
   const { owner, facility } = recipient;
+  const room = isAboutRoom ? await manager.findOneByOrFail(RoomPost, { facilityId: facility.id, status: 'open' }) : null;
   const topic: Topic = {
     sourceType: room ? 'room' : 'facility',
-    sourceId: facility.id,
+    sourceId: (room ?? facility).id,
     facilityId: facility.id,
     facilityName: facility.name,
-    room,
+    room: room && { roomType: room.roomType, monthlyRate: room.monthlyRate },
   };
   const [firstUserId, secondUserId] = [starter.id, owner.id].toSorted();
   const { id: threadId } = await manager.save(

@@ -52,7 +52,7 @@ export function ChatList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={{ flex: 1 }}
-      contentContainerStyle={{ paddingHorizontal: GUTTER }}
+      contentContainerStyle={{ paddingLeft: GUTTER, paddingRight: GUTTER }}
       ListHeaderComponent={<View className="gap-3 pb-2 pt-1">{header}</View>}
       ListFooterComponent={<View className="gap-3">{footer}</View>}
     />
