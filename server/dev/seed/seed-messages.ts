@@ -73,7 +73,9 @@ function buildThreads({ users, workspaces }: SeedContext): SeedThread[] {
 async function seedThread({ manager, now }: SeedContext, seed: SeedThread): Promise<void> {
   const { starter, recipient, isAboutRoom, lines, unreadCount = 0 } = seed;
   const { owner, facility } = recipient;
-  const room = isAboutRoom ? await manager.findOneByOrFail(RoomPost, { facilityId: facility.id, status: 'open' }) : null;
+  const room = isAboutRoom
+    ? await manager.findOneByOrFail(RoomPost, { facilityId: facility.id, status: 'open' })
+    : null;
   const topic: Topic = {
     sourceType: room ? 'room' : 'facility',
     sourceId: (room ?? facility).id,

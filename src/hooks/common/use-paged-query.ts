@@ -1,4 +1,6 @@
-import { useInfiniteQuery, type keepPreviousData, type QueryKey } from '@tanstack/react-query';
+import { useInfiniteQuery, type keepPreviousData, type QueryKey, type QueryPersister } from '@tanstack/react-query';
+
+import { useAccount } from '@/providers/session-provider';
 
 export interface Page<Item> {
   items: Item[];
@@ -8,6 +10,8 @@ export interface Page<Item> {
 interface PagedQueryOptions<ResponsePage> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<{ data: ResponsePage }>;
+  /** Keeps the loaded pages on the phone, as useStoredQuery does. */
+  isStored?: boolean;
   enabled?: boolean;
   staleTime?: number;
   refetchInterval?: number;
@@ -18,10 +22,14 @@ interface PagedQueryOptions<ResponsePage> {
 export function usePagedQuery<ResponsePage extends Page<unknown>>({
   queryKey,
   fetchPage,
+  isStored = false,
   ...options
 }: PagedQueryOptions<ResponsePage>) {
+  // The persister supports infinite queries, but its type declares no pageParam.
+  const persister = useAccount().persister.persisterFn as QueryPersister<ResponsePage, unknown[], string | undefined>;
   return useInfiniteQuery({
     ...options,
+    persister: isStored ? persister : undefined,
     queryKey: [...queryKey, 'pages'],
     queryFn: async ({ pageParam, signal }) => (await fetchPage(pageParam, signal)).data,
     initialPageParam: undefined as string | undefined,
