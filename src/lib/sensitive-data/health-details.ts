@@ -3,20 +3,22 @@ import { DIAGNOSIS_CODE } from './numbers';
 import { findIndividuals, findProfessionals, findPronouns } from './people';
 import { compileWords, findSpans, joinTerms, mergeSpans, type Span } from './spans';
 
-const MAX_SUFFIX_LENGTH = 30;
+const CONTEXT_LENGTH = 30;
+/** After these words a service such as "hospice care" is one that somebody receives. */
+const RECEIVING_PREFIX = /\b(?:needs|receiv(?:es|ing)|gets|getting|requires|is on|under|started) $/;
 
 /** People in general. A pronoun after one of these refers to nobody in particular. */
 const GENERIC_PERSON = compileWords(
   joinTerms(`(?:an?|any|each|every|una?|cada|algun) (?:new )?(?:residente?|person|persona|patient|paciente|cliente?|senior|employee|aide|caregiver),
     resident(?:e?s), patients, pacientes, cliente?s, people, personas, seniors, adult(?:o?s), famil(?:ies|ias), those,
     some(?:one|body), anyone, alguien, quienes, your (?:mom|mother|dad|father|parent|loved one|husband|wife|client),
-    loved ones?, ser querido, si su [a-z]~`),
+    loved ones?, ser querido, si su [a-z]~, (?:if|when|si|cuando) (?:the|el|la) (?:residente?|patient|paciente)`),
 );
 
 /** Wording about a service, a skill or a rule. */
 const SERVICE_CONTEXT = compileWords(
   joinTerms(`we (?:also |do |can |now )?(?:offer|accept|provide|handle|serve|welcome|speciali[sz]e)(?! h(?:er|im)), speciali[sz]~,
-    experienced?, trained, training, certified, certifica~, teach~, taught, (?:class|course|talk|seminar|workshop|webinar)(?:e?s)?,
+    experienced?(?! an? ), trained, training, certified, certifica~, teach~, taught, (?:class|course|talk|seminar|workshop|webinar)(?:e?s)?(?! of),
     treats, works? (?:with|at|for|in), worked, knows (?:how|about), (?:can|may) (?:give|administer|assist|handle), sells, delivers,
     (?:good|great) with, questions? about, asked about, ofrece~, aceptamos, atendemos, cuidamos, brindamos, trabaja~, especiali~,
     experiencia, cursos?, clases?, charla, taller, capacita~, entrena~, cuidados? (?:de|para), unidad de, programa, centro de,
@@ -27,8 +29,11 @@ const SENTENCE_END = /[.!?](?=\s)|\n/g;
 
 function findMentions(text: string, foldedText: string) {
   const terms = findSpans(foldedText, HEALTH_TERM);
-  function isServiceName({ end }: Span): boolean {
-    return SERVICE_SUFFIX.test(foldedText.slice(end, end + MAX_SUFFIX_LENGTH));
+  function isServiceName({ start, end }: Span): boolean {
+    return (
+      SERVICE_SUFFIX.test(foldedText.slice(end, end + CONTEXT_LENGTH)) &&
+      !RECEIVING_PREFIX.test(foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start))
+    );
   }
   return mergeSpans({
     professional: findProfessionals(foldedText),

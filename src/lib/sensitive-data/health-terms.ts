@@ -23,12 +23,14 @@ const CONDITIONS = `
   anxiety, ansiedad, panic attacks?, bi-?polar~, s[ck]h?izo~, esquizo~, p?s[iy]ch?otic[oa]?, paranoi~, suicid~,
   mental(?:ly)? ill~, disorder, trastorno, disease, enfermedad, alcoholi~, addict~, adict[oa], overdos~, sobredosis,
   anorexi~, insomni[ao], baker act~, allerg~, alergi~, diagnos~, tested positive, (?:dio|salio) positiv[oa],
-  chronic pain, dolor cronico, eczema, psoriasis, [a-z][a-z][a-z]~(?:itis|osis|emia|pathy|plegi[ac]|plejia|penia),
+  fell, had a fall, se cayo, bruis~, moreton~, fever, fiebre, vomit~, bleeding, sangrado, rash, chest pain, shunt,
+  wander(?:s|ing), exit[ -]seeking, combative, agitat~, nonverbal, hearing loss, hemorr~, lesion~, polio,
+  (?:liver|kidney|lung|heart) (?:is|are) failing, neurolog~, oncolog~, p?s[iy](?:ch|qu)iatr~, chronic pain, dolor cronico, eczema, psoriasis, [a-z][a-z][a-z]~(?:itis|osis|emia|pathy|plegi[ac]|plejia|penia),
   (?:neuro|retino|nefro)patia`;
 
 const ABBREVIATIONS = `
   copd, epoc, chf, icc, ckd, esrd, htn, hta, dm2?, t2dm?, i?ddm, cva, acv, tia(?= last| in), tbi, utis?, mrsa, vre, hiv, vih, aids, sida,
-  tb, ptsd, tept, ocd, mdd, mci, als, cad, pvd, dvt, gerd, bph, ibs, dnro?, dx, hx, s/p`;
+  tb, ptsd, tept, ocd, mdd, mci, als, cad, pvd, dvt, gerd, bph, ibs, dnro?, ms(?![.]), dx, hx, s/p`;
 
 const TREATMENTS = `
   dial[iy]sis, h?emodial~, chemo~, quimio~, radiation, radioterapia, hospic(?:e|io), pall?iativ~, ox[iy]geno?, o2,
@@ -54,7 +56,7 @@ const MEDICATIONS = `
 
 const SERVICE_NOUN =
   joinTerms(`care, unit, wing, program~, training, trainer, course, class~, certifi~, experience, education,
-  specialist, support, association, awareness, friendly, center, clinic, company, agency, provider, services?, nurses?,
+  specialist, educator, (?:is |are )?(?:welcome|accepted|ok), bienvenid~, statement, support, association, awareness, friendly, center, clinic, company, agency, provider, services?, nurses?,
   suppl~, vendor, polic(?:y|ies), rules?, control, management, checks?, license, residents, patients, clients,
   shots?, vaccin~, walk, talk, update, test(?:ing)?`);
 

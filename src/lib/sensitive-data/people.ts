@@ -4,7 +4,7 @@ import { compileWords, findSpans, joinTerms, type Span } from './spans';
 
 const FIRST_NAME = joinTerms(FIRST_NAMES);
 const WORD = '[a-z]{1,20}';
-const TITLE = joinTerms('mrs?, ms, miss, mister, sra?, srta, senora?, senorita, dona?');
+const TITLE = joinTerms('mrs?, ms(?! and| or| since), miss, mister, sra?, srta, senora?, senorita, dona?');
 const TITLED_NAME = `${TITLE}(?:\\. ?| )${WORD}`;
 const RESIDENT = joinTerms(
   'residente?, patient, paciente, cliente?, pt, applicant, referral, admit, admission, roommate',
@@ -37,17 +37,17 @@ const NOT_A_NAME =
   you, they, he, she, the, one, each, every~, any~, some~, no~, all, most, now, today, still, just, room, house, home, staff,
   care, training, facility, pharmacy, price, rate, rent, state, florida, ahca, medica(?:re|id), walgreens, walmart, publix,
   que, quien, cual, como, cuando, cuanto~, donde, si, ya, y, pero, aqui, hoy, ahora, tambien, solo, eso, esto, usted,
-  alguien, nadie, cada, todo, casa, centro, cuarto, farmacia, precio, [a-z]~(?:ing|ion|ment|ty|cy)`);
-/** A capitalized word that acts as a person, or that an age follows. It reads the text as typed. */
-const UNLISTED_NAME = new RegExp(
-  `[A-ZÁÉÍÓÚ][a-zà-ÿ]{2,15}(?=,? \\(?(?:[5-9]\\d|10\\d)[,)]| (?:${PERSON_VERB}|está)(?![a-z])|'s (?:meds|dose|blood))`,
-  'g',
-);
+  alguien, nadie, cada, todo, casa, centro, cuarto, farmacia, precio, let, miami, hialeah, tampa, orlando, level, stage, type, hospital, rule, agency, yes, [a-z]~day,
+   [a-z]~(?:ing|ion|ment|ty|cy)`);
+const CAPITALIZED_WORD = /[A-ZÁÉÍÓÚ][a-záéíóúüñ]{2,15}/g;
+const NAME_CONTEXT_LENGTH = 20;
+const BEFORE_NAME = new RegExp(`\\b(?:${RESIDENT}|admitted|admitting|give|gave|named|llama|cayo|para|a)[,:]? $`);
+const AFTER_NAME = new RegExp(`^(?:,? \\(?(?:[5-9]\\d|10\\d)[,)]| ${PERSON_VERB}\\b|'s )`);
 const EXCLUDED_NAME = new RegExp(`^${NOT_A_NAME}$`);
 
 const PRONOUN = compileWords(
   joinTerms(`he, she, him, his, her, ella, el(?= (?:tiene|es|esta|toma|usa|padece|sufre|fue|necesita)\\b),
-    (?:the|el|la|al|del) (?:resident(?!s| rights)|residente|patient|paciente|cliente?),
+    (?:(?:the|el|la|al) )?${RESIDENT}(?= (?:has|had|is|was|takes|fell|tiene|tuvo|toma|padece|sufre|fue|es|esta|le)\\b),
     l[eoa] (?:dio|[a-z]~(?:aron|ieron|amos|imos)|dan|toca|receto|diagnostico), su (?:diagnostico|dosis)`),
 );
 
@@ -75,12 +75,17 @@ const NAMED_RESIDENT = compileWords(
   `(?:residente?|patient|paciente)[,:]? (?:named |name: )?(?:${TITLED_NAME}|${FIRST_NAME})`,
 );
 
+function isUsedAsName(foldedText: string, { start, end }: Span): boolean {
+  const hasNameContext =
+    AFTER_NAME.test(foldedText.slice(end, end + NAME_CONTEXT_LENGTH)) ||
+    BEFORE_NAME.test(foldedText.slice(Math.max(0, start - NAME_CONTEXT_LENGTH), start));
+  const word = foldedText.slice(start, end);
+  return hasNameContext && !EXCLUDED_NAME.test(word) && word.search(HEALTH_TERM) === -1;
+}
+
 /** Finds mentions of one particular person. */
 export function findIndividuals(text: string, foldedText: string): Span[] {
-  const unlistedNames = findSpans(text, UNLISTED_NAME).filter(({ start, end }) => {
-    const word = foldedText.slice(start, end);
-    return !EXCLUDED_NAME.test(word) && word.search(HEALTH_TERM) === -1;
-  });
+  const unlistedNames = findSpans(text, CAPITALIZED_WORD).filter((word) => isUsedAsName(foldedText, word));
   return [...findSpans(foldedText, INDIVIDUAL), ...unlistedNames, ...findSpans(foldedText, CHART_LABEL)];
 }
 
