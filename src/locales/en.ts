@@ -9,6 +9,7 @@ import { messages } from './en/messages';
 import { network } from './en/network';
 import { problems } from './en/problems';
 import { reminders } from './en/reminders';
+import { rooms } from './en/rooms';
 import { safety } from './en/safety';
 import { settings } from './en/settings';
 import { sources } from './en/sources';
@@ -27,6 +28,7 @@ export const en = {
   network,
   problems,
   reminders,
+  rooms,
   safety,
   settings,
   sources,

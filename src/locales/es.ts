@@ -10,6 +10,7 @@ import { messages } from './es/messages';
 import { network } from './es/network';
 import { problems } from './es/problems';
 import { reminders } from './es/reminders';
+import { rooms } from './es/rooms';
 import { safety } from './es/safety';
 import { settings } from './es/settings';
 import { sources } from './es/sources';
@@ -29,6 +30,7 @@ export const es: typeof en = {
   network,
   problems,
   reminders,
+  rooms,
   safety,
   settings,
   sources,

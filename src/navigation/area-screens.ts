@@ -24,6 +24,9 @@ import { ChatScreen } from '@/screens/messages/chat-screen';
 import { MessagesScreen } from '@/screens/messages/messages-screen';
 import { ComposePostScreen } from '@/screens/network/compose-post-screen';
 import { NetworkScreen } from '@/screens/network/network-screen';
+import { MyRoomPostsScreen } from '@/screens/rooms/my-room-posts-screen';
+import { RoomEditorScreen } from '@/screens/rooms/room-editor-screen';
+import { RoomsScreen } from '@/screens/rooms/rooms-screen';
 import { BlockedAccountsScreen } from '@/screens/safety/blocked-accounts-screen';
 import { SourceReaderScreen } from '@/screens/sources/source-reader-screen';
 import { ExamSessionScreen } from '@/screens/study/exam-session-screen';
@@ -43,6 +46,7 @@ export const TAB_SCREENS: Partial<Record<keyof TabParams, ComponentType>> = {
   // Directory
   Directory: DirectoryScreen,
   // Rooms
+  Rooms: RoomsScreen,
   // Network
   Network: NetworkScreen,
   // Study
@@ -74,6 +78,8 @@ export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
   // Claims and moderation
   // Members
   // Rooms
+  MyRoomPosts: MyRoomPostsScreen,
+  RoomEditor: RoomEditorScreen,
   // Network and messages
   Messages: MessagesScreen,
   Chat: ChatScreen,

@@ -44,6 +44,7 @@ export interface AccountParams {
   TransferOwnership: { workspaceId: string };
   // Rooms
   MyRoomPosts: undefined;
+  RoomEditor: { postId: string } | undefined;
   // Network and messages
   Messages: undefined;
   Chat: { threadId: string };

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Facility, RoomIneligibilityReason } from '@/api/generated/types.gen';
+import { Banner } from '@/components/ui/banner';
+import { useIsOnline } from '@/hooks/common/use-is-online';
+import { listEligibleFacilities, useRoomEligibility } from '@/hooks/rooms/use-room-eligibility';
+
+const NEXT_STEPS = {
+  claim_pending: 'MyClaims',
+  renewal_in_review: 'LicenseCheck',
+  date_passed: 'LicenseCheck',
+  license_expired: 'FacilityDetail',
+  license_inactive: 'FacilityDetail',
+} as const satisfies Record<RoomIneligibilityReason, string>;
+
+function ReasonBanner({ facility, reason }: { facility: Facility; reason: RoomIneligibilityReason }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const screen = NEXT_STEPS[reason];
+
+  function openNextStep() {
+    if (screen === 'MyClaims') navigation.navigate(screen);
+    else navigation.navigate(screen, { facilityId: facility.id });
+  }
+
+  return (
+    <Banner
+      tone={reason === 'claim_pending' ? 'info' : 'warning'}
+      icon={reason === 'claim_pending' ? 'clock' : 'warning'}
+      message={t(`rooms.reasons.${reason}`, { name: facility.name })}
+      action={{ label: t(`rooms.nextSteps.${screen}`), onPress: openNextStep }}
+    />
+  );
+}
+
+/** Says why the user cannot post, with the next step. With `isExhaustive`, also when another facility is eligible. */
+export function RoomEligibilityBanners({ isExhaustive = false }: { isExhaustive?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { data: eligibility, isError, refetch } = useRoomEligibility();
+
+  if (!eligibility) {
+    const retry = { label: t('common.retry'), onPress: () => void refetch() };
+    return isError && isOnline ? (
+      <Banner tone="warning" icon="warning" message={t('rooms.eligibilityFailed')} action={retry} />
+    ) : null;
+  }
+  if (eligibility.items.length === 0) {
+    const onPress = () => navigation.navigate('Root', { screen: 'Directory' }, { pop: true });
+    return <Banner message={t('rooms.claimRequired')} action={{ label: t('rooms.findFacility'), onPress }} />;
+  }
+  if (!isExhaustive && listEligibleFacilities(eligibility).length > 0) return null;
+  return eligibility.items.map(
+    ({ facility, reason }) => reason && <ReasonBanner key={facility.id} facility={facility} reason={reason} />,
+  );
+}
