@@ -13,6 +13,7 @@ export const DEEP_LINKS: LinkingOptions<StackParamList> = {
       FacilityDetail: 'facilities/:facilityId',
       SavedContacts: 'contacts',
       MyRoomPosts: 'rooms/mine',
+      BlockedAccounts: 'settings/blocked',
       Messages: 'messages',
       Chat: 'messages/:threadId',
       Library: 'library',

@@ -10,7 +10,7 @@ const RECEIVING_PREFIX = /\b(?:needs|receiv(?:es|ing)|gets|getting|requires|is o
 /** People in general. A pronoun after one of these refers to nobody in particular. */
 const GENERIC_PERSON = compileWords(
   joinTerms(`(?:an?|any|each|every|una?|cada|algun) (?:new )?(?:residente?|person|persona|patient|paciente|cliente?|senior|employee|aide|caregiver),
-    resident(?:e?s), patients, pacientes, cliente?s, people, personas, seniors, adult(?:o?s), famil(?:ies|ias), those,
+    resident(?:e?s), patients, pacientes, cliente?s, people(?! to), personas(?! para), seniors, adult(?:o?s), famil(?:ies|ias), those,
     some(?:one|body), anyone, alguien, quienes, your (?:mom|mother|dad|father|parent|loved one|husband|wife|client),
     loved ones?, ser querido, si su [a-z]~, (?:if|when|si|cuando) (?:the|el|la) (?:residente?|patient|paciente)`),
 );

@@ -3,13 +3,15 @@ import { compileWords, joinTerms } from './spans';
 // English and Spanish, folded. A stem often covers both languages and common misspellings.
 const CONDITIONS = `
   demen[tcs]~, al[zs]h?[aei][aei]?[mn][aei]~, lewy, sundown~, memory (?:loss|problems|issues), cognitive (?:decline|impairment),
-  deterioro cognitivo, perdida de (?:la )?memoria, senil~, delirium, delirio~, delusion~, h?all?ucina~, parkins~,
+  deterioro cognitivo, (?:perdida|problemas) de (?:la )?memoria, senil~, delirium, delirio~, delusion~, h?all?ucina~, parkins~,
   huntington~, epilep~, seiz(?:ures?|es|ing), convulsi~, strokes?, derrame, ictus, infarto~, embol~, aneur[iy]sm~,
   a(?:ph|f)asi~, d[iy]s(?:ph|f)agia, paral[iy]~, palsy, brain (?:injury|bleed), concussion, tremors?, temblores,
   vertigo, migra(?:ine|na)s?, neuralgia, down syndrome, sindrome, syndrome, autis~, intellectual disability,
   diabet~, blood sugars?, sugars? (?:was|is|runs?), azucar, glucos[ae], a1c, h[iy]p(?:er|o)(?:tens|th?[iy]roid|gl)~,
   th?[iy]roid~, (?:high|low) blood pressure, (?:blood pressure|bp) (?:was|is|of), presion (?:alta|baja|arterial),
-  ch?olesterol, (?:heart|kidney|liver|renal|lung|respiratory) (?:failure|disease|attack|condition|problems?|stones?),
+  ch?olesterol, (?:heart|kidney|liver|renal|lung|respiratory) (?:failure|disease|attack|condition|problems?|trouble|issues|stones?),
+  (?:bad|weak|for (?:his|her)) (?:heart|lungs|kidneys|liver|nerves|pain), de los (?:nervios|pulmones), inr, weighs \\d\\d\\d?,
+  pink ?eye, strep, shortness of breath, swelling, dizz~, mareos?, desmay~, fainted, choked, aspirat~, hard of hearing,
   insuficiencia, cardiac[oa]?, cardiopat~, del corazon, de los rinones, arr(?:hy|i)th?mia~, a-?fib, fibrill?a[tc]ion,
   angina, pacemaker, marcapasos?, stents?, bypass, blood clots?, coagulos?, edema, asth?ma~, emphysema, enfisema,
   p?neumon~, pulmonia, apnea, cancer~, tumor~, metasta~, (?:lymph|linf|melan|carcin|sarc|myel|miel|glauc|hemat)oma,
@@ -23,7 +25,7 @@ const CONDITIONS = `
   anxiety, ansiedad, panic attacks?, bi-?polar~, s[ck]h?izo~, esquizo~, p?s[iy]ch?otic[oa]?, paranoi~, suicid~,
   mental(?:ly)? ill~, disorder, trastorno, disease, enfermedad, alcoholi~, addict~, adict[oa], overdos~, sobredosis,
   anorexi~, insomni[ao], baker act~, allerg~, alergi~, diagnos~, tested positive, (?:dio|salio) positiv[oa],
-  fell, had a fall, se cayo, bruis~, moreton~, fever, fiebre, vomit~, bleeding, sangrado, rash, chest pain, shunt,
+  fell(?= (?:last|again|twice|this|yesterday|today|and|out of|in the (?:bath|shower))), had a fall, se cayo, bruis~, moreton~, fever, fiebre, vomit~, bleeding, sangrado, rash, chest pain, shunt,
   wander(?:s|ing), exit[ -]seeking, combative, agitat~, nonverbal, hearing loss, hemorr~, lesion~, polio,
   (?:liver|kidney|lung|heart) (?:is|are) failing, neurolog~, oncolog~, p?s[iy](?:ch|qu)iatr~, chronic pain, dolor cronico, eczema, psoriasis, [a-z][a-z][a-z]~(?:itis|osis|emia|pathy|plegi[ac]|plejia|penia),
   (?:neuro|retino|nefro)patia`;
@@ -37,7 +39,9 @@ const TREATMENTS = `
   [cb]i?pap, nebuli~, inhal(?:er|ador)~, cath?eter~, foley, sonda, (?:feeding|peg|g)[ -]tube, (?:col|ile|ur|gastr)?ostom~,
   trach~, traqueo~, surgery, cirugia, opera(?:ron|d[oa]), (?:hip|knee) replacement, [a-z]~ectom(?:y|ia), biops~,
   transplant~, trasplante, transfusion~, hospitali[sz]~, psych (?:ward|unit|hold|meds), prescribed, recet(?:aron|o|ad[oa]),
-  pureed diet, thickened liquids, \\d\\d?\\d?\\d? ?(?:mg|mcg)(?!/l)`;
+  pureed diet, physical therapy, rehab, comfort care, injections?, inyecta, inyeccion~, sliding scale, patch(?:es)?, parches?,
+  (?:takes|taking|toma|tomando) [a-z][a-z][a-z][a-z][a-z]~ (?:every|daily|twice|once|at bedtime|cada|diari[oa]|todas),
+  thickened liquids, \\d\\d?\\d?\\d? ?(?:mg|mcg)(?!/l)`;
 
 const MEDICATIONS = `
   insulin~, lantus, humalog, novolog, levemir, basaglar, tresiba, ozempic, trulicity, jardiance, januvia, farxiga,
@@ -58,7 +62,7 @@ const SERVICE_NOUN =
   joinTerms(`care, unit, wing, program~, training, trainer, course, class~, certifi~, experience, education,
   specialist, educator, (?:is |are )?(?:welcome|accepted|ok), bienvenid~, statement, support, association, awareness, friendly, center, clinic, company, agency, provider, services?, nurses?,
   suppl~, vendor, polic(?:y|ies), rules?, control, management, checks?, license, residents, patients, clients,
-  shots?, vaccin~, walk, talk, update, test(?:ing)?`);
+  storage, logs?, signs?, neighborhood, community, floor, beds?, rooms?, hookups?, fees?, rates?, forms?, shots?, vaccin~, walk, talk, update, test(?:ing)?`);
 
 export const HEALTH_TERM = compileWords(...[CONDITIONS, ABBREVIATIONS, TREATMENTS, MEDICATIONS].map(joinTerms));
 

@@ -16,7 +16,7 @@ const PAST_DATE = `(?:${ISO_DATE}|${MONTH_AND_DAY}${SEPARATOR}?${PAST_YEAR}|(?:$
 const BIRTH_DATE_LABEL =
   joinTerms(`d[./ ]?o[./ ]?b, date of b[ir][ir]th, birth[ -]?date, fecha de nac~, f(?:ec)?[.]? ?nac~,
   fdn, nacimiento`);
-const BIRTH_WORD = joinTerms('born, birth, birthday, b-?day, naci(?:o|d[oa])?, cumple~');
+const BIRTH_WORD = joinTerms('born(?! and), birth, birthday, b-?day, naci(?:o|d[oa])?, cumple~');
 
 const LABELLED_BIRTH_DATE = compileWords(
   `${BIRTH_DATE_LABEL}\\W{0,4}(?:(?:is|es|el) ){0,2}(?:${ISO_DATE}|${MONTH_AND_DAY}(?:${SEPARATOR}\\d{2,4})?|\\d{6,8})`,
@@ -34,7 +34,7 @@ const FOUNDING_CONTEXT = /\b(?:built|founded|opened|established|since|constru|fu
 
 const IDENTIFIER_LABEL =
   joinTerms(`mrn, mr ?(?=#), m[.]r[.]n, med(?:ical)?[.]? ?rec(?:ord)?s?, record (?:number|no|id), chart,
-  (?:patient|resident|member|recipient|subscriber|beneficiary|insurance|hospital|va) (?:id|number|no|account), ssn?,
+  (?:patient|resident|member|recipient|subscriber|beneficiary|insurance|hospital|va|va claim) (?:id|number|no|account), ssn?,
   s[.]s(?:[.]n)?, soc(?:ial)?[.]? sec(?:urity)?, (?:her|his|su|el) social, social(?= is| es| ?[:#]), nss, seguro social,
   medica(?:re|id), mbi, hicn, gold card, expediente, histori(?:a|al) (?:clinic|medic)[ao], record medico, hc, nhc,
   (?:numero|id) de(?:l)? (?:paciente|miembro|afiliad[oa]|record|historia), (?:her|his) (?:policy|insurance|id),

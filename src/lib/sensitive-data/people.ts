@@ -25,7 +25,10 @@ const INDIVIDUAL = compileWords(
   `${RESIDENT}(?= in (?:room|bed|\\d)| del? (?:cuarto|la (?:habitacion|cama)|\\d)| [a-z]\\.[a-z]| ?[:#])`,
   `(?:room|rm|bed|cuarto|cama) \\d{1,3}[a-d]?(?='s| (?:is on|takes|was diagnosed|toma))`,
   'mom|dad|grandma|grandpa|mami|papi|abuel[oa]|pt',
+  '(?:one of (?:my|our|the)|un[oa] de (?:mis|nuestr[oa]s|l[oa]s)) (?:resident|patient|pacient|client)e?s',
+  '(?:mother|father)[ -]in[ -]law',
   // An age.
+  '(?:[6-9]\\d|10\\d)(?=, (?:with|has|con|tiene)\\b)|aged? (?:[6-9]\\d|10\\d)(?! and| or|[+])',
   '(?:[5-9]\\d|10\\d)(?:[ -]?(?:y/?o|y\\.o|yrs?[ -]old|years?[ -]old|anos(?! de| o mas| en))|[mf]| (?:fe)?male)',
 );
 
@@ -41,19 +44,19 @@ const NOT_A_NAME =
    [a-z]~(?:ing|ion|ment|ty|cy)`);
 const CAPITALIZED_WORD = /[A-ZÁÉÍÓÚ][a-záéíóúüñ]{2,15}/g;
 const NAME_CONTEXT_LENGTH = 20;
-const BEFORE_NAME = new RegExp(`\\b(?:${RESIDENT}|admitted|admitting|give|gave|named|llama|cayo|para|a)[,:]? $`);
+const BEFORE_NAME = new RegExp(`\\b(?:${RESIDENT}|admitted|admitting|give|gave|named|llama|cayo|a)[,:]? $`);
 const AFTER_NAME = new RegExp(`^(?:,? \\(?(?:[5-9]\\d|10\\d)[,)]| ${PERSON_VERB}\\b|'s )`);
 const EXCLUDED_NAME = new RegExp(`^${NOT_A_NAME}$`);
 
 const PRONOUN = compileWords(
   joinTerms(`he, she, him, his, her, ella, el(?= (?:tiene|es|esta|toma|usa|padece|sufre|fue|necesita)\\b),
     (?:(?:the|el|la|al) )?${RESIDENT}(?= (?:has|had|is|was|takes|fell|tiene|tuvo|toma|padece|sufre|fue|es|esta|le)\\b),
-    l[eoa] (?:dio|[a-z]~(?:aron|ieron|amos|imos)|dan|toca|receto|diagnostico), su (?:diagnostico|dosis)`),
+    l[eoa](?= (?:dio|[a-z]~(?:aron|ieron|amos|imos)|dan|toca|receto|diagnostico)\\b), su (?:diagnostico|dosis)`),
 );
 
 /** A sentence that leaves out its subject, as Spanish and chart notes do. */
 const IMPLIED_SUBJECT = new RegExp(
-  `(?:^|[.!\\n] {0,2})${joinTerms(`tiene, tuvo, padece, sufre, toma, usa, es(?= diabet| hipert| bipolar| alergi), esta (?:tomando|en|con),
+  `(?:^|[.!\\n] {0,2})${joinTerms(`tiene(?! que| licencia| cuarto| cama| patio), tuvo, padece, sufre, toma, usa, es(?= diabet| hipert| bipolar| alergi), esta (?:tomando|en|con),
     fue(?= diagnos| opera), has, takes, suffers, currently on, (?:was |just |recently )?(?=diagnosed), (?=diagnosticad[oa]\\b),
     history of, h/o, (?=hx), allergic to, (?=alergic[oa])`)}\\b`,
   'g',
@@ -63,11 +66,15 @@ const CHART_LABEL = compileWords(
   '(?:diagnos[ie]s|diagnosticos?|meds|medications?|medicamentos|allergies|alergias|pmh|hx|name|nombre)(?= ?:)',
 );
 
+const PROFESSION =
+  joinTerms(`pharmacist, nurse, doctor, administrator, owner, manager, trainer, surveyor, consultant, cna,
+  med tech, enfermer[oa], administradora?, duen[oa], inspectora?`);
 /** Someone who works with residents, or a business with a person's name. */
 const PROFESSIONAL = compileWords(
   `${joinTerms(`dra?, doctora?, nurse, enfermer[oa], administrator, administradora?, owner, ask for, call, contact, text, hi,
     hello, dear, thanks, hola, gracias, llam(?:e|en|ar) a, pregunte por, st, saint, santa, san, casa, villa`)}[.,]? (?:(?:la|el) )?(?:${TITLED_NAME}|${FIRST_NAME})`,
   `dra?\\.? ${WORD}`,
+  `(?:${TITLED_NAME}|${FIRST_NAME}|s?he|ella),? (?:from ahca|(?:is |es )?(?:our|the|an?|nuestr[oa]|la|el) (?:new )?${PROFESSION})`,
   `${FIRST_NAME}(?:'s)?(?: ${WORD})? (?:manor|house|home|place|gardens?|villas?|alf|pharmacy|center)`,
 );
 
