@@ -73,6 +73,8 @@ export const ICONS = {
   warning: { ios: 'exclamationmark.triangle', material: 'warning' },
   work: { ios: 'briefcase', material: 'work' },
   wrongCircle: { ios: 'xmark.circle.fill', material: 'cancel' },
+  zoomIn: { ios: 'plus.magnifyingglass', material: 'zoom_in' },
+  zoomOut: { ios: 'minus.magnifyingglass', material: 'zoom_out' },
 } satisfies Record<string, { ios: SFSymbol; material: AndroidSymbol }>;
 
 export type IconName = keyof typeof ICONS;

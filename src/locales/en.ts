@@ -5,6 +5,7 @@ import { common } from './en/common';
 import { directory } from './en/directory';
 import { home } from './en/home';
 import { listings } from './en/listings';
+import { moderation } from './en/moderation';
 import { messages } from './en/messages';
 import { network } from './en/network';
 import { problems } from './en/problems';
@@ -24,6 +25,7 @@ export const en = {
   directory,
   home,
   listings,
+  moderation,
   messages,
   network,
   problems,

@@ -6,6 +6,7 @@ import { common } from './es/common';
 import { directory } from './es/directory';
 import { home } from './es/home';
 import { listings } from './es/listings';
+import { moderation } from './es/moderation';
 import { messages } from './es/messages';
 import { network } from './es/network';
 import { problems } from './es/problems';
@@ -26,6 +27,7 @@ export const es: typeof en = {
   directory,
   home,
   listings,
+  moderation,
   messages,
   network,
   problems,

@@ -14,6 +14,18 @@ import { ContactNoteScreen } from '@/screens/directory/contact-note-screen';
 import { DirectoryScreen } from '@/screens/directory/directory-screen';
 import { FacilityDetailScreen } from '@/screens/directory/facility-detail-screen';
 import { SavedContactsScreen } from '@/screens/directory/saved-contacts-screen';
+import { ClaimFormScreen } from '@/screens/claims/claim-form-screen';
+import { LicenseCheckScreen } from '@/screens/claims/license-check-screen';
+import { MyClaimsScreen } from '@/screens/claims/my-claims-screen';
+import { TransferOwnershipScreen } from '@/screens/claims/transfer-ownership-screen';
+import { AccountLookupScreen } from '@/screens/moderation/account-lookup-screen';
+import { ClaimCaseScreen } from '@/screens/moderation/claim-case-screen';
+import { DecisionLogScreen } from '@/screens/moderation/decision-log-screen';
+import { LicenseCheckCaseScreen } from '@/screens/moderation/license-check-case-screen';
+import { ListingRequestCaseScreen } from '@/screens/moderation/listing-request-case-screen';
+import { RejectRequestScreen } from '@/screens/moderation/reject-request-screen';
+import { ReportCaseScreen } from '@/screens/moderation/report-case-screen';
+import { ReviewQueueScreen } from '@/screens/moderation/review-queue-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
 import { ReminderEditorScreen } from '@/screens/reminders/reminder-editor-screen';
 import { RemindersScreen } from '@/screens/reminders/reminders-screen';
@@ -76,6 +88,18 @@ export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
   ListingAccessForm: ListingAccessFormScreen,
   ListingEditor: ListingEditorScreen,
   // Claims and moderation
+  ClaimForm: ClaimFormScreen,
+  LicenseCheck: LicenseCheckScreen,
+  MyClaims: MyClaimsScreen,
+  TransferOwnership: TransferOwnershipScreen,
+  AccountLookup: AccountLookupScreen,
+  ClaimCase: ClaimCaseScreen,
+  DecisionLog: DecisionLogScreen,
+  LicenseCheckCase: LicenseCheckCaseScreen,
+  ListingRequestCase: ListingRequestCaseScreen,
+  RejectRequest: RejectRequestScreen,
+  ReportCase: ReportCaseScreen,
+  ReviewQueue: ReviewQueueScreen,
   // Members
   // Rooms
   MyRoomPosts: MyRoomPostsScreen,

@@ -39,6 +39,13 @@ export interface AccountParams {
   MyClaims: undefined;
   LicenseCheck: { facilityId: string };
   ReviewQueue: undefined;
+  ClaimCase: { caseId: string };
+  LicenseCheckCase: { caseId: string };
+  ListingRequestCase: { caseId: string };
+  ReportCase: { caseId: string };
+  RejectRequest: { kind: 'claim' | 'license_check' | 'listing_request'; requestId: string; name: string };
+  AccountLookup: undefined;
+  DecisionLog: undefined;
   // Members
   Members: undefined;
   TransferOwnership: { workspaceId: string };

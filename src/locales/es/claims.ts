@@ -4,7 +4,6 @@ export const claims: typeof english = {
   title: 'Mis reclamos',
   emptyTitle: 'Aún no tiene reclamos',
   emptyMessage: 'Busque su centro en el directorio y reclámelo para publicar cuartos y abrir su espacio de trabajo.',
-  findFacility: 'Buscar mi centro',
   yourClaim: 'Su reclamo',
   claimFacility: 'Reclamar este centro',
   claimAgain: 'Reclamar de nuevo',
@@ -45,7 +44,6 @@ export const claims: typeof english = {
   form: {
     title: 'Reclamar centro',
     role: 'Su cargo en el centro',
-    licenseNumber: 'Número de licencia',
     licenseHint: 'Tal como aparece en la licencia de AHCA.',
     ownedNotice:
       'Otra persona ya reclamó este centro. Si se confirma su reclamo, usted la reemplaza y empieza con un espacio vacío.',
@@ -58,6 +56,7 @@ export const claims: typeof english = {
     hint: 'No incluya datos de residentes. Solo la ven los moderadores y se elimina 30 días después de la decisión.',
     required: 'Agregue una foto de su comprobante.',
     take: 'Tomar foto',
+    framing: 'Encuadre el documento completo',
     capture: 'Capturar',
     retake: 'Repetir',
     choose: 'Elegir foto',
@@ -65,18 +64,7 @@ export const claims: typeof english = {
     openSettings: 'Abrir ajustes',
     failed: 'No funcionó. Intente de nuevo o agregue la foto de la otra forma.',
   },
-  record: {
-    title: 'Registro estatal',
-    licenseNumber: 'Número de licencia',
-    status: 'Estado en AHCA',
-    expires: 'Vigente hasta',
-    specialties: 'Licencias especiales',
-    address: 'Dirección',
-    phone: 'Teléfono',
-    notRecorded: 'Sin registrar',
-    none: 'Ninguna',
-    asOf: 'Lista estatal del {{date}}',
-  },
+  record: { title: 'Registro estatal', status: 'Estado' },
   licenseCheck: {
     title: 'Verificación de licencia',
     intro:
@@ -86,6 +74,7 @@ export const claims: typeof english = {
     noteHint: 'Por ejemplo, la fecha en que presentó la renovación.',
     submit: 'Solicitar verificación',
     sent: 'Verificación solicitada',
+    openFacility: 'Ver centro',
     lockedTitle: 'Primero reclame este centro',
     lockedMessage: 'Solo el propietario con un reclamo confirmado puede solicitar una verificación.',
   },

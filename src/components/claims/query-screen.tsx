@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { getVisibleData, QueryFallback, type QueryState } from '@/components/ui/query-content';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+
+interface QueryScreenProps<Data> {
+  title: string;
+  query: QueryState<Data>;
+  /** Renders the whole screen, whose footer and form state depend on the data. */
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows the loading and failure states of `query` as a screen of their own. */
+export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<Data>) {
+  const data = getVisibleData(query);
+  if (data !== undefined) return children(data);
+  return (
+    <Screen title={title}>
+      <ScrollContent>
+        <QueryFallback query={query} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import { approveListingRequestMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiClient } from '@/providers/api-provider';
+
+import { useDecisionMutation } from './use-decision-mutation';
+
+export function useApproveListingRequest() {
+  return useDecisionMutation(approveListingRequestMutation({ client: useApiClient() }));
+}

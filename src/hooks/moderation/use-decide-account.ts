@@ -1,0 +1,8 @@
+import { decideAccountMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiClient } from '@/providers/api-provider';
+
+import { useDecisionMutation } from './use-decision-mutation';
+
+export function useDecideAccount() {
+  return useDecisionMutation(decideAccountMutation({ client: useApiClient() }));
+}

@@ -1,0 +1,8 @@
+import { resolveReportMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiClient } from '@/providers/api-provider';
+
+import { useDecisionMutation } from './use-decision-mutation';
+
+export function useResolveReport() {
+  return useDecisionMutation(resolveReportMutation({ client: useApiClient() }));
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { OwnFacilityClaim } from '@/api/generated/types.gen';
+import { ClaimCard } from '@/components/claims/claim-card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryList } from '@/components/ui/query-list';
+import { Screen } from '@/components/ui/screen';
+import { CardsSkeleton } from '@/components/ui/skeleton';
+import { useOwnClaims } from '@/hooks/claims/use-own-claims';
+
+export function MyClaimsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useOwnClaims();
+
+  function openDirectory() {
+    navigation.navigate('Root', { screen: 'Directory' }, { pop: true });
+  }
+
+  function isLatestClaim({ id, facility }: OwnFacilityClaim): boolean {
+    return query.data?.items.find((claim) => claim.facility.id === facility.id)?.id === id;
+  }
+
+  return (
+    <Screen
+      title={t('claims.title')}
+      action={<IconButton icon="add" label={t('workspaces.addFacility')} onPress={openDirectory} />}
+    >
+      <QueryList
+        query={query}
+        getKey={(claim) => claim.id}
+        renderItem={(claim) => <ClaimCard claim={claim} isLatest={isLatestClaim(claim)} />}
+        estimatedItemSize={230}
+        skeleton={<CardsSkeleton cardCount={3} lineCount={3} />}
+        emptyState={
+          <EmptyState
+            illustration="house"
+            title={t('claims.emptyTitle')}
+            message={t('claims.emptyMessage')}
+            action={{ label: t('workspaces.findFacility'), onPress: openDirectory }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Member } from '@/api/generated/types.gen';
+import { Avatar } from '@/components/ui/avatar';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ChoiceRow } from '@/components/ui/choice-row';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Section } from '@/components/ui/section';
+import { useTransferOwnership } from '@/hooks/claims/use-transfer-ownership';
+import { useDisclosure } from '@/hooks/common/use-disclosure';
+import { useIsOnline } from '@/hooks/common/use-is-online';
+import { useMembers } from '@/hooks/members/use-members';
+import { useMemberships } from '@/hooks/members/use-memberships';
+import type { RouteProps } from '@/navigation/route-params';
+
+interface CandidateListProps {
+  candidates: Member[];
+  selectedId: string | undefined;
+  onSelect: (membershipId: string) => void;
+}
+
+function CandidateList({ candidates, selectedId, onSelect }: CandidateListProps) {
+  const { t } = useTranslation();
+  if (candidates.length === 0) {
+    return (
+      <EmptyState
+        illustration="people"
+        title={t('claims.transfer.emptyTitle')}
+        message={t('claims.transfer.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <Banner tone="warning" icon="swap" message={t('claims.transfer.consequences')} />
+      <Section title={t('claims.transfer.choose')}>
+        <View role="radiogroup" className="gap-2.5">
+          {candidates.map(({ id, user, role }) => (
+            <ChoiceRow
+              key={id}
+              role="radio"
+              variant="card"
+              label={user.displayName}
+              description={t(`common.roles.${role}`)}
+              leading={<Avatar name={user.displayName} />}
+              isSelected={id === selectedId}
+              onPress={() => onSelect(id)}
+            />
+          ))}
+        </View>
+      </Section>
+    </>
+  );
+}
+
+export function TransferOwnershipScreen({ route }: RouteProps<'TransferOwnership'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { workspaceId } = route.params;
+  const query = useMembers(workspaceId);
+  const membership = useMemberships().data?.items.find((item) => item.workspaceId === workspaceId);
+  const transferOwnership = useTransferOwnership();
+  const sheet = useDisclosure();
+  const [selectedId, setSelectedId] = useState<string>();
+  const candidates = query.data?.members.filter(({ role }) => role !== 'owner') ?? [];
+  const successor = candidates.find(({ id }) => id === selectedId);
+
+  return (
+    <Screen
+      title={t('claims.transfer.title')}
+      subtitle={membership?.facility.name}
+      footer={
+        candidates.length > 0 && (
+          <Button label={t('common.continue')} isDisabled={!successor || !isOnline} onPress={sheet.open} />
+        )
+      }
+    >
+      <ScrollContent>
+        <QueryContent query={query}>
+          {() => <CandidateList candidates={candidates} selectedId={selectedId} onSelect={setSelectedId} />}
+        </QueryContent>
+      </ScrollContent>
+      {successor && (
+        <ConfirmSheet
+          isOpen={sheet.isOpen}
+          onClose={sheet.close}
+          title={t('claims.transfer.confirmTitle', { name: successor.user.displayName })}
+          message={t('claims.transfer.confirmMessage', { name: successor.user.displayName })}
+          confirmLabel={t('claims.transfer.confirm')}
+          isBusy={transferOwnership.isPending}
+          onConfirm={() =>
+            transferOwnership.mutate(
+              { path: { workspaceId }, body: { membershipId: successor.id } },
+              { onSuccess: () => navigation.goBack(), onSettled: sheet.close },
+            )
+          }
+        />
+      )}
+    </Screen>
+  );
+}
