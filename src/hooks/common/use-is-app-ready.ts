@@ -1,11 +1,12 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { usePreferences } from '@/stores/preferences';
+
+import Inter_400Regular from '../../../assets/fonts/Inter_400Regular.ttf';
+import Inter_600SemiBold from '../../../assets/fonts/Inter_600SemiBold.ttf';
+import Inter_700Bold from '../../../assets/fonts/Inter_700Bold.ttf';
+import Inter_800ExtraBold from '../../../assets/fonts/Inter_800ExtraBold.ttf';
 
 /** True once the fonts and preferences have loaded or failed: the app also works with the defaults. */
 export function useIsAppReady(): boolean {
