@@ -83,7 +83,7 @@ describe('listing access', () => {
       [id, isRetry ? id : randomUUID()].map((requestId) => requestAccess(user, facility.id, requestId)),
     );
 
-    expect(responses.map(({ status }) => status).toSorted()).toEqual(expectedStatuses);
+    expect(responses.map(({ status }) => status).toSorted((first, second) => first - second)).toEqual(expectedStatuses);
     expect(await getManager().count(ListingAccessRequest)).toBe(1);
   });
 

@@ -58,13 +58,16 @@ export function useDirectorySync(): void {
     // These queries have no observer here, so a mutation's invalidation does not run them.
     function prefetchDirectory() {
       const storedOptions = { persister: persister.persisterFn, staleTime: MIN_SYNC_INTERVAL_MS };
-      void queryClient.prefetchQuery({ ...listCountiesOptions({ client }), ...storedOptions });
-      void queryClient.prefetchQuery({ ...listSavedContactsOptions({ client }), ...storedOptions });
-      void queryClient.prefetchQuery({
-        queryKey: ['directory-sync'],
-        queryFn: () => syncDirectory(account),
-        staleTime: MIN_SYNC_INTERVAL_MS,
-      });
+      // A failure leaves the stored copy in place, and the next occasion retries.
+      void Promise.allSettled([
+        queryClient.query({ ...listCountiesOptions({ client }), ...storedOptions }),
+        queryClient.query({ ...listSavedContactsOptions({ client }), ...storedOptions }),
+        queryClient.query({
+          queryKey: ['directory-sync'],
+          queryFn: () => syncDirectory(account),
+          staleTime: MIN_SYNC_INTERVAL_MS,
+        }),
+      ]);
     }
     prefetchDirectory();
     return focusManager.subscribe((isFocused) => {

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { searchFacilitiesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { searchFacilities } from '@/api/generated/sdk.gen';
@@ -53,7 +53,8 @@ export function useFacilitySearch(search: DirectorySearch) {
   const directory = useStoredDirectory(true);
   const serverQuery = useServerSearch(search, isOnline || directory === null);
   const shownDirectory = directory && (!isOnline || !serverQuery.data) ? directory : undefined;
-  const storedQuery = useStoredSearch(search, shownDirectory);
+  // Rendering new cards costs far more than the search, so a typed character paints first.
+  const storedQuery = useStoredSearch(useDeferredValue(search), shownDirectory);
   const hasServerFailed = isOnline && serverQuery.isError;
   return {
     query: shownDirectory ? { ...storedQuery, refetch: serverQuery.refetch } : serverQuery,
