@@ -1,3 +1,4 @@
+import { sendLessonCompletion, type LessonCompletionPayload } from './lesson-completion-sender';
 import type { EditEnvelope, EditSender, EditSenderContext } from './queued-edit';
 import { sendStudyAttempts, type StudyAttemptsPayload } from './study-senders';
 
@@ -6,6 +7,7 @@ export interface EditPayloads {
   none: object;
   // Library
   // Training
+  lessonCompletion: LessonCompletionPayload;
   // Study
   studyAttempts: StudyAttemptsPayload;
 }
@@ -16,6 +18,7 @@ const EDIT_SENDERS: { [Kind in EditKind]: EditSender<EditPayloads[Kind]> } = {
   none: () => Promise.resolve(),
   // Library
   // Training
+  lessonCompletion: sendLessonCompletion,
   // Study
   studyAttempts: sendStudyAttempts,
 };

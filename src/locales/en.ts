@@ -6,6 +6,7 @@ import { directory } from './en/directory';
 import { home } from './en/home';
 import { listings } from './en/listings';
 import { moderation } from './en/moderation';
+import { members } from './en/members';
 import { messages } from './en/messages';
 import { network } from './en/network';
 import { problems } from './en/problems';
@@ -15,6 +16,7 @@ import { safety } from './en/safety';
 import { settings } from './en/settings';
 import { sources } from './en/sources';
 import { study } from './en/study';
+import { training } from './en/training';
 import { workspaces } from './en/workspaces';
 
 export const en = {
@@ -26,6 +28,7 @@ export const en = {
   home,
   listings,
   moderation,
+  members,
   messages,
   network,
   problems,
@@ -35,5 +38,6 @@ export const en = {
   settings,
   sources,
   study,
+  training,
   workspaces,
 };

@@ -7,6 +7,7 @@ import { directory } from './es/directory';
 import { home } from './es/home';
 import { listings } from './es/listings';
 import { moderation } from './es/moderation';
+import { members } from './es/members';
 import { messages } from './es/messages';
 import { network } from './es/network';
 import { problems } from './es/problems';
@@ -16,6 +17,7 @@ import { safety } from './es/safety';
 import { settings } from './es/settings';
 import { sources } from './es/sources';
 import { study } from './es/study';
+import { training } from './es/training';
 import { workspaces } from './es/workspaces';
 
 /** Model-translated. The type makes a missing string a compile error. */
@@ -28,6 +30,7 @@ export const es: typeof en = {
   home,
   listings,
   moderation,
+  members,
   messages,
   network,
   problems,
@@ -37,5 +40,6 @@ export const es: typeof en = {
   settings,
   sources,
   study,
+  training,
   workspaces,
 };

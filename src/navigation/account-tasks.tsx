@@ -4,6 +4,7 @@ import { useDirectorySync } from '@/hooks/directory/use-directory-sync';
 import { useLostWorkspaceCleanup } from '@/hooks/members/use-lost-workspace-cleanup';
 import { useNotificationLinks } from '@/hooks/reminders/use-notification-links';
 import { useNotificationSync } from '@/hooks/reminders/use-notification-sync';
+import { useOwnTrainingSync } from '@/hooks/training/use-own-training-sync';
 
 /** The background work of a signed-in account, whichever screen is open. */
 export function AccountTasks() {
@@ -12,5 +13,6 @@ export function AccountTasks() {
   useLostWorkspaceCleanup();
   useNotificationSync();
   useNotificationLinks();
+  useOwnTrainingSync();
   return <RefusedEditsSheet />;
 }

@@ -50,6 +50,18 @@ import { SampleQuizScreen } from '@/screens/study/sample-quiz-screen';
 import { StudyScreen } from '@/screens/study/study-screen';
 import { StudySessionScreen } from '@/screens/study/study-session-screen';
 import { StudySetupScreen } from '@/screens/study/study-setup-screen';
+import { InviteMemberScreen } from '@/screens/members/invite-member-screen';
+import { MembersScreen } from '@/screens/members/members-screen';
+import { BlockedAccountsScreen } from '@/screens/safety/blocked-accounts-screen';
+import { SourceReaderScreen } from '@/screens/sources/source-reader-screen';
+import { AssignModuleScreen } from '@/screens/training/assign-module-screen';
+import { AssignmentDetailScreen } from '@/screens/training/assignment-detail-screen';
+import { LessonPreviewScreen } from '@/screens/training/lesson-preview-screen';
+import { LessonScreen } from '@/screens/training/lesson-screen';
+import { ModulePreviewScreen } from '@/screens/training/module-preview-screen';
+import { MyTrainingScreen } from '@/screens/training/my-training-screen';
+import { OwnAssignmentScreen } from '@/screens/training/own-assignment-screen';
+import { TrainingAdminScreen } from '@/screens/training/training-admin-screen';
 
 import type { AccountParams, GuestParams, ScreenTable, TabParams } from './route-params';
 
@@ -101,6 +113,8 @@ export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
   ReportCase: ReportCaseScreen,
   ReviewQueue: ReviewQueueScreen,
   // Members
+  InviteMember: InviteMemberScreen,
+  Members: MembersScreen,
   // Rooms
   MyRoomPosts: MyRoomPostsScreen,
   RoomEditor: RoomEditorScreen,
@@ -117,6 +131,14 @@ export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
   ReminderEditor: ReminderEditorScreen,
   StudyReminder: StudyReminderScreen,
   // Training
+  AssignModule: AssignModuleScreen,
+  AssignmentDetail: AssignmentDetailScreen,
+  LessonPreview: LessonPreviewScreen,
+  Lesson: LessonScreen,
+  ModulePreview: ModulePreviewScreen,
+  MyTraining: MyTrainingScreen,
+  OwnAssignment: OwnAssignmentScreen,
+  TrainingAdmin: TrainingAdminScreen,
   // Study
   StudySetup: StudySetupScreen,
   StudySession: StudySessionScreen,

@@ -26,7 +26,14 @@ export const DEEP_LINKS: LinkingOptions<StackParamList> = {
       Attention: 'attention',
       Reminders: 'reminders',
       TrainingAdmin: 'training',
+      Members: 'members',
       MyTraining: 'my-training',
     },
   },
+};
+
+/** A training-only account has no tabs, and no link opens the other tools for it. */
+export const TRAINING_ONLY_LINKS: LinkingOptions<StackParamList> = {
+  prefixes: DEEP_LINKS.prefixes,
+  config: { initialRouteName: 'Root', screens: { Root: '', Settings: 'settings' } },
 };

@@ -4,10 +4,11 @@ import { useGuestNotificationCleanup } from '@/hooks/reminders/use-notification-
 import { useSession } from '@/providers/session-provider';
 import { DeletionPendingScreen } from '@/screens/account/deletion-pending-screen';
 import { OnboardingScreen } from '@/screens/account/onboarding-screen';
+import { TrainingOnlyScreen } from '@/screens/training/my-training-screen';
 
 import { AccountTasks } from './account-tasks';
 import { ACCOUNT_SCREENS, GUEST_SCREENS } from './area-screens';
-import { DEEP_LINKS } from './deep-links';
+import { DEEP_LINKS, TRAINING_ONLY_LINKS } from './deep-links';
 import { StackNavigator } from './stack-navigator';
 import { TabNavigator } from './tab-navigator';
 
@@ -20,7 +21,16 @@ function AccountNavigator() {
     return <StackNavigator key="deletion" screens={{ Root: DeletionPendingScreen }} />;
   }
 
-  if (profile.mode === null && !profile.isTrainingOnly) {
+  if (profile.isTrainingOnly) {
+    const screens = { Root: TrainingOnlyScreen, ...ACCOUNT_SCREENS };
+    return (
+      <StackNavigator key="training-only" screens={screens} linking={TRAINING_ONLY_LINKS}>
+        <AccountTasks />
+      </StackNavigator>
+    );
+  }
+
+  if (profile.mode === null) {
     return <StackNavigator key="onboarding" screens={{ Root: OnboardingScreen }} />;
   }
 

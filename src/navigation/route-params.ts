@@ -48,6 +48,7 @@ export interface AccountParams {
   DecisionLog: undefined;
   // Members
   Members: undefined;
+  InviteMember: { workspaceId: string };
   TransferOwnership: { workspaceId: string };
   // Rooms
   MyRoomPosts: undefined;
@@ -71,6 +72,12 @@ export interface AccountParams {
   // Training
   TrainingAdmin: undefined;
   MyTraining: undefined;
+  ModulePreview: { workspaceId: string; moduleId: string };
+  LessonPreview: { workspaceId: string; moduleId: string; lessonId: string };
+  AssignModule: { workspaceId: string; moduleId?: string; userId?: string };
+  AssignmentDetail: { workspaceId: string; assignmentId: string };
+  OwnAssignment: { assignmentId: string };
+  Lesson: { assignmentId: string; lessonId: string };
   // Study
   StudySetup: { scope: SessionScope };
   StudySession: undefined;

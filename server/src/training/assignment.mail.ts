@@ -18,7 +18,7 @@ export function buildAssignmentMail(language: Language, { module, workspace, due
       subject: `Nueva capacitación: ${title}`,
       text: [
         `${facilityName} le asignó "${title}". La fecha límite es el ${dueDateText}.`,
-        'Abra la aplicación Sabal y vaya a Mi capacitación para empezar.',
+        'Abra la aplicación Sabal y vaya a Mis cursos para empezar.',
         'Es una capacitación interna. No otorga créditos de educación continua ni certificación.',
       ].join('\n\n'),
     },
