@@ -9,7 +9,10 @@ test('acceptance 5: owner mode reorders the tiles and grants no access to member
   await expect(tiles.first()).toHaveAccessibleName('Directory');
 
   await pressButton(page, 'Settings');
+  await pressButton(page, /^Mode and focus/);
   await page.getByRole('radio', { name: /^Owner/ }).click();
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Settings', exact: true })).toBeVisible();
   await pressButton(page, 'Back');
 
   await expect(tiles.first()).toHaveAccessibleName('Library');
