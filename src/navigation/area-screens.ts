@@ -52,8 +52,6 @@ import { StudySessionScreen } from '@/screens/study/study-session-screen';
 import { StudySetupScreen } from '@/screens/study/study-setup-screen';
 import { InviteMemberScreen } from '@/screens/members/invite-member-screen';
 import { MembersScreen } from '@/screens/members/members-screen';
-import { BlockedAccountsScreen } from '@/screens/safety/blocked-accounts-screen';
-import { SourceReaderScreen } from '@/screens/sources/source-reader-screen';
 import { AssignModuleScreen } from '@/screens/training/assign-module-screen';
 import { AssignmentDetailScreen } from '@/screens/training/assignment-detail-screen';
 import { LessonPreviewScreen } from '@/screens/training/lesson-preview-screen';
