@@ -34,8 +34,28 @@ weakWords: >-
   way without work yesterday
   anyway approximately ask asking assisted brand covered covers currently enough explain guy hear heard idea living lately
   little man maybe morning pretty quick recently regarding seem seems sure think trying understand wondering woman
+  afternoon anymore become directly anytime anywhere around bad behind brought done down easy evening friday girl honestly
+  instead later latest mention monday noticed part rest saturday sometimes started sunday thursday took tuesday
+  usually wednesday went whole wrong
   casa dar darle dice dicen días doy florida ley necesita necesitan necesitamos necesito obligatorio pasa permite
-  permitido piden poner ponerle requisitos señor señora tiempo usar viene vienen saber sabe cierto verdad realmente exactamente ayer hoy mañana
+  permitido piden poner ponerle requisitos señor señora tiempo usar falta viene vienen saber sabe cierto verdad realmente exactamente ayer hoy mañana
+
+# Two signs that a question is about this law. Each lowers the confidence that an answer needs.
+# A trade word counts when it is typed or when the glossaries give it for a typed word.
+tradeWords: >-
+  abuse administrator admission adverse agency alf bedridden caregiver clearinghouse congregate core deficiency
+  dietitian discharge disqualifying dnro elopement employee evacuation exploitation facility fingerprint firesafety
+  grievance hospice incident inspection licensee licensure marshal moratorium neglect ombudsman refund resident restraint
+  screening staff survey unlicensed violation visitation visitor
+  addendum airway arrest catheter contract defibrillator drill generator hemodialysis insurance meal menu
+  nebulizer sprinkler
+ruleQuestionPhrases: >-
+  can i, can we, can my, can our, can a, can an, can the, can they, can staff, can someone, could i, may i, may we,
+  do i need, do we need, does my, does our, need to, need a, needed, have to, has to, must, should we, supposed to,
+  allowed, permitted, required, requirement, mandatory, legal, illegal, ok to, okay to, is it ok, is that ok,
+  is that a problem, count as, counts as, law, rule, regulation, deadline, report, reportable, notify, notice, penalty,
+  we, our, us, puedo, podemos, puede, pueden, tengo que, tenemos que, tiene que, tienen que, hay que, hace falta, debo, debe, deben,
+  necesito, necesita, obligatorio, permitido, permite, permiten, requisito, ley, regla, reportar, avisar
 
 # A short question that opens with one of these phrases, or contains one of these words, continues the previous one.
 followUpOpeners: and, also, but, or, so, then, even, same, what about, how about, what if, what else, for, y, pero, también, entonces, qué tal, para

@@ -15,6 +15,7 @@ police, cop, sheriff, 911: law enforcement
 fdle, fbi: law enforcement, criminal history
 oss: optional state supplementation, optional supplementation
 pna, spending money, pocket money: personal needs allowance, personal funds
+social security check, ssi check, pension, benefit check: representative payee, income, social security
 ssi, ssdi: supplemental security income, social security
 va: veterans
 eoc: emergency operations, emergency management agency
@@ -35,9 +36,11 @@ med tech, medtech, med aide, medication aide, medication tech, medication techni
 aide, caregiver, care giver, caretaker: staff, unlicensed, employee, direct care
 employee, worker, personnel: staff, employee, personnel
 staff: employee, personnel
-cna: certified nursing assistant, staff
-rn: registered nurse, nurse
-lpn: practical nurse, nurse
+cna, cnas: certified nursing assistant, staff
+hairdresser, barber, beautician, vendor, entertainer: contractor, third party
+discharge planner: referral, hospital
+rn, rns: registered nurse, nurse
+lpn, lpns: practical nurse, nurse
 arnp, aprn, np, nurse practitioner: advanced practice registered nurse, health care practitioner
 doctor, dr, doc, md, pcp: physician, practitioner, health care provider
 physician: practitioner, health care provider
@@ -47,14 +50,14 @@ in charge: designee, designated, in charge, responsible
 boss: administrator, employer
 owner, operator: licensee, owner
 partner, investor, shareholder, co owner: controlling interest, ownership, partner
-new hire, new employee, new staff, new aide, new worker, new caregiver: new employee, new staff, newly hired, employment, preservice
+new hire, new girl, new guy, new employee, new staff, new aide, new worker, new caregiver: new employee, new staff, newly hired, employment, preservice
 hire: employ, employment
 applicant, candidate: applicant
 cook, chef: food service, cook, food preparation
 housekeeper, janitor, maid, handyman: housekeeping, maintenance, staff
 temp, temp agency, agency staff, 1099, staffing company: staffing agency, independent contractor, contract staff
 private duty, sitter, private aide, private caregiver, outside provider, outside agency: third party, private nurse
-client, patient, tenant: resident
+client, patient: resident
 mom, mother, dad, father, grandma, grandpa, lady, gentleman: resident
 daughter, son, relative, niece, nephew, sister, brother, kids, next of kin: family, relative, responsible party, representative
 husband, wife, married, couple: spouse
@@ -84,7 +87,9 @@ application: applicant
 renew, renewal: renewal
 expire, lapse, run out, ran out: expiration, expire
 good for, valid: expire, valid, biennial
-close, shut down, go out of business, closure, stop operating: closing, discontinue operation, cease, closure
+close, shut down, shutting, go out of business, closure, stop operating: closing, discontinue operation, cease, closure
+shut me down, shut us down, close me down, close us down: emergency suspension, moratorium, revoke
+lost, misplaced: replacement, duplicate, loss
 pause, on hold, mothball: inactive
 no license, without a license, unlicensed home: unlicensed facility, unlicensed activity, without a license
 pull my license, lose my license, lose our license, take my license, take away, yank: revoke, revocation, suspend
@@ -113,13 +118,14 @@ waive: waiver
 kickback, commission, finder's fee, referral fee, bonus, reward: kickback, rebate, commission, bonus, patient brokering
 refer: referral
 donate, donation: contribution, donation, solicitation
-gift, tip, present: gift, exploitation
+gift, gift card, tip, inherit, inheritance, in her will, in his will: gift, exploitation
 state funded, state paid: state supported, optional state supplementation
 take control, court takeover: receivership, receiver
 
 # Surveys, penalties and lawsuits
 survey, audit: inspection, survey
 inspect: survey
+show up, showed up, walk in, come in, anytime, any time: enter, entry, unannounced
 surprise, without notice, without warning, without an appointment, drop in: unannounced, without notice, entry
 tag, citation, cited, written up, write up, ding: deficiency, violation, cited
 deficiency: violation
@@ -129,7 +135,8 @@ poc: plan of correction
 fix: correct, repair
 follow up visit, re inspection, reinspection, recheck: revisit, follow up
 fine, fined: fine, penalty
-penalty, punishment, in trouble: penalty, fine
+penalty, in trouble: penalty, fine
+punishment: penalty, abuse
 jail, prison, crime, criminal, illegal: felony, misdemeanor, criminal, unlawful
 more time, extra time: extension, extend
 sue, sued, suing, lawsuit, take us to court, take me to court: civil action, cause of action, action for damages, claimant, suit
@@ -149,15 +156,17 @@ qa, qapi: quality assurance, risk management
 # Background screening
 background check, background, bgs, criminal check: background screening, screening, criminal history
 prints, livescan, live scan, fingerprint: fingerprint, screening
-criminal record, rap sheet, priors, convicted, conviction, felon, dui: disqualifying offense, criminal history, conviction, felony
+criminal record, rap sheet, priors, convicted, conviction, felon, dui, shoplifting, misdemeanor, drug charge, drug conviction, probation: disqualifying offense, criminal history, conviction, felony
+not eligible, failed her background, failed his background, failed the background, flagged: disqualified, disqualifying offense, not eligible
 arrest: arrest, disqualifying offense
-redo, redone, re screen, repeat: rescreening, resubmit, repeat, retake
+re screen: rescreening
+redo, redone, repeat: repeat, renew, update, retake, rescreening
 gap, out of the field, break in employment, break in service: break in service, lapse
 pending, waiting, come back: pending, awaiting, in process
 roster: employment status, clearinghouse, roster
 pardon, second chance, forgiven: exemption, pardon
 fire her, fire him, fire an, fire someone, fire them, fired, let go: terminate, termination, dismissal
-quit, resign: termination, employment status, change
+quit, resign, no longer works: termination, employment status, change
 reference, former employer: personnel information, employer
 
 # Training and staffing
@@ -187,13 +196,15 @@ timesheet, time card, timecard, punch card: time sheets, work schedule
 job duties: job description
 tb, ppd, chest x ray, quantiferon: tuberculosis, tb
 contagious, flu, covid, scabies, mrsa, c diff, norovirus, shingles, outbreak: communicable disease, infectious, infection
-sick, ill: illness, communicable disease, sick
+sick, ill, fever, cough, vomiting, diarrhea: illness, communicable disease, sick
 mask, face covering: facial covering, mask
 ppe, gloves, gown: standard precautions, gloves, protective equipment
 wash hands, hand washing, handwashing, sanitizer: hand hygiene, handwashing
 
 # Admission and discharge
 admit, accept, take in, intake: admit, admission, accept
+take a resident, take residents, take someone, take a man, take a woman, take a lady, take a person, take a patient, take people, take him, take her back, send her back, send him back: admit, admission, accept
+keep a resident, keep him, keep someone, still appropriate, appropriate: continued residency, retain, appropriate
 move in, moves in, moving in, moved in, new resident: admission, admitted
 admission: admit
 1823, physical, h and p, medical form: health assessment, medical examination, form 1823
@@ -216,7 +227,9 @@ wound vac: wound vacuum
 hoyer, mechanical lift, 2 person assist, 2 person transfer: transfer, lift, assistive device
 pt, ot, rehab: therapy, rehabilitative
 dying, end of life, terminal, palliative: terminally ill, hospice
-total care: total help
+total care, spoon fed, hand fed, needs to be fed: total help, eating
+needs went up, more care, level of care, higher care: additional services, level of care
+telehealth, zoom, video visit, virtual: face to face, online
 adl, adls: activities of daily living
 bath, shower, bathe: bathing, shower
 diaper, briefs, depends, incontinent, pull ups: supplies, toileting, incontinence
@@ -227,13 +240,14 @@ clsp: community living support plan
 care plan: service plan, plan of care, care plan
 confused, forgetful, memory loss, memory problems: cognitive impairment, dementia
 decline, getting worse, change in condition, lost weight, losing weight: significant change, deterioration, decline
-weigh: weight
+weigh, pounds, lbs: weight
 dvt, vte, blood clot: venous thromboembolism, blood clot
 pamphlet, brochure, handout, leaflet: pamphlet, brochure
 spanish, creole, language, translate: english, translated, language
 
 # Resident care and rights
-wander, run away, ran away, runs off, walk off, walked off, walked out, escape, exit seeking, missing resident, goes missing, went missing, is missing, can't find, elope: elopement, wander
+house rules: house rules
+wander, run away, ran away, runs off, walk off, walked off, walked out, escape, exit seeking, missing resident, goes missing, went missing, is missing, can't find, got out, gets out, got lost, slipped out, snuck out, elope: elopement, wander
 id bracelet, wristband, id: identification
 picture, photo: photo, photograph
 bed rail, bedrail, side rail, half rail, full rail, rails: bed rails, physical restraint
@@ -242,12 +256,14 @@ sedate, sedative, tranquilizer, psychotropic, antipsychotic: chemical restraint
 walker, cane, wheelchair, scooter, hearing aid: assistive device, wheelchair
 fall, fell, fallen: adverse incident, fall, injury
 broken hip, broken bone, broke her, broke his: fracture, adverse incident
-hurt, bruise, injure: injury, harm
+hurt, injure, skin tear, burn, choke: injury, harm, adverse incident
+bruise, black eye, marks: injury, abuse
+lock her in, lock him in, lock them in, lock a resident, lock residents, locked in: confinement, restraint, freedom
 accident, incident: adverse incident, incident
 er, emergency room, ambulance, hospitalized, hospitalization: hospital, acute care, emergency medical
 died, die, dies, dead, passed away, passes away, deceased: death, deceased, died
-mistreat, slap, punch, shove, yell, beat, rough, molest: abuse
-steal, stole, stolen, theft, scam, borrow, take advantage: exploitation, theft, misappropriate
+mistreat, humiliate, bully, tease, slap, punch, shove, yell, beat, rough, molest: abuse
+steal, stole, stolen, theft, scam, borrow, take advantage, draining, swindle: exploitation, theft, misappropriate
 hotline, 800 number: hotline, toll free
 dnr, dnro, do not resuscitate, yellow form, no code, 1896: do not resuscitate, dnro, order not to resuscitate
 living will: advance directive
@@ -259,13 +275,15 @@ mail, letters, packages: correspondence, mail
 camera, privacy, knock: privacy
 smoke, smoking, cigarette, vape: tobacco, smoke
 beer, wine, liquor, booze: alcohol, alcoholic beverages
+sleep over, stay overnight, spend the night: visit, visitor
 roommate, room together, share a room: share a room, roommate
+resident council, family council, resident meeting: resident council, join with other residents, grievances
 chores, help out: work, compensation, clean
 bingo, games, outing, entertainment, exercise: activities, leisure, recreational
 tv: television
 ride, drive, van, uber: transportation
 dentist: dental
-go outside, go out, curfew, come and go, sign out: travel independently, whereabouts, outdoors, independence
+go outside, go out, go for a walk, walk to, curfew, come and go, sign out: travel independently, whereabouts, outdoors, independence
 force, forced, make him, make her, make them: compel, require, force
 choose, pick: choice, choose, particular
 touch base, check in with: communication, contact
@@ -310,13 +328,17 @@ kitchen: food service, food preparation, kitchen
 breakfast: morning meal, meal
 dinner, supper: evening meal, meal
 lunch: meal
-diabetic diet, low sodium, low salt, puree, pureed, mechanical soft, thickened, special diet, renal diet: therapeutic diet, special diet
+diabetic diet, low sodium, low salt, puree, pureed, mechanical soft, thickened, chew, swallow, allergy, gluten free, special diet, renal diet: therapeutic diet, special diet
+kosher, halal, vegetarian, vegan, picky: food habits, preferences, menu
 swap, switch, substitute, instead: substitution, substitute, change
 chicken, fish, meat, vegetables, fruit, eggs: menu, food
 canned, pantry, stockpile, emergency food, hurricane food: nonperishable, canned, supply
 fridge: refrigerator, refrigeration
 takeout, take out food, restaurant, meal delivery: catered, contracted food service
-dishes: utensils, warewashing, dishwasher
+dishes, plates, cups, silverware: utensils, eating ware, dishwasher
+bake, cooking: food preparation, cooking
+hide, sneak, applesauce, pudding: crushing, informed consent, refusal
+out loud, read the label: orally advising, name and dosage
 hot, cold, cool, warm, degrees, temp, temperature: temperature, fahrenheit, degrees
 ac, a c, air conditioning, air conditioner, hvac: cooling, air conditioning, air temperature
 heater, furnace: heating
@@ -339,7 +361,7 @@ pool, hot tub, jacuzzi: swimming pool, pool, spa
 pond, lake, canal: open water
 fence, gate: barrier, fence, gate
 yard, patio, backyard: recreational area, outdoor, grounds
-remodel, renovate, addition, add on, expand, convert, garage: renovation, alteration, addition, construction, conversion
+remodel, renovate, addition, add on, expand, convert, garage, enclose: renovation, alteration, addition, construction, conversion
 build, built: construction, building
 blueprint, floor plan: plans, construction
 upstairs, second floor, story, stories, stairs: multistory, floor, stories
@@ -369,9 +391,11 @@ rent, price, rates: rate, rent, charge
 raise, go up, hike, bump: increase
 cost, fee, charge, bill: fee, charge, cost
 extra: additional, extra
-money, cash: funds, money
+money, cash, debit card, credit card, checkbook, wallet: funds, money
 money back, pay back, reimburse, prorate, give back: refund, prorated, return
 deposit, prepay, prepaid, community fee, move in fee: security deposit, advance rent, deposit, advance payment
+guarantor, cosign, co sign: responsible party, contract
+cancel: terminate, cancellation, expiration
 agreement, lease, residency agreement: contract, agreement, lease
 hold the bed, hold a bed, hold the room, hold her bed, hold his bed, hold her room, hold his room, bed hold: bed hold, reserve a bed
 behind on, not paying, stopped paying, owe, unpaid: nonpayment, due, owed, payment
@@ -418,4 +442,18 @@ change: change, amend
 check: check, review, verify
 see, saw, look at, look over: review, access, observe, inspect
 advice, guidance: consultation
-house rules: house rules
+
+# Irregular forms, which the stemmer misses
+ate, eaten, fed: eat, meal
+began, begun: begin
+broken: break, repair
+children: child
+chose, chosen: choose
+drove, driven: transportation
+gave: give
+held: hold
+kept: keep, maintain
+sent: send, submit
+slept: sleep
+spoke, spoken, talk: speak, interview, communicate
+wrote, written, write: written, writing

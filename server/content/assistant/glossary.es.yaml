@@ -74,6 +74,7 @@ negocio, empresa, compañía: business, company
 capacidad, cupo: capacity
 cama, camas: bed
 aumentar, aumento, subir, subo, incrementar: increase
+camas más, más camas, otra cama: add beds
 agregar, añadir, ampliar: add, increase
 reducir, bajar: decrease, reduce
 provisional: provisional
@@ -224,17 +225,18 @@ lesión, lastimar, golpe, moretón: injury
 incidente, accidente: incident
 adverso: adverse
 ambulancia, sala de emergencias, urgencias: emergency room
-morir, muere, murió, muerte, muerto, fallecer, fallece, falleció, fallecido, fallecimiento: death, died
-abuso, abusar, maltrato, maltratar, pegar, gritar: abuse
+morir, muere, murió, muerte, muerto, fallecer, fallece, falleció, fallecido, fallecimiento, difunto: death, died
+abuso, abusar, maltrato, maltratar, pegar, gritar, empujar, insultar: abuse
 negligencia, descuido, abandono: neglect, negligence
 explotación, robo, robar, estafa: exploitation, theft
 sospecha, sospechar: suspect
 línea directa, línea de abuso: hotline
 directiva anticipada, directivas anticipadas, testamento vital, testamento en vida: advance directive
 derecho, derechos: rights
-visita, visitar, visitante: visit
+visita, visitar, visitante, venir a ver: visit
 esencial: essential
-prohibir, impedir: ban
+prohibir, prohibirle, impedir: ban
+prohibir la entrada, prohibirle la entrada, dejar entrar, pueden venir, puede venir: visit
 privacidad, privado, cámara: privacy, private
 teléfono, celular, llamada: telephone
 correo, correspondencia: mail
@@ -458,3 +460,21 @@ usar, uso, utilizar: use
 ley, regla, norma: law, rule
 tiempo: time
 pasa, pasar, ocurre, sucede: happen
+recoger, retirar: remove, claim
+manejar: manage, handle
+medir: measure
+seguir, sigue: continue
+terminar, acabar: end, terminate
+faltar, falta: missing
+contestar, responder: respond
+hablar: speak
+ver: see
+enseñar, mostrar: show, teach
+atrasar, retraso: late
+aparte: additional
+juntos, junto: together
+gratis: free
+hombre, mujer: person
+mayor: older
+cumplimiento: compliance
+comprobante, comprobar, demostrar, evidencia: proof

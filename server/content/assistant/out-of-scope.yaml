@@ -31,7 +31,7 @@ dosing:
 amountOfMedicine:
   allOf:
     - >-
-      how much, how many, how often should, how often can, safe to, together, mix, combine, better, best, stronger,
+      how much, how many, can i take, can she take, can he take, how often should, how often can, safe to, together, mix, combine, better, best, stronger,
       cuánto, cuánta, juntos, mezclar, mejor
     - >-
       tylenol, acetaminophen, ibuprofen, advil, aleve, aspirin, benadryl, melatonin, insulin, metformin, warfarin,
@@ -70,9 +70,15 @@ otherLicense:
       child care license, childcare, preschool, licencia de conducir, licencia de manejar, licencia de pesca, guardería
   noneOf: resident, residente, screening, fingerprint, alf
 
+benefitsAndBilling:
+  allOf:
+    - >-
+      bill medicaid, bill medicare, billing code, cpt code, medicare part, medicare pay, medicare cover, aid and attendance,
+      food stamps, long term care insurance, reverse mortgage, cupones de alimentos
+
 marketAdvice:
   allOf:
     - >-
       cheapest, best brand, what brand, which brand, best software, what software, which software, best app, recommend a,
       going rate, market rate, average cost, average price, average salary, average rent, average rate, profitable,
-      profit margin, should i charge, should i pay my, más barato, mejor marca, precio promedio, rentable
+      profit margin, alf worth, business worth, facility worth, find more, get more residents, attract, fill my beds, fair wage, hourly wage, what should i name, should i charge, should i pay my, más barato, mejor marca, precio promedio, rentable

@@ -1,10 +1,13 @@
 import type { EntityManager } from 'typeorm';
 import { listTerms, type Concept } from './concept.js';
+import type { ResolvedQuestion } from './follow-up.js';
 import type { ScoredDocument } from './score-documents.js';
 
-export const MIN_CONFIDENCE = 0.37;
+const MIN_CONFIDENCE = 0.46;
+const TRADE_WORD_BONUS = 0.13;
+const RULE_QUESTION_BONUS = 0.2;
 /** Stands for the IDF of a concept that no document contains, which is the strongest sign of another subject. */
-const UNKNOWN_CONCEPT_IDF = 3;
+const UNKNOWN_CONCEPT_IDF = 2;
 const COMPARED_KIND_COUNT = 3;
 
 /** Returns the sum of the weighted IDFs of `concepts`: how much a document would have to explain. */
@@ -26,7 +29,7 @@ async function computeSpecificity(manager: EntityManager, concepts: Concept[]): 
  * Returns how well `documents`, which are best first, explain `concepts`. It averages several kinds of document,
  * since a chance match is seldom repeated in the law, the topics and the content.
  */
-export async function computeConfidence(
+async function computeConfidence(
   manager: EntityManager,
   concepts: Concept[],
   documents: ScoredDocument[],
@@ -39,4 +42,15 @@ export async function computeConfidence(
   const meanScore = bestScores.reduce((sum, score) => sum + score, 0) / bestScores.length;
   // The square root lets a long question contain more words that no single document has.
   return meanScore / Math.sqrt(await computeSpecificity(manager, concepts));
+}
+
+/** True when `documents` explain the question well enough to cite them. */
+export async function isConfident(
+  manager: EntityManager,
+  { concepts, contextConcepts, hasTradeWord, isRuleQuestion }: ResolvedQuestion,
+  documents: ScoredDocument[],
+): Promise<boolean> {
+  const confidence = await computeConfidence(manager, [...concepts, ...contextConcepts], documents);
+  const bonus = (hasTradeWord ? TRADE_WORD_BONUS : 0) + (isRuleQuestion ? RULE_QUESTION_BONUS : 0);
+  return confidence + bonus >= MIN_CONFIDENCE;
 }

@@ -7,7 +7,7 @@ export const MAX_CONTEXT_QUESTION_COUNT = 3;
 const MAX_FOLLOW_UP_WEIGHT = 2.5;
 const CONTEXT_WEIGHT = 0.7;
 
-export interface ResolvedQuestion extends Pick<AnalyzedQuestion, 'concepts' | 'isOutOfScope'> {
+export interface ResolvedQuestion extends Omit<AnalyzedQuestion, 'hasBackReference'> {
   /** The concepts that a follow-up inherits from the previous questions. */
   contextConcepts: Concept[];
 }
@@ -31,5 +31,7 @@ export function resolveQuestion(question: AnalyzedQuestion, previousQuestions: A
     concepts: question.concepts,
     contextConcepts: [...inheritedConcepts, ...context.contextConcepts],
     isOutOfScope: question.isOutOfScope || context.isOutOfScope,
+    hasTradeWord: question.hasTradeWord || context.hasTradeWord,
+    isRuleQuestion: question.isRuleQuestion || context.isRuleQuestion,
   };
 }

@@ -3,8 +3,8 @@ import type { SearchTerm } from './search-term.entity.js';
 import { listBigrams } from './terms.js';
 
 // BM25F's parameters: k1, b, and the term frequency that an occurrence in a heading counts for.
-const SATURATION = 1.5;
-const LENGTH_NORMALIZATION = 0.6;
+const SATURATION = 1.2;
+const LENGTH_NORMALIZATION = 0.5;
 const HEADING_FREQUENCY = 2;
 
 export interface StemmedDocument {

@@ -1,18 +1,22 @@
 import type { EntityManager } from 'typeorm';
 import type { Language } from '../../common/schemas.js';
-import type { Concept } from './concept.js';
+import { listTerms, type Concept } from './concept.js';
 import { Glossary } from './glossary.js';
-import { isOutOfScope } from './scope.js';
+import { containsAnyPhrase, isOutOfScope } from './scope.js';
 import { findCorrections } from './spelling.js';
 import { listBigrams, loadStemmer, splitWords, type Stemmer } from './terms.js';
 import { readVocabulary, type Vocabulary } from './vocabulary.js';
 
 const MAX_WORD_COUNT = 150;
-const WEAK_WORD_WEIGHT = 0.4;
+const WEAK_WORD_WEIGHT = 0.3;
 
 export interface AnalyzedQuestion {
   concepts: Concept[];
   isOutOfScope: boolean;
+  /** It contains a word such as "resident" or "AHCA". */
+  hasTradeWord: boolean;
+  /** It asks what is allowed or required. */
+  isRuleQuestion: boolean;
   /** It opens like "and for…" or contains a word like "that". */
   hasBackReference: boolean;
 }
@@ -26,12 +30,14 @@ async function loadStemmers(manager: EntityManager, words: string[]): Promise<St
 /** Turns a question in English or Spanish into the concepts to search for. */
 export class QuestionAnalyzer {
   private readonly glossaries: Record<Language, Glossary>;
+  private readonly tradeStems: Set<string>;
 
   private constructor(
     private readonly manager: EntityManager,
     private readonly vocabulary: Vocabulary,
     private readonly glossaryStemmers: Stemmers,
   ) {
+    this.tradeStems = new Set([...vocabulary.tradeWords].map(glossaryStemmers.en));
     const { en, es } = vocabulary.glossaries;
     const englishGlossary = new Glossary(en, glossaryStemmers.en);
     const expandTranslation = (words: string[]) => {
@@ -46,17 +52,20 @@ export class QuestionAnalyzer {
     const vocabulary = await readVocabulary();
     const entries = Object.values(vocabulary.glossaries).flat();
     const words = entries.flatMap(({ phrases, expansions }) => [...phrases, ...expansions].flat());
-    return new QuestionAnalyzer(manager, vocabulary, await loadStemmers(manager, words));
+    return new QuestionAnalyzer(manager, vocabulary, await loadStemmers(manager, [...words, ...vocabulary.tradeWords]));
   }
 
   async analyzeQuestion(question: string): Promise<AnalyzedQuestion> {
     const typedWords = splitWords(question).slice(0, MAX_WORD_COUNT);
     const languages = this.detectLanguages(typedWords);
     const words = await this.correctSpelling(typedWords, languages);
-    const { scopeRules, followUpOpeners, followUpReferences } = this.vocabulary;
+    const { scopeRules, ruleQuestionPhrases, followUpOpeners, followUpReferences } = this.vocabulary;
+    const concepts = this.buildConcepts(words, languages, await loadStemmers(this.manager, words));
     return {
-      concepts: this.buildConcepts(words, languages, await loadStemmers(this.manager, words)),
+      concepts,
       isOutOfScope: isOutOfScope(typedWords, scopeRules),
+      hasTradeWord: concepts.flatMap(listTerms).some((term) => this.tradeStems.has(term)),
+      isRuleQuestion: containsAnyPhrase(words, ruleQuestionPhrases),
       hasBackReference:
         followUpOpeners.some((opener) => opener.every((word, index) => words[index] === word)) ||
         words.some((word) => followUpReferences.has(word)),

@@ -6,11 +6,13 @@ import { DOCUMENT_KINDS, type DocumentKind } from './search-document.entity.js';
 const KIND_WEIGHTS: Record<DocumentKind, number> = {
   passage: 1,
   section: 0.8,
-  topic: 0.8,
-  library: 0.5,
+  outline: 0.7,
+  topic: 0.9,
+  library: 0.6,
   question: 0.4,
   lesson: 0.1,
 };
+const WHOLE_SECTION_KINDS = new Set<DocumentKind>(['section', 'outline', 'topic']);
 /** A content item that cites n sections gives each of them its score divided by n to this power. */
 const CITATION_DILUTION = 0.2;
 const MAX_PASSAGE_COUNT = 4;
@@ -50,7 +52,7 @@ function groupBySection(documents: ScoredDocument[]): Map<string, ScoredDocument
 
 /** Returns the citation that the documents of one section support most. */
 function selectPinpoint(section: string, documents: ScoredDocument[]): string {
-  const pinpointDocuments = documents.filter(({ kind }) => kind !== 'section' && kind !== 'topic');
+  const pinpointDocuments = documents.filter(({ kind }) => !WHOLE_SECTION_KINDS.has(kind));
   const candidates = [...new Set(pinpointDocuments.flatMap(({ citations }) => citations))].map((citation) => {
     // Content that cites a paragraph also supports those nested in it.
     const supportingDocuments = pinpointDocuments.filter(({ kind, citations }) =>

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, In } from 'typeorm';
 import { LibraryItem, type AccessTier } from '../../library/library-item.entity.js';
-import { computeConfidence, MIN_CONFIDENCE } from './confidence.js';
+import { isConfident } from './confidence.js';
 import { isFollowUp, MAX_CONTEXT_QUESTION_COUNT, resolveQuestion, type ResolvedQuestion } from './follow-up.js';
 import { QuestionAnalyzer } from './question-analyzer.js';
 import { getSectionCitation, rankPassages, type Passage } from './rank-passages.js';
@@ -53,17 +53,17 @@ export class RetrievalService {
 
   /** Returns the matching documents, best first, or none when they explain too little of the question. */
   private async findDocuments(
-    { concepts, contextConcepts }: ResolvedQuestion,
+    question: ResolvedQuestion,
     readableTiers: AccessTier[],
   ): Promise<ScoredDocument[]> {
     const { manager } = this.dataSource;
-    const allConcepts = [...concepts, ...contextConcepts];
+    const { concepts, contextConcepts } = question;
     // A document must match a subject that the question itself names, so that context cannot answer a new topic.
     const subjectConcepts = (concepts.every(({ isWeak }) => isWeak) ? contextConcepts : concepts).filter(
       ({ isWeak }) => !isWeak,
     );
-    const documents = await scoreDocuments(manager, { concepts: allConcepts, subjectConcepts, readableTiers });
-    return (await computeConfidence(manager, allConcepts, documents)) >= MIN_CONFIDENCE ? documents : [];
+    const documents = await scoreDocuments(manager, { concepts: [...concepts, ...contextConcepts], subjectConcepts, readableTiers });
+    return (await isConfident(manager, question, documents)) ? documents : [];
   }
 
   /** Returns the library items that match about as well as the best document and cite a section of `passages`. */

@@ -1,7 +1,10 @@
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
-/** `section` and `passage` are legal text. The other kinds lead to the law that they cite. */
-export const DOCUMENT_KINDS = ['section', 'passage', 'topic', 'library', 'question', 'lesson'] as const;
+/**
+ * `section` and `passage` are legal text. The other kinds lead to the law that they cite.
+ * An `outline` is all the topics of one section.
+ */
+export const DOCUMENT_KINDS = ['section', 'passage', 'outline', 'topic', 'library', 'question', 'lesson'] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 /** One unit of ranked text. It holds no text, so the index cannot disclose a locked item. */

@@ -85,15 +85,13 @@ async function readTopicDocuments(legalDocuments: SourceDocument[]): Promise<Sou
   const loadedCitations = new Set(legalDocuments.flatMap(({ citations }) => citations));
   return Object.entries(await readTopics())
     .filter(([citation]) => loadedCitations.has(citation))
-    .flatMap(([citation, topics]) =>
-      topics.map((body): SourceDocument => ({
-        kind: 'topic',
-        citations: [citation],
-        libraryItemId: null,
-        heading: '',
-        body,
-      })),
-    );
+    .flatMap(([citation, topics]): SourceDocument[] => {
+      const values = { citations: [citation], libraryItemId: null, heading: '' };
+      return [
+        { ...values, kind: 'outline', body: topics.join('\n') },
+        ...topics.map((body) => ({ ...values, kind: 'topic' as const, body })),
+      ];
+    });
 }
 
 /** Drops each citation of a repealed section or a removed paragraph. One whose section is not loaded stays. */

@@ -2,6 +2,7 @@ import type { EntityManager } from 'typeorm';
 
 // A shorter word is too often one edit away from an unrelated word.
 const MIN_CORRECTED_LENGTH = 6;
+const MIN_SUBSTITUTED_LENGTH = 7;
 
 const CANDIDATES_SQL = `
   SELECT word FROM search_words
@@ -11,7 +12,7 @@ const CANDIDATES_SQL = `
   )
   ORDER BY occurrence_count DESC, word`;
 
-/** True when one insertion, deletion, substitution or transposition turns `first` into `second`. */
+/** True when one insertion, deletion, transposition or, in a long word, substitution turns `first` into `second`. */
 export function isOneEditApart(first: string, second: string): boolean {
   if (first === second) return false;
   let index = 0;
@@ -20,7 +21,7 @@ export function isOneEditApart(first: string, second: string): boolean {
   return (
     firstRest.slice(1) === secondRest ||
     firstRest === secondRest.slice(1) ||
-    firstRest.slice(1) === secondRest.slice(1) ||
+    (firstRest.slice(1) === secondRest.slice(1) && first.length >= MIN_SUBSTITUTED_LENGTH) ||
     `${firstRest.charAt(1)}${firstRest.charAt(0)}${firstRest.slice(2)}` === secondRest
   );
 }

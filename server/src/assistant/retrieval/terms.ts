@@ -14,6 +14,10 @@ const DIGITS_BY_WORD = new Map([
   ...Object.entries({ ii: '2', iii: '3', iv: '4' }),
 ]);
 
+// Snowball would merge each of these with another word: "medication" with "medical", "aide" with "first aid".
+const UNSTEMMED_WORD_PATTERN =
+  /^(administrator|aide|aids|applicable|bedding|communicable|marketing|medication|organizer|positive|provider|receiver)s?$/;
+
 /** Returns lowercase words without accents, and small numbers as digits. */
 export function splitWords(text: string): string[] {
   return splitSearchWords(text.replace(/\b(class|clase|level|nivel) I\b/gi, '$1 1').replace(/(\d),(\d{3})/g, '$1$2'))
@@ -28,7 +32,7 @@ export async function loadStemmer(manager: EntityManager, language: Language, wo
     [STEMMER_CONFIGURATIONS[language], [...new Set(words)]],
   );
   const stemsByWord = new Map(rows.map(({ word, stem }) => [word, stem]));
-  return (word) => stemsByWord.get(word) ?? word;
+  return (word) => UNSTEMMED_WORD_PATTERN.exec(word)?.[1] ?? stemsByWord.get(word) ?? word;
 }
 
 /** Returns each two adjacent `stems` as one term. */

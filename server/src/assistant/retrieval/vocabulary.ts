@@ -22,6 +22,8 @@ const glossarySchema = z
 const functionWordsSchema = z.strictObject({
   stopWords: z.strictObject({ en: wordSetSchema, es: wordSetSchema }),
   weakWords: wordSetSchema,
+  tradeWords: wordSetSchema,
+  ruleQuestionPhrases: phrasesSchema,
   followUpOpeners: phrasesSchema,
   followUpReferences: wordSetSchema,
 });
