@@ -52,17 +52,18 @@ export class RetrievalService {
   }
 
   /** Returns the matching documents, best first, or none when they explain too little of the question. */
-  private async findDocuments(
-    question: ResolvedQuestion,
-    readableTiers: AccessTier[],
-  ): Promise<ScoredDocument[]> {
+  private async findDocuments(question: ResolvedQuestion, readableTiers: AccessTier[]): Promise<ScoredDocument[]> {
     const { manager } = this.dataSource;
     const { concepts, contextConcepts } = question;
     // A document must match a subject that the question itself names, so that context cannot answer a new topic.
     const subjectConcepts = (concepts.every(({ isWeak }) => isWeak) ? contextConcepts : concepts).filter(
       ({ isWeak }) => !isWeak,
     );
-    const documents = await scoreDocuments(manager, { concepts: [...concepts, ...contextConcepts], subjectConcepts, readableTiers });
+    const documents = await scoreDocuments(manager, {
+      concepts: [...concepts, ...contextConcepts],
+      subjectConcepts,
+      readableTiers,
+    });
     return (await isConfident(manager, question, documents)) ? documents : [];
   }
 

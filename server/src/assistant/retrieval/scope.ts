@@ -9,6 +9,7 @@ export function containsAnyPhrase(words: string[], phrases: string[][]): boolean
 /** True when `words` meets a rule: a phrase from each list of its `allOf`, and none from its `noneOf`. */
 export function isOutOfScope(words: string[], rules: ScopeRule[]): boolean {
   return rules.some(
-    ({ allOf, noneOf }) => allOf.every((phrases) => containsAnyPhrase(words, phrases)) && !containsAnyPhrase(words, noneOf),
+    ({ allOf, noneOf }) =>
+      allOf.every((phrases) => containsAnyPhrase(words, phrases)) && !containsAnyPhrase(words, noneOf),
   );
 }

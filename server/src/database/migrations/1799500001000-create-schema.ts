@@ -15,7 +15,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       CONSTRAINT "PK_702989e2137730dad7bce950de8" PRIMARY KEY ("id")
     )`);
     await queryRunner.query(
-      `CREATE TYPE "public"."search_documents_kind_enum" AS ENUM('section', 'passage', 'topic', 'library', 'question', 'lesson')`,
+      `CREATE TYPE "public"."search_documents_kind_enum" AS ENUM('section', 'passage', 'outline', 'topic', 'library', 'question', 'lesson')`,
     );
     await queryRunner.query(`CREATE TABLE "search_documents" (
       "id" integer NOT NULL,
