@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { RetrievalService } from '../../src/assistant/retrieval/retrieval.service.js';
 import { importLaw, type LawImportInput } from '../../src/imports/law/import-law.js';
 import { LegalSection } from '../../src/sources/legal-section.entity.js';
 import { SourcesService } from '../../src/sources/sources.service.js';
@@ -53,6 +54,16 @@ async function listChangedCitations(reviewedOn = '2027-01-04'): Promise<string[]
 }
 
 describe('importLaw', () => {
+  it("rebuilds the assistant's index from the new text", async () => {
+    await importStatute();
+    await importStatute(STATUTE_TEXT.replace('A gate closes', 'A trellis gate swings'));
+    const retrieval = new RetrievalService(getManager().dataSource);
+
+    const result = await retrieval.findPassages({ question: 'Must a trellis swing?', previousQuestions: [], readableTiers: [] });
+
+    expect(result.passages).toMatchObject([{ citation: '999.01(2)' }]);
+  });
+
   it('loads statutes and rules with their titles, notes and repeals', async () => {
     const summary = await importStatute();
 

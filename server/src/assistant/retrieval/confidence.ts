@@ -47,10 +47,10 @@ async function computeConfidence(
 /** True when `documents` explain the question well enough to cite them. */
 export async function isConfident(
   manager: EntityManager,
-  { concepts, contextConcepts, hasTradeWord, isRuleQuestion }: ResolvedQuestion,
+  { concepts, hasTradeWord, isRuleQuestion }: ResolvedQuestion,
   documents: ScoredDocument[],
 ): Promise<boolean> {
-  const confidence = await computeConfidence(manager, [...concepts, ...contextConcepts], documents);
+  const confidence = await computeConfidence(manager, concepts, documents);
   const bonus = (hasTradeWord ? TRADE_WORD_BONUS : 0) + (isRuleQuestion ? RULE_QUESTION_BONUS : 0);
   return confidence + bonus >= MIN_CONFIDENCE;
 }

@@ -15,6 +15,8 @@ const KIND_WEIGHTS: Record<DocumentKind, number> = {
 const WHOLE_SECTION_KINDS = new Set<DocumentKind>(['section', 'outline', 'topic']);
 /** A content item that cites n sections gives each of them its score divided by n to this power. */
 const CITATION_DILUTION = 0.2;
+/** The share of its score with which a content item supports a paragraph nested in the one that it cites. */
+const NESTED_PARAGRAPH_SHARE = 0.8;
 const MAX_PASSAGE_COUNT = 4;
 const MIN_SHARE_OF_BEST_SCORE = 0.45;
 
@@ -54,10 +56,11 @@ function groupBySection(documents: ScoredDocument[]): Map<string, ScoredDocument
 function selectPinpoint(section: string, documents: ScoredDocument[]): string {
   const pinpointDocuments = documents.filter(({ kind }) => !WHOLE_SECTION_KINDS.has(kind));
   const candidates = [...new Set(pinpointDocuments.flatMap(({ citations }) => citations))].map((citation) => {
-    // Content that cites a paragraph also supports those nested in it.
-    const supportingDocuments = pinpointDocuments.filter(({ kind, citations }) =>
-      citations.some((cited) => (kind === 'passage' ? citation === cited : citation.startsWith(cited))),
-    );
+    const supportingDocuments = pinpointDocuments.flatMap((document) => {
+      if (document.citations.includes(citation)) return document;
+      const isNested = document.kind !== 'passage' && document.citations.some((cited) => citation.startsWith(cited));
+      return isNested ? { ...document, score: document.score * NESTED_PARAGRAPH_SHARE } : [];
+    });
     return { citation, score: sumBestScores(supportingDocuments) };
   });
   return candidates.toSorted((first, second) => second.score - first.score)[0]?.citation ?? section;

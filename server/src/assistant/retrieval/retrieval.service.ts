@@ -55,16 +55,14 @@ export class RetrievalService {
   private async findDocuments(question: ResolvedQuestion, readableTiers: AccessTier[]): Promise<ScoredDocument[]> {
     const { manager } = this.dataSource;
     const { concepts, contextConcepts } = question;
-    // A document must match a subject that the question itself names, so that context cannot answer a new topic.
-    const subjectConcepts = (concepts.every(({ isWeak }) => isWeak) ? contextConcepts : concepts).filter(
-      ({ isWeak }) => !isWeak,
-    );
+    // Only what the question itself names is required and judged, so that context cannot answer a new topic.
+    const topicConcepts = concepts.every(({ isWeak }) => isWeak) ? contextConcepts : concepts;
     const documents = await scoreDocuments(manager, {
       concepts: [...concepts, ...contextConcepts],
-      subjectConcepts,
+      subjectConcepts: topicConcepts.filter(({ isWeak }) => !isWeak),
       readableTiers,
     });
-    return (await isConfident(manager, question, documents)) ? documents : [];
+    return (await isConfident(manager, { ...question, concepts: topicConcepts }, documents)) ? documents : [];
   }
 
   /** Returns the library items that match about as well as the best document and cite a section of `passages`. */
