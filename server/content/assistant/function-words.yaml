@@ -24,7 +24,7 @@ stopWords:
 
 # Searched at a low weight, since almost any question can contain them.
 weakWords: >-
-  able after alf alfs all allow allowed always another back before best big bring call called came come comes
+  able after all allow allowed always another back before best big bring call called came come comes
   considered count counts day days different difference each every everybody everyone facility far fast find first
   florida get gets getting give given go goes going gone good got happen happens help home homes house how keep keeps
   kind know lady last law laws legal legally let like long look lot made make many mean means more much need needed
@@ -32,7 +32,7 @@ weakWords: >-
   require required requirement requirements requires right rule rules run said same say says see send show soon start
   still take takes taking tell thing things time times today told tomorrow tonight try two use used using want wants
   way without work yesterday
-  anyway approximately ask asking assisted brand covered covers currently enough explain guy hear heard idea living lately
+  anyway approximately ask asking brand covered covers currently enough explain guy hear heard idea lately
   little man maybe morning pretty quick recently regarding seem seems sure think trying understand wondering woman
   afternoon anymore become directly anytime anywhere around bad behind brought done down easy evening friday girl honestly
   instead later latest mention monday noticed part rest saturday sometimes started sunday thursday took tuesday

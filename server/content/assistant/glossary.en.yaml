@@ -83,6 +83,7 @@ shares, stake: ownership, shares, percent
 llc, corp, company: corporation, entity, company
 open, opening, start up, startup: initial application, initial licensure, open, establish
 apply: application
+get a license, get licensed, get my license, become licensed, start an alf, start a facility: initial application, initial licensure, application
 application: applicant
 renew, renewal: renewal
 expire, lapse, run out, ran out: expiration, expire
@@ -424,6 +425,7 @@ every day, each day: daily
 deadline, due: within, days, due
 right away, asap: immediately
 ahead, early, beforehand: advance, before, prior
+what is a, what is an, what's a, what's an: means, definition
 mean, meaning, definition, define, considered, counts as, count as: means, definition
 permission, sign off: consent, approval, authorization
 sign: signature

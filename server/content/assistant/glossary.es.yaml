@@ -413,7 +413,7 @@ dejar: leave, allow
 llegar, llega, llegue: arrive, receive
 traer, traiga: bring, refer
 perder, pierde: lose
-significa, definición: definition
+qué es un, qué es una, significa, definición: definition
 diferencia: difference
 tipo, tipos: type
 plazo, fecha límite: deadline

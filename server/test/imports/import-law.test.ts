@@ -59,7 +59,11 @@ describe('importLaw', () => {
     await importStatute(STATUTE_TEXT.replace('A gate closes', 'A trellis gate swings'));
     const retrieval = new RetrievalService(getManager().dataSource);
 
-    const result = await retrieval.findPassages({ question: 'Must a trellis swing?', previousQuestions: [], readableTiers: [] });
+    const result = await retrieval.findPassages({
+      question: 'Must a trellis swing?',
+      previousQuestions: [],
+      readableTiers: [],
+    });
 
     expect(result.passages).toMatchObject([{ citation: '999.01(2)' }]);
   });

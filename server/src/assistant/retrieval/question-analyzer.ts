@@ -9,6 +9,8 @@ import { readVocabulary, type Vocabulary } from './vocabulary.js';
 
 const MAX_WORD_COUNT = 150;
 const WEAK_WORD_WEIGHT = 0.3;
+const PHRASE_WEIGHT = 1.25;
+const MIN_COGNATE_STEM_LENGTH = 4;
 
 export interface AnalyzedQuestion {
   concepts: Concept[];
@@ -118,14 +120,17 @@ export class QuestionAnalyzer {
         .find((candidate) => candidate !== null);
       const phrase = remainingWords.slice(0, match?.wordCount ?? 1);
       index += phrase.length;
-      if (phrase.length === 1 && phrase.every((word) => this.isStopWord(word, languages))) continue;
-      const isWeak = this.vocabulary.weakWords.has(phrase.join(' '));
+      const hasOnlyStopWords = phrase.every((word) => this.isStopWord(word, languages));
+      if (hasOnlyStopWords && phrase.length === 1) continue;
+      const isWeak = hasOnlyStopWords || this.vocabulary.weakWords.has(phrase.join(' '));
+      // A Spanish stem is often the English one too: "opero" and "operate" share "oper".
+      const cognateStems = languages.includes('es') ? phrase.map(stemmers.es) : [];
       concepts.push({
         typedTerms: this.listPhraseTerms(phrase, stemmers.en),
-        expandedTerms: (match?.expansions ?? []).flatMap((expansion) =>
-          this.listPhraseTerms(expansion, this.glossaryStemmers.en),
-        ),
-        weight: isWeak ? WEAK_WORD_WEIGHT : 1,
+        expandedTerms:
+          match?.expansions.flatMap((expansion) => this.listPhraseTerms(expansion, this.glossaryStemmers.en)) ??
+          cognateStems.filter((stem) => stem.length >= MIN_COGNATE_STEM_LENGTH),
+        weight: isWeak ? WEAK_WORD_WEIGHT : phrase.length > 1 ? PHRASE_WEIGHT : 1,
         isWeak,
       });
     }

@@ -20,7 +20,12 @@ const UNSTEMMED_WORD_PATTERN =
 
 /** Returns lowercase words without accents, and small numbers as digits. */
 export function splitWords(text: string): string[] {
-  return splitSearchWords(text.replace(/\b(class|clase|level|nivel) I\b/gi, '$1 1').replace(/(\d),(\d{3})/g, '$1$2'))
+  const normalizedText = text
+    .replace(/\b(class|clase|level|nivel) I\b/gi, '$1 1')
+    .replace(/(\d),(\d{3})/g, '$1$2')
+    // Otherwise every mention of the industry would match "assist" and "live".
+    .replace(/\bassisted living(?: facilit(?:y|ies))?\b/gi, 'ALF');
+  return splitSearchWords(normalizedText)
     .filter((word) => word.length <= MAX_WORD_LENGTH)
     .map((word) => DIGITS_BY_WORD.get(word) ?? word);
 }
