@@ -4,6 +4,7 @@ import { AuthModule } from './auth/auth.module.js';
 import { BlocksModule } from './blocks/blocks.module.js';
 import { DirectoryModule } from './directory/directory.module.js';
 import { ListingsModule } from './listings/listings.module.js';
+import { LibraryModule } from './library/library.module.js';
 import { MembersModule } from './members/members.module.js';
 import { ModerationModule } from './moderation/moderation.module.js';
 import { MessagesModule } from './messages/messages.module.js';
@@ -33,6 +34,7 @@ export const AREA_MODULES = [
   StaffTrainingModule,
   RoomsModule,
   StudyModule,
+  LibraryModule,
   // Workflows that span areas
   AccountModule,
   LegalPagesModule,

@@ -5,6 +5,7 @@ import { Facility } from '../../src/directory/facility.entity.js';
 import { hashEmail, Purchase } from '../../src/users/purchase.entity.js';
 import { User } from '../../src/users/user.entity.js';
 import { SEED_ACCOUNTS } from './accounts.js';
+import { seedChecklists } from './seed-checklists.js';
 import type { SeedContext, SeedUsers } from './seed-context.js';
 import { seedFacilities } from './seed-facilities.js';
 import { seedListings } from './seed-listings.js';
@@ -28,6 +29,7 @@ const AREA_SEEDS: ((context: SeedContext) => Promise<void>)[] = [
   seedStudy,
   seedNetwork,
   seedMessages,
+  seedChecklists,
 ];
 
 async function seedUsers(manager: EntityManager, now: Date): Promise<SeedUsers> {

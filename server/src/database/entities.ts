@@ -11,6 +11,8 @@ import { LicenseCheck } from '../claims/license-check.entity.js';
 import { ProofPhoto } from '../claims/proof-photo.entity.js';
 import { Facility } from '../directory/facility.entity.js';
 import { SavedContact } from '../directory/saved-contact.entity.js';
+import { ChecklistEdit } from '../library/checklist-edit.entity.js';
+import { LawWatchRead } from '../library/law-watch-read.entity.js';
 import { LibraryItem } from '../library/library-item.entity.js';
 import { ListingAccessRequest } from '../listings/listing-access-request.entity.js';
 import { Listing } from '../listings/listing.entity.js';
@@ -38,12 +40,14 @@ import { User } from '../users/user.entity.js';
 export const ENTITIES = [
   Assignment,
   Block,
+  ChecklistEdit,
   Claim,
   Decision,
   DirectoryRevision,
   DraftTemplate,
   Facility,
   LatestAttempt,
+  LawWatchRead,
   LegalParagraph,
   LegalSection,
   LessonCompletion,

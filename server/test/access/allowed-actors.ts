@@ -110,6 +110,12 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   // Sources
   getLegalSection: SIGNED_IN,
   // Library and attention
+  downloadLibrary: SIGNED_IN,
+  getLibraryVersion: SIGNED_IN,
+  markLawWatchRead: SIGNED_IN,
+  listChecklistProgress: ['owner', 'manager'],
+  getChecklistHistory: ['owner', 'manager'],
+  editChecklistItem: ['owner', 'manager'],
   // Training
   listTrainingModules: ['owner', 'manager'],
   countAssignments: ['owner', 'manager'],
