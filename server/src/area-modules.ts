@@ -1,5 +1,6 @@
 import { AccountModule } from './account/account.module.js';
 import { LegalPagesModule } from './legal-pages/legal-pages.module.js';
+import { AttentionModule } from './attention/attention.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { BlocksModule } from './blocks/blocks.module.js';
 import { DirectoryModule } from './directory/directory.module.js';
@@ -39,6 +40,7 @@ export const AREA_MODULES = [
   AccountModule,
   LegalPagesModule,
   ModerationModule,
+  AttentionModule,
   ReportSubmissionModule,
   OwnershipModule,
 ];

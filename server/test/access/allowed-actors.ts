@@ -116,6 +116,8 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   listChecklistProgress: ['owner', 'manager'],
   getChecklistHistory: ['owner', 'manager'],
   editChecklistItem: ['owner', 'manager'],
+  downloadSurveySummary: ['owner', 'manager'],
+  listAttentionItems: SIGNED_IN,
   // Training
   listTrainingModules: ['owner', 'manager'],
   countAssignments: ['owner', 'manager'],

@@ -1,0 +1,143 @@
+import { FLORIDA_TIME_ZONE } from '../../common/calendar-date.js';
+import type { Language } from '../../common/schemas.js';
+import type { Facility } from '../../directory/facility.entity.js';
+import type { AssignmentResponse } from '../../training/training.schemas.js';
+import type { ChecklistLine } from '../checklist.service.js';
+import type { ChecklistStatus } from '../derive-progress.js';
+import { SUMMARY_STRINGS } from './summary-strings.js';
+
+export interface SummaryInput {
+  facility: Facility;
+  authorName: string;
+  lines: ChecklistLine[];
+  assignments: AssignmentResponse[];
+  language: Language;
+  now: Date;
+}
+
+export interface SummaryRow {
+  title: string;
+  status: ChecklistStatus;
+  statusLabel: string;
+  statusDetail?: string;
+  personName?: string;
+  personDetail?: string;
+}
+
+export interface SummaryTable {
+  title: string;
+  detail: string;
+  columnTitles: string[];
+  rows: SummaryRow[];
+  note?: string;
+}
+
+/** The text of the PDF, in one language. */
+export interface SurveySummary {
+  language: Language;
+  title: string;
+  facilityName: string;
+  detailLines: string[];
+  notice: string;
+  totals: { status: ChecklistStatus; label: string; count: number }[];
+  tables: SummaryTable[];
+  footer: string;
+}
+
+const STATUSES: ChecklistStatus[] = ['done', 'to_do', 'overdue', 'not_applicable'];
+
+function createWording(language: Language) {
+  const locale = `${language}-US`;
+  const dateFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' });
+  const timeFormat = new Intl.DateTimeFormat(locale, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone: FLORIDA_TIME_ZONE,
+  });
+  return {
+    ...SUMMARY_STRINGS[language],
+    language,
+    formatDate: (date: string) => dateFormat.format(new Date(date)),
+    formatTime: (timestamp: string | Date) => timeFormat.format(new Date(timestamp)),
+  };
+}
+
+type Wording = ReturnType<typeof createWording>;
+
+function countLines(lines: ChecklistLine[], status: ChecklistStatus): number {
+  return lines.filter((line) => line.status === status).length;
+}
+
+function buildChecklistRow({ item, progress, status }: ChecklistLine, wording: Wording): SummaryRow {
+  const { dueOn, editor, editedAt } = progress;
+  const row: SummaryRow = { title: item.title, status, statusLabel: wording.statuses[status] };
+  const isOpen = status === 'to_do' || status === 'overdue';
+  if (dueOn && isOpen) row.statusDetail = wording.formatDueDate(wording.formatDate(dueOn));
+  if (dueOn && status === 'done' && item.recurrence) {
+    row.statusDetail = wording.formatNextDueDate(wording.formatDate(dueOn));
+  }
+  if (editedAt && !isOpen) {
+    row.personName = editor?.displayName ?? wording.formerMember;
+    row.personDetail = wording.formatTime(editedAt);
+  }
+  return row;
+}
+
+function buildChecklistTables(lines: ChecklistLine[], wording: Wording): SummaryTable[] {
+  const groupIds = new Set(lines.map(({ item }) => item.checklistGroup?.id));
+  return [...groupIds].map((groupId) => {
+    const groupLines = lines.filter(({ item }) => item.checklistGroup?.id === groupId);
+    const applicableCount = groupLines.length - countLines(groupLines, 'not_applicable');
+    return {
+      title: groupLines[0]?.item.checklistGroup?.title ?? '',
+      detail: wording.formatDoneCount(countLines(groupLines, 'done'), applicableCount),
+      columnTitles: wording.checklistColumns,
+      rows: groupLines.map((line) => buildChecklistRow(line, wording)),
+    };
+  });
+}
+
+function buildTrainingRow(assignment: AssignmentResponse, wording: Wording): SummaryRow {
+  const { moduleTitle, assignee, status, isOverdue, dueDate, completedAt, lessons } = assignment;
+  const openStatus = isOverdue ? 'overdue' : 'to_do';
+  return {
+    title: moduleTitle[wording.language],
+    status: completedAt ? 'done' : openStatus,
+    statusLabel: wording.trainingStatuses[isOverdue ? 'overdue' : status],
+    statusDetail: wording.formatDueDate(wording.formatDate(dueDate)),
+    personName: assignee?.displayName ?? wording.formerMember,
+    personDetail: completedAt
+      ? wording.formatTime(completedAt)
+      : wording.formatLessonCount(lessons.filter((lesson) => lesson.completedAt).length, lessons.length),
+  };
+}
+
+function buildTrainingTable(assignments: AssignmentResponse[], wording: Wording): SummaryTable {
+  const completeCount = assignments.filter(({ completedAt }) => completedAt).length;
+  const isEmpty = assignments.length === 0;
+  return {
+    title: wording.training,
+    detail: isEmpty ? '' : wording.formatDoneCount(completeCount, assignments.length),
+    columnTitles: isEmpty ? [] : wording.trainingColumns,
+    rows: assignments.map((assignment) => buildTrainingRow(assignment, wording)),
+    note: isEmpty ? wording.noTraining : wording.trainingNotice,
+  };
+}
+
+export function buildSummary({ facility, authorName, lines, assignments, language, now }: SummaryInput): SurveySummary {
+  const wording = createWording(language);
+  return {
+    language,
+    title: wording.title,
+    facilityName: facility.name,
+    detailLines: [
+      `${facility.street}, ${facility.city}, FL ${facility.zip}`,
+      wording.formatLicense(facility.licenseNumber),
+      wording.formatPreparedBy(authorName, wording.formatTime(now)),
+    ],
+    notice: wording.notice,
+    totals: STATUSES.map((status) => ({ status, label: wording.statuses[status], count: countLines(lines, status) })),
+    tables: [...buildChecklistTables(lines, wording), buildTrainingTable(assignments, wording)],
+    footer: wording.footer,
+  };
+}
