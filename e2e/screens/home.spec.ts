@@ -7,6 +7,8 @@ import { test } from '../support/test';
 test("an owner's Home", async ({ page }) => {
   await launchAs(page, 'owner');
   await expect(getVisibleText(page, 'Hialeah · 6 beds')).toBeVisible();
+  await expect(getVisibleText(page, 'checklist items done')).toBeVisible();
+  await expect(getVisibleText(page, '3 days late')).toBeVisible();
   await captureScreen(page, 'home-owner');
 
   await pressButton(page, /Switch facility/);

@@ -1,4 +1,5 @@
 import { sendLessonCompletion, type LessonCompletionPayload } from './lesson-completion-sender';
+import { sendChecklistEdit, type ChecklistEditPayload } from './checklist-edit-sender';
 import type { EditEnvelope, EditSender, EditSenderContext } from './queued-edit';
 import { sendStudyAttempts, type StudyAttemptsPayload } from './study-senders';
 
@@ -6,6 +7,7 @@ import { sendStudyAttempts, type StudyAttemptsPayload } from './study-senders';
 export interface EditPayloads {
   none: object;
   // Library
+  checklist: ChecklistEditPayload;
   // Training
   lessonCompletion: LessonCompletionPayload;
   // Study
@@ -17,6 +19,7 @@ export type EditKind = keyof EditPayloads;
 const EDIT_SENDERS: { [Kind in EditKind]: EditSender<EditPayloads[Kind]> } = {
   none: () => Promise.resolve(),
   // Library
+  checklist: sendChecklistEdit,
   // Training
   lessonCompletion: sendLessonCompletion,
   // Study

@@ -1,4 +1,5 @@
 import { account } from './en/account';
+import { attention } from './en/attention';
 import { auth } from './en/auth';
 import { claims } from './en/claims';
 import { common } from './en/common';
@@ -7,6 +8,7 @@ import { home } from './en/home';
 import { listings } from './en/listings';
 import { moderation } from './en/moderation';
 import { members } from './en/members';
+import { library } from './en/library';
 import { messages } from './en/messages';
 import { network } from './en/network';
 import { problems } from './en/problems';
@@ -21,6 +23,7 @@ import { workspaces } from './en/workspaces';
 
 export const en = {
   account,
+  attention,
   auth,
   claims,
   common,
@@ -29,6 +32,7 @@ export const en = {
   listings,
   moderation,
   members,
+  library,
   messages,
   network,
   problems,

@@ -1,5 +1,6 @@
 import type { en } from './en';
 import { account } from './es/account';
+import { attention } from './es/attention';
 import { auth } from './es/auth';
 import { claims } from './es/claims';
 import { common } from './es/common';
@@ -8,6 +9,7 @@ import { home } from './es/home';
 import { listings } from './es/listings';
 import { moderation } from './es/moderation';
 import { members } from './es/members';
+import { library } from './es/library';
 import { messages } from './es/messages';
 import { network } from './es/network';
 import { problems } from './es/problems';
@@ -23,6 +25,7 @@ import { workspaces } from './es/workspaces';
 /** Model-translated. The type makes a missing string a compile error. */
 export const es: typeof en = {
   account,
+  attention,
   auth,
   claims,
   common,
@@ -31,6 +34,7 @@ export const es: typeof en = {
   listings,
   moderation,
   members,
+  library,
   messages,
   network,
   problems,

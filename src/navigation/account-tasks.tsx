@@ -1,6 +1,7 @@
 import { RefusedEditsSheet } from '@/components/app/refused-edits-sheet';
 import { useEditQueueSync } from '@/hooks/common/use-edit-queue-sync';
 import { useDirectorySync } from '@/hooks/directory/use-directory-sync';
+import { useLibrarySync } from '@/hooks/library/use-library-sync';
 import { useLostWorkspaceCleanup } from '@/hooks/members/use-lost-workspace-cleanup';
 import { useNotificationLinks } from '@/hooks/reminders/use-notification-links';
 import { useNotificationSync } from '@/hooks/reminders/use-notification-sync';
@@ -10,6 +11,7 @@ import { useOwnTrainingSync } from '@/hooks/training/use-own-training-sync';
 export function AccountTasks() {
   useEditQueueSync();
   useDirectorySync();
+  useLibrarySync();
   useLostWorkspaceCleanup();
   useNotificationSync();
   useNotificationLinks();

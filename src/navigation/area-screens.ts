@@ -6,6 +6,7 @@ import { NotificationSettingsScreen } from '@/screens/account/notification-setti
 import { LegalNoticesScreen } from '@/screens/account/legal-notices-screen';
 import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
 import { SettingsScreen } from '@/screens/account/settings-screen';
+import { AttentionScreen } from '@/screens/attention/attention-screen';
 import { EnterCodeScreen } from '@/screens/auth/enter-code-screen';
 import { RegisterScreen } from '@/screens/auth/register-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
@@ -39,6 +40,8 @@ import { NetworkScreen } from '@/screens/network/network-screen';
 import { MyRoomPostsScreen } from '@/screens/rooms/my-room-posts-screen';
 import { RoomEditorScreen } from '@/screens/rooms/room-editor-screen';
 import { RoomsScreen } from '@/screens/rooms/rooms-screen';
+import { LibraryItemScreen } from '@/screens/library/library-item-screen';
+import { LibraryScreen } from '@/screens/library/library-screen';
 import { BlockedAccountsScreen } from '@/screens/safety/blocked-accounts-screen';
 import { SourceReaderScreen } from '@/screens/sources/source-reader-screen';
 import { ExamSessionScreen } from '@/screens/study/exam-session-screen';
@@ -123,11 +126,14 @@ export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
   // Blocks and reports
   BlockedAccounts: BlockedAccountsScreen,
   // Library and sources
+  Library: LibraryScreen,
+  LibraryItem: LibraryItemScreen,
   SourceReader: SourceReaderScreen,
   // Attention and reminders
   Reminders: RemindersScreen,
   ReminderEditor: ReminderEditorScreen,
   StudyReminder: StudyReminderScreen,
+  Attention: AttentionScreen,
   // Training
   AssignModule: AssignModuleScreen,
   AssignmentDetail: AssignmentDetailScreen,

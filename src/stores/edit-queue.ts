@@ -28,6 +28,10 @@ export const EDIT_QUEUE: AccountStoreDefinition<EditQueueState> = {
   initialState: { edits: [], refusedEdits: [] },
 };
 
+export function filterQueuedEdits<Kind extends EditKind>(edits: QueuedEdit[], kind: Kind): QueuedEdit<Kind>[] {
+  return edits.filter((edit): edit is QueuedEdit<Kind> => edit.kind === kind);
+}
+
 /**
  * Sends the queued edits in order, including those added meanwhile, and stops at the first failure that a retry could
  * fix. Returns the number of edits that left the queue.

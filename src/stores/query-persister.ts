@@ -10,13 +10,10 @@ const CACHE_VERSION = '1';
 
 /** Stores each query that opts in under its own key, and restores it on first use, however old it is. */
 export function createAccountPersister(storage: AccountStorage, queryClient: QueryClient) {
-  const persister = createQueryPersister({
-    storage: storage.cacheStorage,
-    prefix: 'query',
-    buster: CACHE_VERSION,
-    maxAge: Infinity,
-    refetchOnRestore: 'always',
-  });
+  const options = { storage: storage.cacheStorage, prefix: 'query', buster: CACHE_VERSION, maxAge: Infinity };
+  const persister = createQueryPersister({ ...options, refetchOnRestore: 'always' });
+  // For a large download, which its owner fetches again only when a version differs.
+  const downloadPersister = createQueryPersister({ ...options, refetchOnRestore: false });
 
   const updateStoredQuery: EditSenderContext['updateStoredQuery'] = async (queryKey, update) => {
     type Data = Parameters<typeof update>[0];
@@ -28,7 +25,7 @@ export function createAccountPersister(storage: AccountStorage, queryClient: Que
     await persister.persistQueryByKey(queryKey, queryClient);
   };
 
-  return { persisterFn: persister.persisterFn, updateStoredQuery };
+  return { persisterFn: persister.persisterFn, downloadPersisterFn: downloadPersister.persisterFn, updateStoredQuery };
 }
 
 export type AccountPersister = ReturnType<typeof createAccountPersister>;

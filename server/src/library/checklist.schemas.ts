@@ -16,7 +16,7 @@ export const checklistEditRequestSchema = queuedEditSchema
     change: checklistChangeSchema,
     previousEditId: idSchema
       .optional()
-      .describe("The phone's last edit of this item, if unsent when this one was made."),
+      .describe("The phone's last edit of this field, if unsent when this one was made."),
   })
   .meta({ id: 'ChecklistEditRequest' });
 

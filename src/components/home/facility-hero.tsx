@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useSelectedMembership } from '@/hooks/members/use-selected-membership';
 
+import { ChecklistFigures } from './checklist-figures';
 import { HeroCard } from './hero-card';
 
 /** The hero of a facility member. Its title opens the switcher. */
@@ -41,6 +42,7 @@ export function FacilityHero() {
           {detail}
         </Text>
       </Touchable>
+      <ChecklistFigures />
       <WorkspaceSwitcher isOpen={switcher.isOpen} onClose={switcher.close} />
     </HeroCard>
   );

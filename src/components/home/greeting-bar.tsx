@@ -10,6 +10,8 @@ import { useProfile } from '@/hooks/account/use-profile';
 import { useDateFormat } from '@/hooks/common/use-date-format';
 import { getFirstName } from '@/lib/person-name';
 
+import { AttentionButton } from './attention-button';
+
 export function GreetingBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,6 +31,7 @@ export function GreetingBar() {
         </Text>
       </View>
       <MessagesButton />
+      <AttentionButton />
     </View>
   );
 }

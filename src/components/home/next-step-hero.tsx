@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Mode } from '@/api/generated/types.gen';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { usePendingClaim } from '@/hooks/claims/use-pending-claim';
 import type { TabParams } from '@/navigation/route-params';
 
 import { HeroCard } from './hero-card';
@@ -20,22 +21,30 @@ const TABS_BY_MODE: Record<Mode, keyof TabParams> = {
 export function NextStepHero({ mode }: { mode: Mode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const pendingClaim = usePendingClaim();
+  const step = pendingClaim ? 'home.pendingClaim' : (`home.nextSteps.${mode}` as const);
+
+  function openStep() {
+    if (pendingClaim) navigation.navigate('MyClaims');
+    else navigation.navigate('Root', { screen: TABS_BY_MODE[mode] });
+  }
+
   return (
     <HeroCard>
       <View className="gap-1 pt-1.5">
         <Text variant="heading" role="heading" color="on-accent">
-          {t(`home.nextSteps.${mode}.title`)}
+          {t(`${step}.title`)}
         </Text>
         <Text variant="detail" color="on-accent">
-          {t(`home.nextSteps.${mode}.message`)}
+          {t(`${step}.message`, { name: pendingClaim?.facility.name })}
         </Text>
       </View>
       <Button
         variant="dark"
         size="pill"
         className="self-start"
-        label={t(`home.nextSteps.${mode}.action`)}
-        onPress={() => navigation.navigate('Root', { screen: TABS_BY_MODE[mode] })}
+        label={t(`${step}.action`)}
+        onPress={openStep}
       />
     </HeroCard>
   );

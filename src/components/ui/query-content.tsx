@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getApiFailure } from '@/api/api-failure';
+import { translateFailure } from '@/locales/i18n';
 
 import { Banner } from './banner';
 import { FailureState } from './failure-state';
@@ -59,5 +60,21 @@ export function QueryContent<Data>({ query, skeleton, children }: QueryContentPr
       <RefreshFailureBanner query={query} />
       {children(data)}
     </>
+  );
+}
+
+/** QueryContent for one section of a screen: a one-card skeleton, and a banner for a failure. */
+export function InlineQueryContent<Data>({ query, children }: Omit<QueryContentProps<Data>, 'skeleton'>) {
+  const { t } = useTranslation();
+  const data = getVisibleData(query);
+  if (data !== undefined) return children(data);
+  if (!query.error) return <CardsSkeleton cardCount={1} lineCount={0} />;
+  return (
+    <Banner
+      tone="neutral"
+      icon="error"
+      message={translateFailure(getApiFailure(query.error).code)}
+      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+    />
   );
 }

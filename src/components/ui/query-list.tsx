@@ -28,6 +28,8 @@ interface QueryListProps<Item> {
   emptyState: ReactElement;
   skeleton?: ReactNode;
   estimatedItemSize?: number;
+  /** Leaves no gap between items, for rows that join into one card. */
+  isContiguous?: boolean;
 }
 
 /** A virtualized list with pull to refresh, paging, and the loading, empty and failure states. */
@@ -40,6 +42,7 @@ export function QueryList<Item>({
   emptyState,
   skeleton,
   estimatedItemSize = 120,
+  isContiguous = false,
 }: QueryListProps<Item>) {
   const { t } = useTranslation();
   const padding = useContentPadding();
@@ -54,7 +57,7 @@ export function QueryList<Item>({
     <LegendList
       data={items ?? []}
       keyExtractor={getKey}
-      renderItem={({ item }) => <View className="pb-3">{renderItem(item)}</View>}
+      renderItem={({ item }) => <View className={isContiguous ? undefined : 'pb-3'}>{renderItem(item)}</View>}
       extraData={renderItem}
       estimatedItemSize={estimatedItemSize}
       recycleItems={false}

@@ -10,9 +10,10 @@ interface SearchInputProps {
   value: string;
   onChange: (value: string) => void;
   maxLength?: number;
+  autoFocus?: boolean;
 }
 
-export function SearchInput({ label, value, onChange, maxLength = 100 }: SearchInputProps) {
+export function SearchInput({ label, value, onChange, maxLength = 100, autoFocus }: SearchInputProps) {
   const { t } = useTranslation();
   function clearSearch() {
     onChange('');
@@ -24,6 +25,7 @@ export function SearchInput({ label, value, onChange, maxLength = 100 }: SearchI
       value={value}
       onChangeText={onChange}
       maxLength={maxLength}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -3,6 +3,9 @@ import type { home as english } from '../en/home';
 export const home: typeof english = {
   greeting: 'Hola, {{name}}',
   tools: 'Sus herramientas',
+  ofTotal: 'de {{count}}',
+  itemsDone: 'tareas hechas',
+  pendingClaim: { title: 'Su solicitud está en revisión', message: 'Le enviaremos por correo la decisión sobre {{name}}.', action: 'Ver mi solicitud' },
   tiles: {
     library: 'Biblioteca',
     training: 'Capacitación',

@@ -1,3 +1,4 @@
+import { AttentionPreview } from '@/components/home/attention-preview';
 import { FacilityHero } from '@/components/home/facility-hero';
 import { GreetingBar } from '@/components/home/greeting-bar';
 import { NextStepHero } from '@/components/home/next-step-hero';
@@ -23,6 +24,7 @@ export function HomeScreen() {
         <QueryContent query={memberships} skeleton={heroSkeleton}>
           {({ items }) => (items.length > 0 ? <FacilityHero /> : <NextStepHero mode={mode ?? 'owner'} />)}
         </QueryContent>
+        <AttentionPreview />
         <ToolGrid />
       </ScrollContent>
     </ScreenFrame>

@@ -1,0 +1,11 @@
+import { summarizeChecklist, type ChecklistSummary } from '@/lib/checklist-state';
+
+import { useChecklist } from './use-checklist';
+import { useLibrary } from './use-library';
+
+/** The selected facility's counts. Null while they are unknown, and unless the user manages that facility. */
+export function useChecklistSummary(): ChecklistSummary | null {
+  const items = useLibrary().data;
+  const { membership, data: checklist } = useChecklist();
+  return membership && items && checklist ? summarizeChecklist(items, checklist.getState) : null;
+}

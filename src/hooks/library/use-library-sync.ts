@@ -1,0 +1,19 @@
+import { useQueries } from '@tanstack/react-query';
+
+import { listChecklistProgressOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { useAccount } from '@/providers/session-provider';
+
+import { useLibrary } from './use-library';
+import { useManagedMemberships } from './use-managed-memberships';
+
+/** Keeps the library and each managed facility's progress on the phone, whether or not the user opens them. */
+export function useLibrarySync(): void {
+  const { client, persister } = useAccount();
+  useLibrary();
+  useQueries({
+    queries: useManagedMemberships().map(({ workspaceId }) => ({
+      ...listChecklistProgressOptions({ client, path: { workspaceId } }),
+      persister: persister.persisterFn,
+    })),
+  });
+}

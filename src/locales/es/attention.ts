@@ -1,0 +1,36 @@
+import type { attention as english } from '../en/attention';
+
+export const attention: typeof english = {
+  title: 'Por revisar',
+  buttonLabel_one: 'Por revisar: {{count}} asunto',
+  buttonLabel_other: 'Por revisar: {{count}} asuntos',
+  emptyTitle: 'No hay nada por revisar',
+  emptyMessage: 'Aquí verá las fechas de la licencia, las tareas atrasadas y las leyes nuevas.',
+  openLibrary: 'Abrir la biblioteca',
+  notice: 'Son avisos, no resultados de inspección. Confirme las fechas de la licencia con AHCA.',
+  daysLate_one: '{{count}} día tarde',
+  daysLate_other: '{{count}} días tarde',
+  daysOld: '{{count}} días',
+  dueBy: 'Hasta {{date}}',
+  inReview: 'En revisión',
+  titles: {
+    license_date_passed: 'La fecha de licencia registrada ya pasó',
+    license_expiry: 'La licencia vence',
+    license_renewal: 'Solicite la renovación',
+    license_in_review: 'Renovación de la licencia',
+    checklist: 'Tarea',
+    training: 'Capacitación',
+    law_watch: 'Leyes',
+    room_post: '¿Sigue libre el cuarto?',
+  },
+  details: {
+    license_date_passed: '¿Ya renovó? Pida una verificación',
+    license_expiry: 'Licencia',
+    license_renewal: '60 días antes de vencer',
+    license_in_review: 'Pida una verificación para publicar cuartos',
+    checklist: 'Lista',
+    training: 'Capacitación',
+    law_watch: 'Leyes',
+    room_post: 'Anuncio de cuarto',
+  },
+};
