@@ -3,7 +3,15 @@ import { expect, type Page } from '@playwright/test';
 import { captureScreen } from '../support/capture-screen';
 import { setFaults } from '../support/dev-server';
 import { getCheckbox, getChecklistRow } from '../support/library';
-import { getTextbox, getVisibleText, goOffline, launchAs, listDeviceCalls, openTab, pressButton } from '../support/phone';
+import {
+  getTextbox,
+  getVisibleText,
+  goOffline,
+  launchAs,
+  listDeviceCalls,
+  openTab,
+  pressButton,
+} from '../support/phone';
 import { test } from '../support/test';
 
 async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {

@@ -39,13 +39,7 @@ export function NextStepHero({ mode }: { mode: Mode }) {
           {t(`${step}.message`, { name: pendingClaim?.facility.name })}
         </Text>
       </View>
-      <Button
-        variant="dark"
-        size="pill"
-        className="self-start"
-        label={t(`${step}.action`)}
-        onPress={openStep}
-      />
+      <Button variant="dark" size="pill" className="self-start" label={t(`${step}.action`)} onPress={openStep} />
     </HeroCard>
   );
 }

@@ -10,10 +10,13 @@ import { useAccountStore } from './use-account-store';
 /** Returns a function that queues an edit. The edit is sent at once when online, and survives a restart. */
 export function useEnqueueEdit() {
   const store = useAccount().getStore(EDIT_QUEUE);
-  return useCallback(<Kind extends EditKind>(kind: Kind, payload: EditPayloads[Kind], label: string) => {
-    const edit = { editId: randomUUID(), editedAt: new Date().toISOString(), kind, payload, label };
-    store.setState(({ edits }) => ({ edits: [...edits, edit] }));
-  }, [store]);
+  return useCallback(
+    <Kind extends EditKind>(kind: Kind, payload: EditPayloads[Kind], label: string) => {
+      const edit = { editId: randomUUID(), editedAt: new Date().toISOString(), kind, payload, label };
+      store.setState(({ edits }) => ({ edits: [...edits, edit] }));
+    },
+    [store],
+  );
 }
 
 /** Returns the unsent edits of one kind, oldest first, for a screen to lay over the stored data. */

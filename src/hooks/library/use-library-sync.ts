@@ -1,4 +1,4 @@
-import { useQueries } from '@tanstack/react-query';
+import { queryOptions, useQueries } from '@tanstack/react-query';
 
 import { listChecklistProgressOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { useAccount } from '@/providers/session-provider';
@@ -11,9 +11,11 @@ export function useLibrarySync(): void {
   const { client, persister } = useAccount();
   useLibrary();
   useQueries({
-    queries: useManagedMemberships().map(({ workspaceId }) => ({
-      ...listChecklistProgressOptions({ client, path: { workspaceId } }),
-      persister: persister.persisterFn,
-    })),
+    queries: useManagedMemberships().map(({ workspaceId }) =>
+      queryOptions({
+        ...listChecklistProgressOptions({ client, path: { workspaceId } }),
+        persister: persister.persisterFn,
+      }),
+    ),
   });
 }

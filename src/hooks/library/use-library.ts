@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { downloadLibraryOptions, getLibraryVersionQueryKey } from '@/api/generated/@tanstack/react-query.gen';
@@ -20,7 +20,7 @@ export function useLibrary() {
   const isStaffSelected = useSelectedMembership()?.role === 'staff';
   const request = { client, query: { workspaceId: useManagedMemberships()[0]?.workspaceId } };
   const enabled = memberships.data !== undefined;
-  const contentOptions = { ...downloadLibraryOptions(request), persister: persister.downloadPersisterFn };
+  const contentOptions = queryOptions({ ...downloadLibraryOptions(request), persister: persister.downloadPersisterFn });
 
   const content = useQuery({ ...contentOptions, enabled, staleTime: 'static' });
   const sync = useStoredQuery({

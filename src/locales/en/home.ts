@@ -3,7 +3,11 @@ export const home = {
   tools: 'Your tools',
   ofTotal: 'of {{count}}',
   itemsDone: 'checklist items done',
-  pendingClaim: { title: 'Your claim is in review', message: "We'll e-mail you the decision on {{name}}.", action: 'View my claim' },
+  pendingClaim: {
+    title: 'Your claim is in review',
+    message: "We'll e-mail you the decision on {{name}}.",
+    action: 'View my claim',
+  },
   tiles: {
     library: 'Library',
     training: 'Training',

@@ -5,7 +5,11 @@ export const home: typeof english = {
   tools: 'Sus herramientas',
   ofTotal: 'de {{count}}',
   itemsDone: 'tareas hechas',
-  pendingClaim: { title: 'Su solicitud está en revisión', message: 'Le enviaremos por correo la decisión sobre {{name}}.', action: 'Ver mi solicitud' },
+  pendingClaim: {
+    title: 'Su solicitud está en revisión',
+    message: 'Le enviaremos por correo la decisión sobre {{name}}.',
+    action: 'Ver mi solicitud',
+  },
   tiles: {
     library: 'Biblioteca',
     training: 'Capacitación',
