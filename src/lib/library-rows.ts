@@ -1,11 +1,6 @@
 import type { LibraryItem, LibrarySection } from '@/api/generated/types.gen';
 
-import {
-  summarizeChecklist,
-  type ChecklistState,
-  type ChecklistStatus,
-  type ChecklistSummary,
-} from './checklist-state';
+import type { ChecklistStatus } from './checklist-state';
 
 export const LIBRARY_SECTIONS: LibrarySection[] = ['survey', 'checklist', 'lawwatch'];
 export const CHECKLIST_FILTERS = ['all', 'to_do', 'overdue', 'not_applicable'] as const;
@@ -13,12 +8,12 @@ export type ChecklistFilter = (typeof CHECKLIST_FILTERS)[number];
 
 export type LibraryRow = { key: string } & (
   | { type: 'section'; section: LibrarySection }
-  | { type: 'group'; title: string; summary: ChecklistSummary }
+  | { type: 'group'; title: string; items: LibraryItem[] }
   | { type: 'item'; item: LibraryItem; isFirst: boolean; isLast: boolean }
 );
 
 export function isMatchingFilter(status: ChecklistStatus, filter: ChecklistFilter): boolean {
-  return filter === 'all' || filter === status || (filter === 'to_do' && status === 'overdue');
+  return filter === status || (filter === 'to_do' && status === 'overdue');
 }
 
 export function buildItemRows(items: LibraryItem[]): LibraryRow[] {
@@ -32,20 +27,13 @@ export function buildItemRows(items: LibraryItem[]): LibraryRow[] {
 }
 
 /** A group's heading counts all of its items, also those that `isShown` hides. */
-export function buildChecklistRows(
-  items: LibraryItem[],
-  getState: (item: LibraryItem) => ChecklistState,
-  isShown: (item: LibraryItem) => boolean,
-): LibraryRow[] {
+export function buildChecklistRows(items: LibraryItem[], isShown: (item: LibraryItem) => boolean): LibraryRow[] {
   const titlesById = new Map(items.flatMap(({ checklistGroup: group }) => (group ? [[group.id, group.title]] : [])));
   return [...titlesById].flatMap(([groupId, title]): LibraryRow[] => {
     const groupItems = items.filter(({ checklistGroup }) => checklistGroup?.id === groupId);
     const itemRows = buildItemRows(groupItems.filter(isShown));
     if (itemRows.length === 0) return [];
-    return [
-      { type: 'group', key: `group:${groupId}`, title, summary: summarizeChecklist(groupItems, getState) },
-      ...itemRows,
-    ];
+    return [{ type: 'group', key: `group:${groupId}`, title, items: groupItems }, ...itemRows];
   });
 }
 

@@ -1,20 +1,11 @@
 import type { DownloadedFacility, SearchFacilitiesData, SpecialtyFilter } from '@/api/generated/types.gen';
 
+import { splitSearchWords } from './search-words';
+
 export type DirectorySearch = Omit<NonNullable<SearchFacilitiesData['query']>, 'cursor'>;
 
 const SEGMENT_SEPARATOR = ' / ';
 const RANK_COUNT = 5;
-
-/** The server builds `searchText` by the same rule. */
-function splitQueryWords(query: string): string[] {
-  const decomposedQuery = query.replace(/['‘’ʼ`´]/g, '').normalize('NFKD');
-  return (
-    decomposedQuery
-      .replace(/[\u0300-\u036f]/g, '')
-      .toLowerCase()
-      .match(/[a-z0-9]+/g) ?? []
-  );
-}
 
 function hasWordPrefixes(text: string, words: string[]): boolean {
   return words.every((word) => text.startsWith(word) || text.includes(` ${word}`));
@@ -47,7 +38,7 @@ function getRank({ searchText, licenseNumber, city }: DownloadedFacility, words:
 export function searchDirectory(facilities: DownloadedFacility[], search: DirectorySearch): DownloadedFacility[] {
   const candidates = facilities.filter((facility) => matchesFilters(facility, search));
   if (!search.query?.trim()) return candidates;
-  const words = splitQueryWords(search.query);
+  const words = splitSearchWords(search.query);
   if (words.length === 0) return [];
   const phrase = words.join(' ');
   const matchesByRank = Array.from({ length: RANK_COUNT }, (): DownloadedFacility[] => []);

@@ -20,7 +20,7 @@ const EDITS_BY_ITEM_ID: Record<string, SeedEdit[]> = {
   'generator-fuel': [],
   'elopement-drills': [{ field: 'done', ageDays: 190 }],
   'fire-drills': [{ field: 'due_date', ageDays: 20, dueInDays: -3 }],
-  'post-last-inspection': [{ field: 'due_date', ageDays: 12, dueInDays: -1 }],
+  'post-last-inspection': [{ field: 'due_date', ageDays: 12, dueInDays: 2 }],
   'renew-license': [{ field: 'due_date', ageDays: 25, dueInDays: 30 }],
   'submit-emergency-plan': [{ field: 'due_date', ageDays: 9, dueInDays: 12 }],
   'tuberculosis-test': [{ field: 'due_date', ageDays: 15, dueInDays: 5 }],

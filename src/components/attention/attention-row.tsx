@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { AttentionKind } from '@/api/generated/types.gen';
 import { Badge } from '@/components/ui/badge';
 import { IconSquare } from '@/components/ui/icon-square';
@@ -18,8 +20,14 @@ const ICONS_BY_KIND: Record<AttentionKind, IconName> = {
   room_post: 'bed',
 };
 
-export function AttentionRow({ item }: { item: AttentionEntry }) {
-  const { title, subtitle, badge } = useAttentionText(item);
+interface AttentionRowProps {
+  item: AttentionEntry;
+  isFacilityImplied?: boolean;
+}
+
+/** Memoized: Home stays mounted behind the library, where each tick would render its rows. */
+export const AttentionRow = memo(function AttentionRow({ item, isFacilityImplied }: AttentionRowProps) {
+  const { title, subtitle, badge } = useAttentionText(item, isFacilityImplied);
   const { openTarget } = useAttentionActions(item);
   return (
     <Row
@@ -30,4 +38,4 @@ export function AttentionRow({ item }: { item: AttentionEntry }) {
       onPress={openTarget}
     />
   );
-}
+});

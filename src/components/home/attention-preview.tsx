@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { useAttentionItems } from '@/hooks/attention/use-attention-items';
 import { useManagedMemberships } from '@/hooks/library/use-managed-memberships';
+import { useSelectedMembership } from '@/hooks/members/use-selected-membership';
 
 const PREVIEW_COUNT = 5;
 
@@ -18,6 +19,7 @@ export function AttentionPreview() {
   const navigation = useNavigation();
   const attention = useAttentionItems();
   const isManaging = useManagedMemberships().length > 0;
+  const selectedWorkspaceId = useSelectedMembership()?.workspaceId;
   if (!isManaging && !attention.data?.items.length) return null;
   return (
     <Section
@@ -29,7 +31,7 @@ export function AttentionPreview() {
         {({ items }) => (
           <RowGroup>
             {items.slice(0, PREVIEW_COUNT).map((item) => (
-              <AttentionRow key={item.key} item={item} />
+              <AttentionRow key={item.key} item={item} isFacilityImplied={item.workspaceId === selectedWorkspaceId} />
             ))}
             {items.length === 0 && <Row title={t('attention.emptyTitle')} leading={<IconSquare icon="check" />} />}
           </RowGroup>

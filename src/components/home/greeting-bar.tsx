@@ -23,7 +23,7 @@ export function GreetingBar() {
         <Avatar name={displayName} size={44} isOwn />
       </Touchable>
       <View className="flex-1">
-        <Text variant="caption" color="muted" maxScale={1.2}>
+        <Text variant="caption" color="muted" maxScale={1.2} numberOfLines={1}>
           {formatDate(new Date(), 'weekday')}
         </Text>
         <Text variant="heading" role="heading" maxScale={1.2}>

@@ -1,24 +1,56 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { LibraryItem } from '@/api/generated/types.gen';
 import { FilterChipRow } from '@/components/ui/filter-chip';
 import { ProgressCard } from '@/components/ui/progress-card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { ChecklistSummary } from '@/lib/checklist-state';
+import { useQueuedEdits } from '@/hooks/common/use-edit-queue';
+import type { DeriveChecklistState } from '@/hooks/library/use-checklist';
+import { summarizeChecklist } from '@/lib/checklist-state';
 import { joinClassNames } from '@/lib/class-names';
 import { CHECKLIST_FILTERS, type ChecklistFilter } from '@/lib/library-rows';
 
+interface FilterOptionProps {
+  option: ChecklistFilter;
+  count: number | null;
+  isSelected: boolean;
+  onSelect: (filter: ChecklistFilter) => void;
+}
+
+const FilterOption = memo(function FilterOption({ option, count, isSelected, onSelect }: FilterOptionProps) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onSelect(option)}
+      className={joinClassNames('min-h-11 justify-center rounded-full px-4', isSelected ? 'bg-accent' : 'bg-surface')}
+    >
+      <Text variant="detail" weight="semibold" color={isSelected ? 'on-accent' : 'text'}>
+        {option === 'all' ? t('library.all') : [t(`library.statuses.${option}`), count].join(' · ')}
+      </Text>
+    </Touchable>
+  );
+});
+
 interface ChecklistOverviewProps {
-  summary: ChecklistSummary;
+  items: LibraryItem[];
+  deriveState: DeriveChecklistState;
   filter: ChecklistFilter;
   onFilterChange: (filter: ChecklistFilter) => void;
 }
 
 /** A facility's progress ring, and the filters with their counts. */
-export function ChecklistOverview({ summary, filter, onFilterChange }: ChecklistOverviewProps) {
+export function ChecklistOverview({ items, deriveState, filter, onFilterChange }: ChecklistOverviewProps) {
   const { t } = useTranslation();
-  const { doneCount, overdueCount, notApplicableCount, totalCount } = summary;
+  const edits = useQueuedEdits('checklist');
+  const { doneCount, overdueCount, notApplicableCount, totalCount } = summarizeChecklist(items, (item) =>
+    deriveState(item, edits),
+  );
   const countsByFilter = {
+    all: null,
     to_do: totalCount - doneCount,
     overdue: overdueCount,
     not_applicable: notApplicableCount,
@@ -32,20 +64,13 @@ export function ChecklistOverview({ summary, filter, onFilterChange }: Checklist
       />
       <FilterChipRow>
         {CHECKLIST_FILTERS.map((option) => (
-          <Touchable
+          <FilterOption
             key={option}
-            role="radio"
-            aria-checked={option === filter}
-            onPress={() => onFilterChange(option)}
-            className={joinClassNames(
-              'min-h-11 justify-center rounded-full px-4',
-              option === filter ? 'bg-accent' : 'bg-surface',
-            )}
-          >
-            <Text variant="detail" weight="semibold" color={option === filter ? 'on-accent' : 'text'}>
-              {option === 'all' ? t('library.all') : `${t(`library.statuses.${option}`)} · ${countsByFilter[option]}`}
-            </Text>
-          </Touchable>
+            option={option}
+            count={countsByFilter[option]}
+            isSelected={option === filter}
+            onSelect={onFilterChange}
+          />
         ))}
       </FilterChipRow>
     </>

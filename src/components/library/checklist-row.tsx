@@ -10,6 +10,8 @@ import { Icon } from '@/components/ui/icon';
 import { SelectionMark } from '@/components/ui/selection-mark';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useQueuedEdits } from '@/hooks/common/use-edit-queue';
+import type { DeriveChecklistState } from '@/hooks/library/use-checklist';
 import type { ChecklistState } from '@/lib/checklist-state';
 import { joinClassNames } from '@/lib/class-names';
 import { useAppearance } from '@/providers/appearance-provider';
@@ -19,7 +21,7 @@ import { SourceChangedBadge } from './source-changed-badge';
 
 const MARK_CLASS_NAME = 'w-14 items-center justify-center ps-1';
 
-interface ChecklistRowProps extends ChecklistState {
+interface ChecklistRowProps {
   item: LibraryItem;
   isFirst: boolean;
   isLast: boolean;
@@ -27,7 +29,13 @@ interface ChecklistRowProps extends ChecklistState {
 }
 
 /** A slice of its group's card, so that the list can be virtualized. Memoized: a tick renders one row. */
-export const ChecklistRow = memo(function ChecklistRow({ item, isFirst, isLast, onEdit, ...state }: ChecklistRowProps) {
+const RowContent = memo(function RowContent({
+  item,
+  isFirst,
+  isLast,
+  onEdit,
+  ...state
+}: ChecklistRowProps & ChecklistState) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isLargeText } = useAppearance();
@@ -77,3 +85,8 @@ export const ChecklistRow = memo(function ChecklistRow({ item, isFirst, isLast, 
     </View>
   );
 });
+
+export function ChecklistRow({ deriveState, ...rowProps }: ChecklistRowProps & { deriveState: DeriveChecklistState }) {
+  const edits = useQueuedEdits('checklist');
+  return <RowContent {...rowProps} {...deriveState(rowProps.item, edits)} />;
+}

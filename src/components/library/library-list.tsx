@@ -1,7 +1,7 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ChecklistChange, LibraryItem, LibrarySection } from '@/api/generated/types.gen';
+import type { LibraryItem, LibrarySection } from '@/api/generated/types.gen';
 import { WorkspaceSwitcher } from '@/components/members/workspace-switcher';
 import { LastSyncedText } from '@/components/ui/last-synced-text';
 import { QueryList } from '@/components/ui/query-list';
@@ -10,19 +10,13 @@ import { Text } from '@/components/ui/text';
 import { useUnreadLawWatchIds } from '@/hooks/attention/use-attention-items';
 import { useChecklist } from '@/hooks/library/use-checklist';
 import { useChecklistEditor } from '@/hooks/library/use-checklist-editor';
+import { useChecklistFilter } from '@/hooks/library/use-checklist-filter';
 import { useLibrary } from '@/hooks/library/use-library';
-import { summarizeChecklist } from '@/lib/checklist-state';
-import {
-  buildChecklistRows,
-  buildItemRows,
-  buildSearchRows,
-  isMatchingFilter,
-  type ChecklistFilter,
-  type LibraryRow,
-} from '@/lib/library-rows';
+import { buildChecklistRows, buildItemRows, buildSearchRows, type LibraryRow } from '@/lib/library-rows';
 import { searchLibrary } from '@/lib/library-search';
 
 import { ArticleCard } from './article-card';
+import { ChecklistGroupHeading } from './checklist-group-heading';
 import { ChecklistOverview } from './checklist-overview';
 import { ChecklistRow } from './checklist-row';
 import { EnglishContentNote } from './english-content-note';
@@ -42,48 +36,40 @@ export function LibraryList({ section, searchText, header }: LibraryListProps) {
   const checklist = useChecklist();
   const unreadIds = useUnreadLawWatchIds();
   const { editItem, openSwitcher, switcherProps } = useChecklistEditor(checklist.membership?.workspaceId);
-  // An item that was ticked under a filter stays in the list, so that a wrong tap can be undone.
-  const [{ filter, editedIds }, setView] = useState({ filter: 'all' as ChecklistFilter, editedIds: [] as string[] });
-  const getState = checklist.data?.getState;
+  const items = library.data;
+  const deriveState = checklist.data?.deriveState;
+  const { filter, selectFilter, isShown } = useChecklistFilter(items, deriveState);
   const isChecklistTab = searchText === null && section === 'checklist';
   const isProgressShown = isChecklistTab || searchText !== null;
 
-  const editAndKeepItem = useCallback(
-    (item: LibraryItem, change: ChecklistChange) => {
-      setView((view) => ({ ...view, editedIds: [...view.editedIds, item.id] }));
-      editItem(item, change);
-    },
-    [editItem],
-  );
-
-  function selectFilter(nextFilter: ChecklistFilter) {
-    setView({ filter: nextFilter, editedIds: [] });
-  }
-
-  function buildRows(items: LibraryItem[]): LibraryRow[] | undefined {
-    if (!isProgressShown) return buildItemRows(items.filter((item) => item.section === section));
-    if (!getState) return undefined;
-    if (searchText !== null) return buildSearchRows(searchLibrary(items, searchText));
-    return buildChecklistRows(items, getState, (item) => {
-      if (filter === 'all' || editedIds.includes(item.id)) return true;
-      return item.content !== null && isMatchingFilter(getState(item).status, filter);
-    });
+  function buildRows(allItems: LibraryItem[]): LibraryRow[] | undefined {
+    if (!isProgressShown) return buildItemRows(allItems.filter((item) => item.section === section));
+    if (!deriveState) return undefined;
+    return searchText === null
+      ? buildChecklistRows(allItems, isShown)
+      : buildSearchRows(searchLibrary(allItems, searchText));
   }
 
   function renderRow(row: LibraryRow) {
     if (row.type === 'section') return <Section title={t(`library.sections.${row.section}`)} />;
     if (row.type === 'group') {
-      const hasCount = checklist.membership !== null && row.summary.totalCount > 0;
-      return <Section title={row.title} detail={hasCount ? t('library.groupCount', { ...row.summary }) : undefined} />;
+      if (!checklist.membership || !deriveState) return <Section title={row.title} />;
+      return <ChecklistGroupHeading title={row.title} items={row.items} deriveState={deriveState} />;
     }
     const { item, isFirst, isLast } = row;
-    if (item.section !== 'checklist' || !getState)
+    if (item.section !== 'checklist' || !deriveState) {
       return <ArticleCard item={item} isUnread={unreadIds.includes(item.id)} />;
-    return <ChecklistRow item={item} isFirst={isFirst} isLast={isLast} onEdit={editAndKeepItem} {...getState(item)} />;
+    }
+    return <ChecklistRow item={item} isFirst={isFirst} isLast={isLast} onEdit={editItem} deriveState={deriveState} />;
   }
 
-  const rows = library.data && buildRows(library.data);
-  const summary = isChecklistTab && library.data && getState && summarizeChecklist(library.data, getState);
+  function renderOverview() {
+    if (!isChecklistTab || !items || !deriveState) return null;
+    if (!checklist.membership) return <NoWorkspaceBanner onOpenSwitcher={openSwitcher} />;
+    return <ChecklistOverview items={items} deriveState={deriveState} filter={filter} onFilterChange={selectFilter} />;
+  }
+
+  const rows = items && buildRows(items);
   const error = library.error ?? (isProgressShown ? checklist.error : null);
   return (
     <>
@@ -97,10 +83,7 @@ export function LibraryList({ section, searchText, header }: LibraryListProps) {
           <>
             {header}
             <EnglishContentNote />
-            {summary && checklist.membership && (
-              <ChecklistOverview summary={summary} filter={filter} onFilterChange={selectFilter} />
-            )}
-            {summary && !checklist.membership && <NoWorkspaceBanner onOpenSwitcher={openSwitcher} />}
+            {renderOverview()}
           </>
         }
         emptyState={

@@ -1,8 +1,10 @@
+import { useMemo } from 'react';
+
 import { listAttentionItemsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { AttentionItem, OwnMembership } from '@/api/generated/types.gen';
 import { useQueuedEdits } from '@/hooks/common/use-edit-queue';
 import { useStoredQuery } from '@/hooks/common/use-stored-query';
-import { useManagedMemberships } from '@/hooks/library/use-managed-memberships';
+import { useMemberships } from '@/hooks/members/use-memberships';
 import { useApiClient } from '@/providers/api-provider';
 
 export interface AttentionEntry extends AttentionItem {
@@ -19,7 +21,7 @@ function useAttentionQuery() {
 /** The server's list, without the items of a lost facility and those that an unsent edit has dealt with. */
 export function useAttentionItems() {
   const { data, error, refetch, dataUpdatedAt } = useAttentionQuery();
-  const memberships = useManagedMemberships();
+  const memberships = useMemberships().data?.items;
   const edits = useQueuedEdits('checklist');
 
   function isResolvedOnPhone({ kind, workspaceId, refId }: AttentionItem): boolean {
@@ -29,13 +31,16 @@ export function useAttentionItems() {
     return kind === 'checklist' && lastEdit !== undefined && lastEdit.payload.change.value !== false;
   }
 
-  const items = data?.items
-    .map((item): AttentionEntry => ({
-      ...item,
-      key: [item.kind, item.workspaceId, item.refId].join(),
-      facility: memberships.find(({ workspaceId }) => workspaceId === item.workspaceId)?.facility,
-    }))
-    .filter((item) => (item.workspaceId === null || item.facility) && !isResolvedOnPhone(item));
+  const entries = useMemo(
+    () =>
+      data?.items.map((item): AttentionEntry => ({
+        ...item,
+        key: [item.kind, item.workspaceId, item.refId].join(),
+        facility: memberships?.find(({ workspaceId }) => workspaceId === item.workspaceId)?.facility,
+      })),
+    [data, memberships],
+  );
+  const items = entries?.filter((item) => (item.workspaceId === null || item.facility) && !isResolvedOnPhone(item));
   return { data: items && { items }, error, refetch, syncedAtMs: dataUpdatedAt };
 }
 

@@ -7,8 +7,11 @@ import { countDaysUntil } from '@/lib/calendar-date';
 
 import type { AttentionEntry } from './use-attention-items';
 
-/** Words an attention item. Its facility is named only when the user manages several. */
-export function useAttentionText({ kind, title, assigneeName, facility, dueOn, sinceOn }: AttentionEntry) {
+/** Words an attention item. Its facility is named when the user manages several, unless the screen implies it. */
+export function useAttentionText(
+  { kind, title, assigneeName, facility, dueOn, sinceOn }: AttentionEntry,
+  isFacilityImplied = false,
+) {
   const { t, i18n } = useTranslation();
   const { formatDate } = useDateFormat();
   const hasSeveralFacilities = useManagedMemberships().length > 1;
@@ -33,7 +36,7 @@ export function useAttentionText({ kind, title, assigneeName, facility, dueOn, s
   const detail = assigneeName ?? t(`attention.details.${kind}`);
   return {
     title: title?.[i18n.language === 'es' ? 'es' : 'en'] ?? t(`attention.titles.${kind}`),
-    subtitle: hasSeveralFacilities && facility ? `${detail} · ${facility.name}` : detail,
+    subtitle: hasSeveralFacilities && !isFacilityImplied && facility ? `${detail} · ${facility.name}` : detail,
     badge: getBadge(),
   };
 }

@@ -1,3 +1,4 @@
+import { useQueuedEdits } from '@/hooks/common/use-edit-queue';
 import { summarizeChecklist, type ChecklistSummary } from '@/lib/checklist-state';
 
 import { useChecklist } from './use-checklist';
@@ -7,5 +8,7 @@ import { useLibrary } from './use-library';
 export function useChecklistSummary(): ChecklistSummary | null {
   const items = useLibrary().data;
   const { membership, data: checklist } = useChecklist();
-  return membership && items && checklist ? summarizeChecklist(items, checklist.getState) : null;
+  const edits = useQueuedEdits('checklist');
+  if (!membership || !items || !checklist) return null;
+  return summarizeChecklist(items, (item) => checklist.deriveState(item, edits));
 }

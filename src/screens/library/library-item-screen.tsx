@@ -18,6 +18,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { CardsSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useDateFormat } from '@/hooks/common/use-date-format';
+import { useQueuedEdits } from '@/hooks/common/use-edit-queue';
 import { useChecklist } from '@/hooks/library/use-checklist';
 import { useChecklistEditor } from '@/hooks/library/use-checklist-editor';
 import { useLibrary } from '@/hooks/library/use-library';
@@ -28,10 +29,11 @@ function ItemScreen({ item, syncedAtMs }: { item: LibraryItem; syncedAtMs: numbe
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   const checklist = useChecklist();
+  const edits = useQueuedEdits('checklist');
   const isTrackable = item.section === 'checklist' && item.content !== null;
   const membership = isTrackable ? checklist.membership : null;
   const { editItem, openSwitcher, switcherProps } = useChecklistEditor(membership?.workspaceId);
-  const state = isTrackable ? checklist.data?.getState(item) : undefined;
+  const state = isTrackable ? checklist.data?.deriveState(item, edits) : undefined;
   const applyChange = (change: ChecklistChange) => editItem(item, change);
   useMarkLawWatchRead(item.id);
 
@@ -51,7 +53,9 @@ function ItemScreen({ item, syncedAtMs }: { item: LibraryItem; syncedAtMs: numbe
         {isTrackable && !membership && <NoWorkspaceBanner onOpenSwitcher={openSwitcher} />}
         {membership && (
           <InlineQueryContent query={checklist}>
-            {({ getState }) => <ChecklistSettings item={item} state={getState(item)} onChange={applyChange} />}
+            {({ deriveState }) => (
+              <ChecklistSettings item={item} state={deriveState(item, edits)} onChange={applyChange} />
+            )}
           </InlineQueryContent>
         )}
         <ItemGuidance item={item} />
