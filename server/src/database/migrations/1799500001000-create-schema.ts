@@ -193,6 +193,16 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       CONSTRAINT "UQ_eb3a0057e43a72fab3385befd75" UNIQUE ("user_id", "facility_id"),
       CONSTRAINT "PK_73e4e2c299319ac6029828a7081" PRIMARY KEY ("id")
     )`);
+    await queryRunner.query(`CREATE TABLE "workspaces" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "facility_id" uuid NOT NULL,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      "archived_at" TIMESTAMP(3) WITH TIME ZONE,
+      CONSTRAINT "PK_098656ae401f3e1a4586f47fd8e" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_5fbb192b3f1809bf5ba133030d" ON "workspaces"  ("facility_id") WHERE archived_at IS NULL`,
+    );
     await queryRunner.query(
       `CREATE TYPE "public"."library_items_section_enum" AS ENUM('survey', 'checklist', 'lawwatch')`,
     );
@@ -216,6 +226,29 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "published_on" date,
       "effective_on" date,
       CONSTRAINT "PK_373853d99451df2762ce3a102c2" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(
+      `CREATE TYPE "public"."checklist_edits_field_enum" AS ENUM('done', 'due_date', 'not_applicable')`,
+    );
+    await queryRunner.query(`CREATE TABLE "checklist_edits" (
+      "id" uuid NOT NULL,
+      "workspace_id" uuid NOT NULL,
+      "item_id" text NOT NULL,
+      "user_id" uuid,
+      "field" "public"."checklist_edits_field_enum" NOT NULL,
+      "is_set" boolean NOT NULL,
+      "due_on" date,
+      "edited_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_3363981bfd2b4ccb063aa1e62e6" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_3def123efe98ec9dfd787e9700" ON "checklist_edits"  ("user_id")`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_256d6bbf733cbb5bab7f8a3580" ON "checklist_edits"  ("workspace_id", "item_id", "field", "edited_at", "id")`,
+    );
+    await queryRunner.query(`CREATE TABLE "law_watch_reads" (
+      "user_id" uuid NOT NULL,
+      "item_id" text NOT NULL,
+      CONSTRAINT "PK_7da1161401119f7eea2756e0b9a" PRIMARY KEY ("user_id", "item_id")
     )`);
     await queryRunner.query(
       `CREATE TYPE "public"."listing_access_requests_status_enum" AS ENUM('pending', 'approved', 'rejected', 'revoked')`,
@@ -252,16 +285,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       CONSTRAINT "PK_257437b47fa1afe9bd066c296aa" PRIMARY KEY ("facility_id")
     )`);
     await queryRunner.query(`CREATE INDEX "IDX_69d66ba91f18b3d506b1349603" ON "listings"  ("access_request_id")`);
-    await queryRunner.query(`CREATE TABLE "workspaces" (
-      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-      "facility_id" uuid NOT NULL,
-      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-      "archived_at" TIMESTAMP(3) WITH TIME ZONE,
-      CONSTRAINT "PK_098656ae401f3e1a4586f47fd8e" PRIMARY KEY ("id")
-    )`);
-    await queryRunner.query(
-      `CREATE UNIQUE INDEX "IDX_5fbb192b3f1809bf5ba133030d" ON "workspaces"  ("facility_id") WHERE archived_at IS NULL`,
-    );
     await queryRunner.query(`CREATE TYPE "public"."memberships_role_enum" AS ENUM('owner', 'manager', 'staff')`);
     await queryRunner.query(`CREATE TYPE "public"."memberships_status_enum" AS ENUM('invited', 'active', 'revoked')`);
     await queryRunner.query(`CREATE TYPE "public"."memberships_invite_language_enum" AS ENUM('en', 'es')`);
@@ -573,6 +596,24 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       `ALTER TABLE "saved_contacts" ADD CONSTRAINT "FK_3511cc295e4f3ace351fbccaaea" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
+      `ALTER TABLE "workspaces" ADD CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "checklist_edits" ADD CONSTRAINT "FK_aa99a56c0c660fa271bcbc9ad19" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "checklist_edits" ADD CONSTRAINT "FK_0759500720b7067994760367c0b" FOREIGN KEY ("item_id") REFERENCES "library_items"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "checklist_edits" ADD CONSTRAINT "FK_3def123efe98ec9dfd787e97002" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "law_watch_reads" ADD CONSTRAINT "FK_95fe8e4727a89ada397d303461e" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "law_watch_reads" ADD CONSTRAINT "FK_831917e06e69d3db3b6ed30ffe2" FOREIGN KEY ("item_id") REFERENCES "library_items"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
       `ALTER TABLE "listing_access_requests" ADD CONSTRAINT "FK_0b9d30b0f5d149d3a49f5cf1d25" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
@@ -583,9 +624,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     );
     await queryRunner.query(
       `ALTER TABLE "listings" ADD CONSTRAINT "FK_69d66ba91f18b3d506b13496038" FOREIGN KEY ("access_request_id") REFERENCES "listing_access_requests"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
-    );
-    await queryRunner.query(
-      `ALTER TABLE "workspaces" ADD CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
       `ALTER TABLE "memberships" ADD CONSTRAINT "FK_9b76ecf1dda18a6adec17fe71c4" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
@@ -706,11 +744,16 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead"`);
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"`);
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_9b76ecf1dda18a6adec17fe71c4"`);
-    await queryRunner.query(`ALTER TABLE "workspaces" DROP CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea"`);
     await queryRunner.query(`ALTER TABLE "listings" DROP CONSTRAINT "FK_69d66ba91f18b3d506b13496038"`);
     await queryRunner.query(`ALTER TABLE "listings" DROP CONSTRAINT "FK_257437b47fa1afe9bd066c296aa"`);
     await queryRunner.query(`ALTER TABLE "listing_access_requests" DROP CONSTRAINT "FK_049c73947be3bad57abc356a1b9"`);
     await queryRunner.query(`ALTER TABLE "listing_access_requests" DROP CONSTRAINT "FK_0b9d30b0f5d149d3a49f5cf1d25"`);
+    await queryRunner.query(`ALTER TABLE "law_watch_reads" DROP CONSTRAINT "FK_831917e06e69d3db3b6ed30ffe2"`);
+    await queryRunner.query(`ALTER TABLE "law_watch_reads" DROP CONSTRAINT "FK_95fe8e4727a89ada397d303461e"`);
+    await queryRunner.query(`ALTER TABLE "checklist_edits" DROP CONSTRAINT "FK_3def123efe98ec9dfd787e97002"`);
+    await queryRunner.query(`ALTER TABLE "checklist_edits" DROP CONSTRAINT "FK_0759500720b7067994760367c0b"`);
+    await queryRunner.query(`ALTER TABLE "checklist_edits" DROP CONSTRAINT "FK_aa99a56c0c660fa271bcbc9ad19"`);
+    await queryRunner.query(`ALTER TABLE "workspaces" DROP CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea"`);
     await queryRunner.query(`ALTER TABLE "saved_contacts" DROP CONSTRAINT "FK_3511cc295e4f3ace351fbccaaea"`);
     await queryRunner.query(`ALTER TABLE "saved_contacts" DROP CONSTRAINT "FK_248db49c85a1bbbaf1c0e4d84c2"`);
     await queryRunner.query(`ALTER TABLE "proof_photos" DROP CONSTRAINT "FK_62aecd85ae9a9a5b5cd055dabea"`);
@@ -782,8 +825,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TYPE "public"."memberships_invite_language_enum"`);
     await queryRunner.query(`DROP TYPE "public"."memberships_status_enum"`);
     await queryRunner.query(`DROP TYPE "public"."memberships_role_enum"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_5fbb192b3f1809bf5ba133030d"`);
-    await queryRunner.query(`DROP TABLE "workspaces"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_69d66ba91f18b3d506b1349603"`);
     await queryRunner.query(`DROP TABLE "listings"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_f0d21b97ac1b7c9390253777c3"`);
@@ -791,9 +832,16 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP INDEX "public"."IDX_6a8591904f52a60925930dfbb7"`);
     await queryRunner.query(`DROP TABLE "listing_access_requests"`);
     await queryRunner.query(`DROP TYPE "public"."listing_access_requests_status_enum"`);
+    await queryRunner.query(`DROP TABLE "law_watch_reads"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_256d6bbf733cbb5bab7f8a3580"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_3def123efe98ec9dfd787e9700"`);
+    await queryRunner.query(`DROP TABLE "checklist_edits"`);
+    await queryRunner.query(`DROP TYPE "public"."checklist_edits_field_enum"`);
     await queryRunner.query(`DROP TABLE "library_items"`);
     await queryRunner.query(`DROP TYPE "public"."library_items_tier_enum"`);
     await queryRunner.query(`DROP TYPE "public"."library_items_section_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_5fbb192b3f1809bf5ba133030d"`);
+    await queryRunner.query(`DROP TABLE "workspaces"`);
     await queryRunner.query(`DROP TABLE "saved_contacts"`);
     await queryRunner.query(`DROP TABLE "proof_photos"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_706b6012ecb3ef90b29d29abd9"`);

@@ -138,6 +138,6 @@ export function buildSummary({ facility, authorName, lines, assignments, languag
     notice: wording.notice,
     totals: STATUSES.map((status) => ({ status, label: wording.statuses[status], count: countLines(lines, status) })),
     tables: [...buildChecklistTables(lines, wording), buildTrainingTable(assignments, wording)],
-    footer: wording.footer,
+    footer: `${facility.name} · ${wording.footer}`,
   };
 }

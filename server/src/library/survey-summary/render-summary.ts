@@ -151,7 +151,7 @@ function drawFooters(document: PDFKit.PDFDocument, footer: string): void {
     // Text inside the bottom margin would start a new page.
     document.page.margins.bottom = 0;
     const pageLabel = `${pageIndex + 1} / ${pageCount}`;
-    drawRuns(document, [{ ...style, text: footer }], FULL_WIDTH, CONTENT_BOTTOM + 20);
+    drawRuns(document, [{ ...style, text: footer }], { x: MARGIN, width: CONTENT_WIDTH - 50 }, CONTENT_BOTTOM + 20);
     drawRuns(document, [{ ...style, text: pageLabel }], { ...FULL_WIDTH, align: 'right' }, CONTENT_BOTTOM + 20);
   }
 }
