@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { setFaults } from '../support/dev-server';
-import { getVisibleText, launchAs, pressButton } from '../support/phone';
+import type { OwnMembershipList, Profile } from '@/api/generated/types.gen';
+
+import { createApiClientAs, setFaults } from '../support/dev-server';
+import { getVisibleText, launchAs, pressButton, setStorageItems } from '../support/phone';
 import {
   createReminder,
   getConfirmationBox,
@@ -53,6 +55,30 @@ test('the notification that launches the app opens its screen', async ({ page })
   await page.goto('/');
 
   await expect(page.getByRole('heading', { name: 'Accuracy by topic' })).toBeVisible();
+});
+
+test('a tapped reminder selects its facility and opens its item', async ({ page }) => {
+  const api = await createApiClientAs('owner');
+  const { data: profile } = await api.get<Profile>('/profile');
+  const { data: memberships } = await api.get<OwnMembershipList>('/memberships');
+  const membership = memberships.items.find(({ facility }) => facility.name === 'Mirasol Gardens');
+  const target = { workspaceId: membership?.workspaceId, path: `facilities/${membership?.facility.id ?? ''}` };
+  const state = { reminders: [{ id: 'renewal', date: '2099-01-01', time: '09:00', note: '', ...target }] };
+  await setStorageItems(page, {
+    [`accounts/${profile.id}/account/reminders`]: `inline:${JSON.stringify({ state, version: 0 })}`,
+  });
+  await launchAs(page, 'owner');
+  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(1);
+  const [notification] = await listScheduledNotifications(page);
+
+  await page.evaluate(
+    (url) => window.dispatchEvent(new CustomEvent('dev.notificationOpen', { detail: url })),
+    notification?.url,
+  );
+
+  await expect(page).toHaveURL(`/${target.path}`);
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('button', { name: /Switch facility/ })).toContainText('Mirasol Gardens');
 });
 
 test('notifications stop when the session ends and return with the account', async ({ page }) => {

@@ -20,7 +20,7 @@ export function useReminderForm(reminder: Reminder | undefined, prefill: { note?
     })
     .refine((values) => values.date === '' || getDueTime(values) > new Date(), {
       path: ['time'],
-      message: t('reminders.pastTime'),
+      error: t('reminders.pastTime'),
     });
   const { date = '', note = '' } = prefill;
   return useSchemaForm(schema, {

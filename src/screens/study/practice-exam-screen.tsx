@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { EmptyIllustration } from '@/components/artwork/empty-illustration';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
@@ -71,7 +73,7 @@ export function PracticeExamScreen() {
   return (
     <Screen title={t('study.exam.title')} offlineDetail={t('study.offlineStart')} footer={footer}>
       <ScrollContent>
-        {quiz?.isFinished && (
+        {quiz?.isFinished ? (
           <RowGroup>
             <Row
               title={t('study.exam.lastResult')}
@@ -83,6 +85,10 @@ export function PracticeExamScreen() {
               onPress={openExam}
             />
           </RowGroup>
+        ) : (
+          <View className="items-center py-3">
+            <EmptyIllustration name="study" size={140} />
+          </View>
         )}
         <RowGroup>
           {EXAM_RULES.map(({ name, icon, tone }) => (
