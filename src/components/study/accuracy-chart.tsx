@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { joinClassNames } from '@/lib/class-names';
 import { PASS_PERCENT } from '@/lib/study-progress';
+import { useAppearance } from '@/providers/appearance-provider';
 
 interface AccuracyBar {
   topic: Topic;
@@ -19,6 +20,7 @@ interface AccuracyBar {
 
 function AccuracyRow({ topic, percent, detail, onPress }: AccuracyBar & { onPress?: () => void }) {
   const { t } = useTranslation();
+  const { isLargeText } = useAppearance();
   const name = t(`study.topics.${topic}`);
   const isPassing = percent !== null && percent >= PASS_PERCENT;
   const accuracyLabel =
@@ -32,8 +34,8 @@ function AccuracyRow({ topic, percent, detail, onPress }: AccuracyBar & { onPres
       onPress={onPress}
       className="min-h-11 gap-1.5 py-2.5"
     >
-      <View className="flex-row items-end gap-3">
-        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
+      <View className={isLargeText ? undefined : 'flex-row items-end gap-3'}>
+        <View className={isLargeText ? undefined : 'flex-1 flex-row flex-wrap items-baseline gap-x-1.5'}>
           <Text variant="detail" weight="semibold" className="shrink">
             {name}
           </Text>
@@ -45,7 +47,6 @@ function AccuracyRow({ topic, percent, detail, onPress }: AccuracyBar & { onPres
           variant={percent === null ? 'caption' : 'detail'}
           weight={percent === null ? 'semibold' : 'bold'}
           color={percent === null ? 'muted' : 'text'}
-          className="max-w-[45%]"
         >
           {percent === null ? t('study.notStarted') : `${percent}%`}
         </Text>

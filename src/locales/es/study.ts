@@ -41,7 +41,7 @@ export const study: typeof english = {
   questionCount_one: '{{count}} pregunta',
   questionCount_other: '{{count}} preguntas',
   questionNumber: 'Pregunta {{number}} de {{total}}',
-  nextQuestion: 'Siguiente pregunta',
+  nextQuestion: 'Siguiente',
   seeResults: 'Ver resultados',
   correct: 'Correcto',
   answerIs: 'La respuesta es: {{answer}}',

@@ -62,7 +62,10 @@ export function StudyScreen() {
                 bars={topics.map(({ topic, correctCount, seenCount, questionCount }) => ({
                   topic,
                   percent: getPercent(correctCount, seenCount),
-                  detail: seenCount > 0 ? t('study.coverage', { seenCount, questionCount }) : t('study.questionCount', { count: questionCount }),
+                  detail:
+                    seenCount > 0
+                      ? t('study.coverage', { seenCount, questionCount })
+                      : t('study.questionCount', { count: questionCount }),
                 }))}
                 onTopicPress={(scope) => navigation.navigate('StudySetup', { scope })}
               />

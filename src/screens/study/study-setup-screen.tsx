@@ -60,7 +60,12 @@ export function StudySetupScreen({ route }: RouteProps<'StudySetup'>) {
   );
 
   return (
-    <Screen title={t('study.setup.title')} subtitle={t(`study.topics.${scope}`)} offlineDetail={t('study.offlineStart')} footer={progress.data && footer}>
+    <Screen
+      title={t('study.setup.title')}
+      subtitle={t(`study.topics.${scope}`)}
+      offlineDetail={t('study.offlineStart')}
+      footer={progress.data && footer}
+    >
       <ScrollContent>
         <QueryContent query={progress}>
           {() => (
