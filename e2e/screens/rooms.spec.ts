@@ -58,7 +58,8 @@ test('blocked accounts', async ({ page }) => {
   await pressButton(page, 'Block');
   await expect(getVisibleText(page, 'Walter Brandt is blocked')).toBeVisible();
 
-  await page.goto('/settings/blocked');
+  await page.goto('/settings');
+  await pressButton(page, 'Blocked accounts');
   await captureText(page, 'Walter Brandt', 'safety-blocked-accounts');
   await pressButton(page, 'Unblock Walter Brandt');
   await captureText(page, "You haven't blocked anyone", 'safety-blocked-accounts-empty');

@@ -83,3 +83,11 @@ test('an agent calls a facility and shares its post with the license line', asyn
     .poll(async () => (await listDeviceCalls(page)).map(({ value }) => value))
     .toEqual(['tel:3055550187', expect.stringMatching(/\$5,650 a month.*Assisted living facility license #\d+$/s)]);
 });
+
+test('Message opens a chat with the author of a post', async ({ page }) => {
+  await launchAs(page, 'consultant', { path: '/rooms' });
+
+  await page.getByRole('button', { name: 'Message Egret Pointe' }).first().click();
+
+  await expect(page.getByRole('heading', { name: 'Walter Brandt' })).toBeVisible();
+});

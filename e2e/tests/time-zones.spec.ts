@@ -5,11 +5,10 @@ import { formatDate } from '@/lib/format-date';
 
 // These run here, without a browser, because Jest's sandbox cannot change the process time zone.
 const OFFSETS_BY_TIME_ZONE = { 'America/New_York': 300, UTC: 0, 'Asia/Tokyo': -540 };
-const initialTimeZone = process.env.TZ;
+const initialTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 test.afterEach(() => {
-  if (initialTimeZone === undefined) delete process.env.TZ;
-  else process.env.TZ = initialTimeZone;
+  process.env.TZ = initialTimeZone;
 });
 
 for (const [timeZone, expectedOffset] of Object.entries(OFFSETS_BY_TIME_ZONE)) {

@@ -17,7 +17,6 @@ export const DEEP_LINKS: LinkingOptions<StackParamList> = {
       MyClaims: 'my-claims',
       ReviewQueue: 'review-queue',
       MyRoomPosts: 'rooms/mine',
-      BlockedAccounts: 'settings/blocked',
       Messages: 'messages',
       Chat: 'messages/:threadId',
       Library: 'library',

@@ -5,7 +5,7 @@ import {
   confirmRoomAvailabilityMutation,
   deleteRoomPostMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { createRoomPost, updateRoomPost } from '@/api/generated/sdk.gen';
+import { createRoomPost, deleteRoomPost, updateRoomPost } from '@/api/generated/sdk.gen';
 import type { RoomTerms } from '@/api/generated/types.gen';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useApiClient } from '@/providers/api-provider';
@@ -17,12 +17,15 @@ export function useSaveRoomPost(postId: string | undefined) {
   const options = { client, throwOnError: true } as const;
   return useMutation({
     mutationFn: async ({ facilityId, ...terms }: RoomTerms & { facilityId: string }) => {
-      if (!postId) {
-        const { data: post } = await createRoomPost({ ...options, body: { id, facilityId, ...terms } });
-        // A retry returns the first attempt's post, which lacks whatever the user has edited since.
-        if (Object.entries(terms).every(([field, value]) => post[field as keyof RoomTerms] === value)) return;
-      }
-      await updateRoomPost({ ...options, path: { postId: postId ?? id }, body: terms });
+      if (postId) return updateRoomPost({ ...options, path: { postId }, body: terms });
+      const body = { id, facilityId, ...terms };
+      const response = await createRoomPost({ ...options, body });
+      const storedValues = { ...response.data, facilityId: response.data.facility.id };
+      if (Object.entries(body).every(([field, value]) => storedValues[field as keyof typeof body] === value))
+        return response;
+      // A retry returned the first attempt's post, which lacks what the user has edited since.
+      await deleteRoomPost({ ...options, path: { postId: id } });
+      return createRoomPost({ ...options, body });
     },
   });
 }
