@@ -1,7 +1,10 @@
 import { expect } from '@playwright/test';
 
+import type { OwnMembershipList } from '@/api/generated/types.gen';
+
 import { captureScreen } from '../support/capture-screen';
 import { fillClaimForm, launchOnFacility, UNCLAIMED_FACILITY_NAME } from '../support/claims';
+import { createApiClientAs } from '../support/dev-server';
 import { getVisibleText, goOffline, launchAs, pressButton, setStorageItems } from '../support/phone';
 import { test } from '../support/test';
 
@@ -59,4 +62,22 @@ test('my claims and a license check', async ({ page }) => {
   await pressButton(page, 'Request a check');
   await expect(getVisibleText(page, 'Your last request')).toBeVisible();
   await captureScreen(page, 'license-check-pending');
+});
+
+test('an ownership transfer', async ({ page }) => {
+  const { data } = await (await createApiClientAs('owner')).get<OwnMembershipList>('/memberships');
+  const [teamPath, emptyPath = ''] = data.items.map(({ workspaceId }) => `/workspaces/${workspaceId}/transfer`);
+  await launchAs(page, 'owner', { path: teamPath });
+  await page.getByRole('radio', { name: 'Andre Baptiste' }).click();
+  await captureScreen(page, 'transfer-ownership');
+
+  await pressButton(page, 'Continue');
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+  await captureScreen(page, 'transfer-ownership-confirm');
+  await pressButton(page, 'Transfer');
+  await expect(getVisibleText(page, 'Ownership transferred')).toBeVisible();
+
+  await page.goto(emptyPath);
+  await expect(getVisibleText(page, 'Nobody to transfer to')).toBeVisible();
+  await captureScreen(page, 'transfer-ownership-empty');
 });

@@ -15,6 +15,7 @@ export const DEEP_LINKS: LinkingOptions<StackParamList> = {
       ClaimForm: 'facilities/:facilityId/claim',
       LicenseCheck: 'facilities/:facilityId/license-check',
       MyClaims: 'my-claims',
+      TransferOwnership: 'workspaces/:workspaceId/transfer',
       ReviewQueue: 'review-queue',
       MyRoomPosts: 'rooms/mine',
       Messages: 'messages',

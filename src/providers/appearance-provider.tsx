@@ -25,6 +25,11 @@ const MIN_ROW_WIDTH = 280;
 const [AppearanceContext, useAppearance] = createRequiredContext<Appearance>('AppearanceProvider');
 export { useAppearance };
 
+/** Returns the style that defines the color classes. A Modal is a root of its own, and applies it again. */
+export function buildColorVariables(colors: Colors) {
+  return vars(Object.fromEntries(COLOR_NAMES.map((name) => [`--${name}`, colors[name]])));
+}
+
 export function AppearanceProvider({ children }: { children: ReactNode }) {
   const { appearance, textScale, isMotionReduced: isReducedInApp } = usePreferences();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -35,12 +40,11 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   const colors = COLORS_BY_SCHEME[colorScheme];
   const isMotionReduced = isReducedInApp || isReducedBySystem;
   const isLargeText = width / (textScale * systemFontScale) < MIN_ROW_WIDTH;
-  const colorVariables = vars(Object.fromEntries(COLOR_NAMES.map((name) => [`--${name}`, colors[name]])));
 
   return (
     <AppearanceContext value={{ colorScheme, colors, textScale, systemFontScale, isLargeText, isMotionReduced }}>
       {isReducedInApp && <ReducedMotionConfig mode={ReduceMotion.Always} />}
-      <View className="flex-1 bg-background" style={colorVariables}>
+      <View className="flex-1 bg-background" style={buildColorVariables(colors)}>
         {children}
       </View>
     </AppearanceContext>

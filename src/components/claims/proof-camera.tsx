@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Text } from '@/components/ui/text';
 import type { CameraHandle, Photo } from '@/device/photos';
+import { buildColorVariables, useAppearance } from '@/providers/appearance-provider';
 import { useDevice } from '@/providers/environment-context';
 
 interface ProofCameraProps {
@@ -19,6 +20,7 @@ interface ProofCameraProps {
 export function ProofCamera({ onClose, onError }: ProofCameraProps) {
   const { t } = useTranslation();
   const { photos } = useDevice();
+  const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const cameraRef = useRef<CameraHandle>(null);
   const [isReady, setIsReady] = useState(false);
@@ -33,7 +35,7 @@ export function ProofCamera({ onClose, onError }: ProofCameraProps) {
     <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => onClose(null)}>
       <View
         className="flex-1 gap-4 bg-background px-5"
-        style={{ paddingTop: insets.top + 20, paddingBottom: insets.bottom + 12 }}
+        style={[buildColorVariables(colors), { paddingTop: insets.top + 20, paddingBottom: insets.bottom + 12 }]}
       >
         <Text variant="label" role="heading" maxScale={1.3} className="text-center">
           {t('claims.photo.framing')}

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useDateFormat } from '@/hooks/common/use-date-format';
 import { formatPhone } from '@/lib/format-number';
 
-import { FactRow } from './fact-row';
+import { FactRow } from '@/components/ui/fact-row';
 
 /** What is on file for a facility's license. `hasContactDetails` adds what a moderator needs to reach the facility. */
 export function StateRecord({ facility, hasContactDetails }: { facility: Facility; hasContactDetails?: boolean }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { AccountAction, ModeratedAccount } from '@/api/generated/types.gen';
-import { FactRow } from '@/components/claims/fact-row';
+import { FactRow } from '@/components/ui/fact-row';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';

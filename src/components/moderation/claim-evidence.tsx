@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PendingClaim } from '@/api/generated/types.gen';
-import { FactRow } from '@/components/claims/fact-row';
+import { FactRow } from '@/components/ui/fact-row';
 import { Badge } from '@/components/ui/badge';
 
 import { ProofPhotoCard } from './proof-photo-card';

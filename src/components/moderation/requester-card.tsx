@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ModeratedAccount } from '@/api/generated/types.gen';
-import { FactRow } from '@/components/claims/fact-row';
+import { FactRow } from '@/components/ui/fact-row';
 import { RowGroup } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useDateFormat } from '@/hooks/common/use-date-format';

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { ClaimantRoleSchema, ClaimRequestSchema } from '@/api/generated/schemas.gen';
 import type { ClaimState } from '@/api/generated/types.gen';
 import { ProofPhotoField } from '@/components/claims/proof-photo-field';
-import { QueryScreen } from '@/components/claims/query-screen';
+import { QueryScreen } from '@/components/ui/query-screen';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';

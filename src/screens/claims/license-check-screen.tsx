@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { LicenseCheckRequestSchema } from '@/api/generated/schemas.gen';
 import type { ClaimState } from '@/api/generated/types.gen';
-import { QueryScreen } from '@/components/claims/query-screen';
+import { QueryScreen } from '@/components/ui/query-screen';
 import { ReviewStatus } from '@/components/claims/review-status';
 import { StateRecord } from '@/components/claims/state-record';
 import { Button } from '@/components/ui/button';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { OwnFacilityClaim } from '@/api/generated/types.gen';
-import { ClaimCard } from '@/components/claims/claim-card';
+import { OwnClaimCard } from '@/components/claims/own-claim-card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryList } from '@/components/ui/query-list';
@@ -31,7 +31,7 @@ export function MyClaimsScreen() {
       <QueryList
         query={query}
         getKey={(claim) => claim.id}
-        renderItem={(claim) => <ClaimCard claim={claim} isLatest={isLatestClaim(claim)} />}
+        renderItem={(claim) => <OwnClaimCard claim={claim} isLatest={isLatestClaim(claim)} />}
         estimatedItemSize={230}
         skeleton={<CardsSkeleton cardCount={3} lineCount={3} />}
         emptyState={

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ClaimCase } from '@/api/generated/types.gen';
-import { QueryScreen } from '@/components/claims/query-screen';
+import { QueryScreen } from '@/components/ui/query-screen';
 import { StateRecord } from '@/components/claims/state-record';
 import { ClaimEvidence } from '@/components/moderation/claim-evidence';
 import { RequestCaseFrame } from '@/components/moderation/request-case-frame';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LicenseCheckCase, Specialty } from '@/api/generated/types.gen';
-import { QueryScreen } from '@/components/claims/query-screen';
+import { QueryScreen } from '@/components/ui/query-screen';
 import { StateRecord } from '@/components/claims/state-record';
 import { RequestCaseFrame } from '@/components/moderation/request-case-frame';
 import { RequesterCard } from '@/components/moderation/requester-card';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { FactRow } from '@/components/claims/fact-row';
-import { QueryScreen } from '@/components/claims/query-screen';
+import { FactRow } from '@/components/ui/fact-row';
+import { QueryScreen } from '@/components/ui/query-screen';
 import { StateRecord } from '@/components/claims/state-record';
 import { RequestCaseFrame } from '@/components/moderation/request-case-frame';
 import { RequesterCard } from '@/components/moderation/requester-card';

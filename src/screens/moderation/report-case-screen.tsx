@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ReportCase } from '@/api/generated/types.gen';
-import { QueryScreen } from '@/components/claims/query-screen';
+import { QueryScreen } from '@/components/ui/query-screen';
 import { AccountRow } from '@/components/moderation/account-row';
 import { ReportActions } from '@/components/moderation/report-actions';
 import { RowGroup } from '@/components/ui/card';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getApiFailure } from '@/api/api-failure';
 import type { CaseKind } from '@/api/generated/types.gen';
 import { CaseCard } from '@/components/moderation/case-card';
 import { CaseKindTabs } from '@/components/moderation/case-kind-tabs';
@@ -45,7 +46,7 @@ export function ReviewQueueScreen() {
     <Screen title={t('moderation.title')} offlineDetail={t('moderation.needsConnection')}>
       <QueryList
         query={query}
-        header={header}
+        header={getApiFailure(query.error).status !== 403 && header}
         getKey={(summary) => summary.id}
         renderItem={(summary) => <CaseCard kind={kind} summary={summary} />}
         estimatedItemSize={88}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/text';
+import { Text } from './text';
 import { useAppearance } from '@/providers/appearance-provider';
 
 /** A label and its value, for a RowGroup. `children` is a Badge. */

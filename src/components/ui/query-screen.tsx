@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { getVisibleData, QueryFallback, type QueryState } from '@/components/ui/query-content';
-import { Screen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { getVisibleData, QueryFallback, type QueryState } from './query-content';
+import { Screen } from './screen';
+import { ScrollContent } from './scroll-content';
 
 interface QueryScreenProps<Data> {
   title: string;

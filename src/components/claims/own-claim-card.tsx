@@ -11,7 +11,7 @@ import { ClaimAction } from './claim-action';
 import { ReviewStatus } from './review-status';
 
 /** `isLatest` is false for a claim that a later one on the same facility has superseded. */
-export function ClaimCard({ claim, isLatest }: { claim: OwnFacilityClaim; isLatest: boolean }) {
+export function OwnClaimCard({ claim, isLatest }: { claim: OwnFacilityClaim; isLatest: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: facilityId, name, city, licenseNumber } = claim.facility;
