@@ -212,6 +212,19 @@ describe('concurrent requests', () => {
     expect(await countOwners()).toBe(1);
   });
 
+  it("apply either a transfer or the successor's deletion request", async () => {
+    const claimed = await createClaimedFacility();
+    const successor = await createMember(claimed.workspace, 'manager');
+
+    const responses = await Promise.all([
+      transferOwnership(claimed, successor),
+      createClient(successor).post('/account/deletion'),
+    ]);
+
+    expect(listStatuses(responses)).toEqual([204, 409]);
+    expect(await countOwners()).toBe(1);
+  });
+
   it("refuse a confirmation that arrives during the claimant's deletion request", async () => {
     const [moderator, user] = [await createModerator(), await createUser()];
     const claim = await createClaim(user, await createFacility());
