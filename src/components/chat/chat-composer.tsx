@@ -36,6 +36,7 @@ export function ChatComposer({ label, text, onChangeText, maxLength, onSend, isS
         <View className="flex-1">
           <Input
             multiline
+            numberOfLines={text === '' ? 1 : undefined}
             label={label}
             placeholder={label}
             value={text}

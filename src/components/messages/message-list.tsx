@@ -5,6 +5,7 @@ import type { Message } from '@/api/generated/types.gen';
 import { ChatList } from '@/components/chat/chat-list';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { RefreshFailureBanner } from '@/components/ui/query-content';
 import type { Chat } from '@/hooks/messages/use-chat';
 import { buildChatRows } from '@/lib/chat-rows';
 
@@ -13,7 +14,8 @@ import { MessageRow } from './message-row';
 import { TopicCard } from './topic-card';
 import { UnsentMessageRow } from './unsent-message-row';
 
-export function MessageList({ chat: { thread, history, messages, pendingTopic, outbox } }: { chat: Chat }) {
+export function MessageList({ chat }: { chat: Chat }) {
+  const { thread, history, newMessages, messages, pendingTopic, outbox } = chat;
   const { t } = useTranslation();
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
 
@@ -34,6 +36,7 @@ export function MessageList({ chat: { thread, history, messages, pendingTopic, o
   );
   const footer = (
     <>
+      <RefreshFailureBanner query={newMessages} />
       {pendingTopic && <TopicCard topic={pendingTopic} />}
       {outbox.unsentMessages.map((message) => (
         <UnsentMessageRow

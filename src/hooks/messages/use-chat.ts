@@ -27,6 +27,7 @@ export function useChat(threadId: string) {
   return {
     thread: thread.data,
     history,
+    newMessages,
     messages,
     pendingTopic: pendingTopic?.sourceId === lastTopic?.sourceId ? null : pendingTopic,
     outbox,
