@@ -40,7 +40,7 @@ test('members that fail to load, and a facility without a team', async ({ page }
   await setFaults({ path: '/members', delayMs: 4000, outcome: 500 });
   await pressButton(page, 'Members');
   await captureScreen(page, 'members-loading');
-  await expect(getVisibleText(page, 'Try again')).toBeVisible();
+  await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
   await captureScreen(page, 'members-error');
 
   await setFaults();

@@ -55,7 +55,7 @@ test('Training admin without assignments or staff', async ({ page }) => {
   await launchAs(page, 'otherOwner', { path: '/training' });
   await expect(getVisibleText(page, 'Assign a module')).toBeVisible();
   await captureScreen(page, 'training-loading');
-  await expect(getVisibleText(page, 'Try again')).toBeVisible();
+  await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
   await captureScreen(page, 'training-error');
 
   await setFaults();

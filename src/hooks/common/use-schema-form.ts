@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
+import { useForm, useFormState, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
@@ -28,6 +28,8 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     resolver: zodResolver(schema, { error: translateIssue }),
     defaultValues,
   });
+  // `form` keeps its identity when its state changes, so React Compiler would return a stale `form.formState`.
+  const formState = useFormState({ control: form.control });
 
   /** Shows the field errors of a 422 beside their fields. Pass it as a mutation's `onError`. */
   function showFieldErrors(error: unknown) {
@@ -41,5 +43,5 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     return () => void form.handleSubmit(onValid)();
   }
 
-  return { ...form, showFieldErrors, createSubmitHandler };
+  return { ...form, formState, showFieldErrors, createSubmitHandler };
 }
