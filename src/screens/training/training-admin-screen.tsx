@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssignmentFilter, OwnMembership } from '@/api/generated/types.gen';
+import { SurveySummaryButton } from '@/components/library/survey-summary-button';
 import { ManagedWorkspaceGate } from '@/components/members/managed-workspace-gate';
 import { CountTiles } from '@/components/training/count-tiles';
 import { ModuleList } from '@/components/training/module-list';
@@ -45,6 +46,7 @@ function WorkspaceTraining({ membership: { workspaceId, facility } }: { membersh
     <Screen
       title={t('training.title')}
       subtitle={facility.name}
+      action={<SurveySummaryButton workspaceId={workspaceId} />}
       offlineDetail={t('training.adminOffline')}
       footer={
         <Button
