@@ -2,7 +2,8 @@ import { execFileSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-import { SERVER_PORT, SERVER_URL } from './e2e/support/server-url';
+import { PHONE_VIEWPORT } from './e2e/support/display';
+import { getServerUrl, SERVER_URL, WORKER_COUNT } from './e2e/support/server-url';
 
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
@@ -12,14 +13,14 @@ const chromiumPath =
 if (!chromiumPath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
 
 export default defineConfig({
-  // Every test resets the one database.
-  workers: 1,
+  workers: WORKER_COUNT,
+  fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
     baseURL: SERVER_URL,
-    viewport: { width: 390, height: 844 },
+    viewport: PHONE_VIEWPORT,
     locale: 'en-US',
     timezoneId: 'America/New_York',
     actionTimeout: 20_000,
@@ -29,13 +30,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'e2e/tests' },
-    { name: 'screens', testDir: 'e2e/screens' },
+    { name: 'screens', testDir: 'e2e/screens', timeout: 400_000 },
   ],
-  webServer: {
-    command: 'npm --prefix server run --silent build:dev && exec node server/dist/dev/e2e-main.js',
-    url: `${SERVER_URL}/health`,
-    env: { PORT: SERVER_PORT },
+  webServer: Array.from({ length: WORKER_COUNT }, (_, workerIndex) => ({
+    command: 'exec node server/dist/dev/e2e-main.js',
+    url: `${getServerUrl(workerIndex)}/health`,
+    env: { PORT: new URL(getServerUrl(workerIndex)).port },
     timeout: 180_000,
-    gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
-  },
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 } as const,
+  })),
 });

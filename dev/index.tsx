@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { SignInResult } from '@/api/generated/types.gen';
 import { App } from '@/app';
 import type { Device } from '@/device/device';
+import { updatePreferences } from '@/stores/preferences';
 import { saveSession } from '@/stores/session-storage';
 import { noopCrashReporter } from '@test/fakes/noop-crash-reporter';
 
@@ -54,5 +55,8 @@ function DevApp() {
     </SafeAreaProvider>
   );
 }
+
+// Lets the screen captures change the language and text size of an open screen.
+Object.assign(globalThis, { updatePreferences });
 
 registerRootComponent(DevApp);

@@ -6,6 +6,8 @@ declare namespace NodeJS {
     APP_PORT?: string;
     DEV_DATA_DIRECTORY?: string;
     E2E_PORT?: string;
+    E2E_WORKER_COUNT?: string;
+    TEST_PARALLEL_INDEX?: string;
     CHROMIUM_PATH?: string;
   }
 }

@@ -5,7 +5,6 @@ import { sendStudyAttempts, type StudyAttemptsPayload } from './study-senders';
 
 /** The payload of each kind of offline edit. Queued edits outlive app updates, so a change needs a store migration. */
 export interface EditPayloads {
-  none: object;
   // Library
   checklist: ChecklistEditPayload;
   // Training
@@ -17,7 +16,6 @@ export interface EditPayloads {
 export type EditKind = keyof EditPayloads;
 
 const EDIT_SENDERS: { [Kind in EditKind]: EditSender<EditPayloads[Kind]> } = {
-  none: () => Promise.resolve(),
   // Library
   checklist: sendChecklistEdit,
   // Training

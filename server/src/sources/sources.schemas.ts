@@ -44,7 +44,6 @@ export const legalSectionSchema = z
     isRepealed: z.boolean(),
     paragraphs: z.array(legalParagraphSchema),
     notes: z.array(z.string()),
-    quotedCitation: citationSchema.optional(),
   })
   .meta({ id: 'LegalSection' });
 

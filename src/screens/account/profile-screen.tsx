@@ -1,4 +1,3 @@
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -23,7 +22,6 @@ export function ProfileScreen() {
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   const form = useSchemaForm(formSchema, { displayName: profile.displayName });
-  const { isDirty } = useFormState({ control: form.control });
 
   const submitForm = form.createSubmitHandler((body) => {
     updateProfile.mutate({ body }, { onSuccess: () => showToast(t('common.saved')), onError: form.showFieldErrors });
@@ -45,7 +43,7 @@ export function ProfileScreen() {
           autoCapitalize="words"
         />
       </ScrollContent>
-      <UnsavedChangesGuard isDirty={isDirty} isSaved={updateProfile.isSuccess} />
+      <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={updateProfile.isSuccess} />
     </Screen>
   );
 }

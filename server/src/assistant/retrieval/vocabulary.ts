@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { z } from 'zod';
 import { SERVER_DIRECTORY } from '../../config/server-directory.js';
-import { readYamlFile } from '../../imports/yaml-file.js';
+import { readYamlFile } from '../../common/yaml-file.js';
 import { parseCitation } from '../../sources/citation.js';
 import { splitWords } from './terms.js';
 

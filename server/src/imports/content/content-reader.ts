@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { z } from 'zod';
 import { listDirectory } from '../list-directory.js';
-import { readYamlFile } from '../yaml-file.js';
+import { readYamlFile } from '../../common/yaml-file.js';
 
 const MAX_AUDIO_BYTE_COUNT = 20 * 1024 * 1024;
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { SERVER_DIRECTORY } from '../../config/server-directory.js';
 import { parseCitation } from '../../sources/citation.js';
 import { ImportRefusedError } from '../import-summary.js';
-import { readYamlFile } from '../yaml-file.js';
+import { readYamlFile } from '../../common/yaml-file.js';
 
 const LAW_SCOPE_PATH = join(SERVER_DIRECTORY, 'content/law-scope.yaml');
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { parse } from 'yaml';
 import type { z } from 'zod';
-import { isStorableText } from '../common/schemas.js';
+import { isStorableText } from './schemas.js';
 
 export type YamlResult<Data> = { data: Data; errors?: never } | { errors: string[] };
 
