@@ -37,6 +37,15 @@ test("an owner's checklists", async ({ page }) => {
   await captureWithText(page, 'Marked done', 'library-item-history');
   await pressButton(page, 'Back');
 
+  await getChecklistRow(page, 'Post the complaint phone numbers').click();
+  await pressButton(page, /^Due date/);
+  await page.getByLabel('Date', { exact: true }).fill('2099-03-01');
+  await pressButton(page, 'Done');
+  await captureWithText(page, 'March 1, 2099', 'library-item-due-date');
+  await page.getByRole('switch', { name: 'Does not apply' }).click();
+  await pressButton(page, 'Back');
+  await expect(getChecklistRow(page, 'Post the complaint phone numbers')).toContainText('Does not apply · You');
+
   await goOffline(page);
   await getCheckbox(page, 'Light and clear the entrance').click();
   await captureWithText(page, 'waiting to sync', 'library-offline');

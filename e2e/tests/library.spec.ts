@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { MemberList, OwnMembershipList } from '@/api/generated/types.gen';
 
+import { buildLibraryItem } from '../../test/factories/library';
 import { createApiClientAs } from '../support/dev-server';
 import { getCheckbox, getChecklistRow, waitForStoredLibrary } from '../support/library';
 import { getTextbox, getVisibleText, goOffline, goOnline, launchAs, pressButton } from '../support/phone';
@@ -74,6 +75,17 @@ test('an unchanged library is downloaded once, across a restart and a tick', asy
   await expect(getChecklistRow(page, ITEM_TITLE)).not.toContainText('waiting to sync');
 
   expect(downloadUrls).toHaveLength(1);
+});
+
+test('a changed version replaces the stored library', async ({ page }) => {
+  await launchAs(page, 'owner');
+  await waitForStoredLibrary(page);
+  const library = { version: 'next', items: [buildLibraryItem({ title: 'Test the porch light' })] };
+  await page.route(/\/library\/(version|content)/, (route) => route.fulfill({ json: library }));
+
+  await page.goto('/library');
+
+  await expect(getCheckbox(page, 'Test the porch light')).toBeVisible();
 });
 
 test('a tick with no facility selected opens the switcher and saves nothing', async ({ page }) => {

@@ -3,6 +3,8 @@ import { Block } from '../blocks/block.entity.js';
 import { Claim } from '../claims/claim.entity.js';
 import { LicenseCheck } from '../claims/license-check.entity.js';
 import { SavedContact } from '../directory/saved-contact.entity.js';
+import { ChecklistEdit } from '../library/checklist-edit.entity.js';
+import { LawWatchRead } from '../library/law-watch-read.entity.js';
 import { ListingAccessRequest } from '../listings/listing-access-request.entity.js';
 import { Listing } from '../listings/listing.entity.js';
 import { Membership } from '../members/membership.entity.js';
@@ -33,6 +35,8 @@ export const EXPORT_QUERIES: Record<string, (manager: EntityManager, userId: str
       where: { reporterId },
       select: { id: true, targetType: true, reason: true, createdAt: true },
     }),
+  checklistEdits: (manager, userId) => manager.findBy(ChecklistEdit, { userId }),
+  lawWatchReads: (manager, userId) => manager.findBy(LawWatchRead, { userId }),
   trainingAssignments: (manager, userId) => manager.findBy(Assignment, { userId }),
   lessonCompletions: (manager, userId) => manager.findBy(LessonCompletion, { assignment: { userId } }),
 };

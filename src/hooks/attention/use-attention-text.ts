@@ -33,10 +33,10 @@ export function useAttentionText(
     };
   }
 
-  const detail = assigneeName ?? t(`attention.details.${kind}`);
+  const facilityName = hasSeveralFacilities && !isFacilityImplied && facility?.name;
   return {
     title: title?.[i18n.language === 'es' ? 'es' : 'en'] ?? t(`attention.titles.${kind}`),
-    subtitle: hasSeveralFacilities && !isFacilityImplied && facility ? `${detail} · ${facility.name}` : detail,
+    subtitle: [t(`attention.details.${kind}`), assigneeName, facilityName].filter(Boolean).join(' · '),
     badge: getBadge(),
   };
 }

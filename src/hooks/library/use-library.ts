@@ -20,18 +20,19 @@ export function useLibrary() {
   const isStaffSelected = useSelectedMembership()?.role === 'staff';
   const request = { client, query: { workspaceId: useManagedMemberships()[0]?.workspaceId } };
   const enabled = memberships.data !== undefined;
-  const contentOptions = queryOptions({ ...downloadLibraryOptions(request), persister: persister.downloadPersisterFn });
+  const contentOptions = queryOptions({
+    ...downloadLibraryOptions(request),
+    persister: persister.downloadPersisterFn,
+    staleTime: 'static',
+  });
 
-  const content = useQuery({ ...contentOptions, enabled, staleTime: 'static' });
+  const content = useQuery({ ...contentOptions, enabled });
   const sync = useStoredQuery({
     queryKey: getLibraryVersionQueryKey(request),
     enabled,
     queryFn: async () => {
-      const [{ data }, stored] = await Promise.all([
-        getLibraryVersion(request),
-        queryClient.ensureQueryData(contentOptions),
-      ]);
-      if (stored.version !== data.version) await queryClient.fetchQuery({ ...contentOptions, staleTime: 0 });
+      const [{ data }, stored] = await Promise.all([getLibraryVersion(request), queryClient.query(contentOptions)]);
+      if (stored.version !== data.version) await queryClient.query({ ...contentOptions, staleTime: 0 });
       return data;
     },
   });
