@@ -1,4 +1,5 @@
 import { AccountModule } from './account/account.module.js';
+import { AssistantModule } from './assistant/assistant.module.js';
 import { LegalPagesModule } from './legal-pages/legal-pages.module.js';
 import { AttentionModule } from './attention/attention.module.js';
 import { AuthModule } from './auth/auth.module.js';
@@ -29,6 +30,7 @@ export const AREA_MODULES = [
   SourcesModule,
   UsersModule,
   // Features
+  AssistantModule,
   ListingsModule,
   MessagesModule,
   NetworkModule,

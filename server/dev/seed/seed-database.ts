@@ -7,6 +7,7 @@ import { User } from '../../src/users/user.entity.js';
 import { SEED_ACCOUNTS } from './accounts.js';
 import { seedChecklists } from './seed-checklists.js';
 import type { SeedContext, SeedUsers } from './seed-context.js';
+import { seedConversations } from './seed-conversations.js';
 import { seedFacilities } from './seed-facilities.js';
 import { seedListings } from './seed-listings.js';
 import { seedRooms } from './seed-rooms.js';
@@ -29,6 +30,7 @@ const AREA_SEEDS: ((context: SeedContext) => Promise<void>)[] = [
   seedStudy,
   seedNetwork,
   seedMessages,
+  seedConversations,
   seedChecklists,
 ];
 

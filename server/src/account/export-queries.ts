@@ -1,4 +1,7 @@
 import type { EntityManager } from 'typeorm';
+import { Conversation } from '../assistant/conversation.entity.js';
+import { ModelConsent } from '../assistant/model/model-consent.entity.js';
+import { readTurns } from '../assistant/read-turns.js';
 import { Block } from '../blocks/block.entity.js';
 import { Claim } from '../claims/claim.entity.js';
 import { LicenseCheck } from '../claims/license-check.entity.js';
@@ -30,6 +33,9 @@ export const EXPORT_QUERIES: Record<string, (manager: EntityManager, userId: str
   networkPosts: (manager, authorId) => manager.findBy(NetworkPost, { authorId }),
   sentMessages: (manager, senderId) => manager.find(Message, { where: { senderId }, order: { sentAt: 'ASC' } }),
   blocks: (manager, blockerId) => manager.findBy(Block, { blockerId }),
+  conversations: (manager, userId) => manager.findBy(Conversation, { userId }),
+  conversationTurns: readTurns,
+  modelConsents: (manager, userId) => manager.findBy(ModelConsent, { userId }),
   reports: (manager, reporterId) =>
     manager.find(Report, {
       where: { reporterId },

@@ -72,6 +72,8 @@ export const PROBLEM_CODES = [
   'due_date_out_of_range',
   // Study
   // Assistant
+  'answer_pending',
+  'turn_limit_reached',
 ] as const;
 
 export type ProblemCode = (typeof PROBLEM_CODES)[number];

@@ -22,6 +22,7 @@ const configSchema = databaseConfigSchema.extend({
   ASSISTANT_MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
   ASSISTANT_MODEL_NAME: z.string().min(1).optional(),
   ASSISTANT_MODEL_API_KEY: z.string().min(1).optional(),
+  ASSISTANT_MODEL_TIMEOUT_SECONDS: z.coerce.number().positive().max(120).default(60),
 });
 
 export type Config = z.infer<typeof configSchema>;

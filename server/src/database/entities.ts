@@ -1,7 +1,10 @@
+import { Conversation } from '../assistant/conversation.entity.js';
 import { DraftTemplate } from '../assistant/draft-template.entity.js';
+import { ModelConsent } from '../assistant/model/model-consent.entity.js';
 import { SearchDocument } from '../assistant/retrieval/search-document.entity.js';
 import { SearchTerm } from '../assistant/retrieval/search-term.entity.js';
 import { SearchWord } from '../assistant/retrieval/search-word.entity.js';
+import { Turn } from '../assistant/turn.entity.js';
 import { Session } from '../auth/session.entity.js';
 import { SignInCode } from '../auth/sign-in-code.entity.js';
 import { Block } from '../blocks/block.entity.js';
@@ -42,6 +45,7 @@ export const ENTITIES = [
   Block,
   ChecklistEdit,
   Claim,
+  Conversation,
   Decision,
   DirectoryRevision,
   DraftTemplate,
@@ -58,6 +62,7 @@ export const ENTITIES = [
   Membership,
   ProofPhoto,
   Message,
+  ModelConsent,
   NetworkPost,
   Purchase,
   Question,
@@ -74,6 +79,7 @@ export const ENTITIES = [
   ThreadMember,
   StudyAttempt,
   TrainingModule,
+  Turn,
   User,
   Workspace,
 ];

@@ -138,4 +138,10 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   getRecording: SIGNED_IN,
   getRecordingAudio: SIGNED_IN,
   // Assistant
+  getAssistantSetup: ['aiEligibleUser'],
+  saveModelConsent: ['aiEligibleUser'],
+  listConversations: ['aiEligibleUser'],
+  getConversation: ['aiEligibleUser'],
+  deleteConversation: ['aiEligibleUser'],
+  askQuestion: ['aiEligibleUser'],
 };

@@ -71,4 +71,6 @@ export const problems = {
   due_date_out_of_range: 'Choose a date from today to two years ahead.',
   // Study
   // Assistant
+  answer_pending: 'Wait for the last answer before you ask again.',
+  turn_limit_reached: 'This conversation is full. Start a new one.',
 };

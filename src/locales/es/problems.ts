@@ -72,4 +72,6 @@ export const problems = {
   due_date_out_of_range: 'Elija una fecha entre hoy y dentro de dos años.',
   // Study
   // Assistant
+  answer_pending: 'Espere la última respuesta antes de volver a preguntar.',
+  turn_limit_reached: 'Esta conversación está llena. Empiece una nueva.',
 };

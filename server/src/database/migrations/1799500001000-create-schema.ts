@@ -2,40 +2,6 @@ import type { MigrationInterface, QueryRunner } from 'typeorm';
 
 export class CreateSchema1799500001000 implements MigrationInterface {
   async up(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query(`CREATE TABLE "draft_templates" (
-      "id" text NOT NULL,
-      "citations" text array NOT NULL,
-      "reviewed_on" date NOT NULL,
-      "is_imported" boolean NOT NULL DEFAULT false,
-      "retired_at" TIMESTAMP(3) WITH TIME ZONE,
-      "title" text NOT NULL,
-      "keywords" text array NOT NULL,
-      "guidance" text NOT NULL,
-      "body" text NOT NULL,
-      CONSTRAINT "PK_702989e2137730dad7bce950de8" PRIMARY KEY ("id")
-    )`);
-    await queryRunner.query(
-      `CREATE TYPE "public"."search_documents_kind_enum" AS ENUM('section', 'passage', 'outline', 'topic', 'library', 'question', 'lesson')`,
-    );
-    await queryRunner.query(`CREATE TABLE "search_documents" (
-      "id" integer NOT NULL,
-      "kind" "public"."search_documents_kind_enum" NOT NULL,
-      "citations" text array NOT NULL,
-      "library_item_id" text,
-      CONSTRAINT "PK_bc42b02dc01b44241830f638cf6" PRIMARY KEY ("id")
-    )`);
-    await queryRunner.query(`CREATE TABLE "search_terms" (
-      "term" text NOT NULL,
-      "idf" real NOT NULL,
-      "document_ids" integer array NOT NULL,
-      "weights" real array NOT NULL,
-      CONSTRAINT "PK_5dbe64fd530c2350fd868bf6460" PRIMARY KEY ("term")
-    )`);
-    await queryRunner.query(`CREATE TABLE "search_words" (
-      "word" text NOT NULL,
-      "occurrence_count" integer NOT NULL,
-      CONSTRAINT "PK_d9d27dac96e8272918599c9f537" PRIMARY KEY ("word")
-    )`);
     await queryRunner.query(`CREATE TYPE "public"."users_role_enum" AS ENUM('user', 'moderator')`);
     await queryRunner.query(
       `CREATE TYPE "public"."users_mode_enum" AS ENUM('owner', 'consultant', 'placement', 'learning')`,
@@ -62,34 +28,57 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(
       `CREATE INDEX "IDX_af6e622476adfbb14a1f893aee" ON "users"  ("deletion_requested_at") WHERE deletion_requested_at IS NOT NULL`,
     );
-    await queryRunner.query(`CREATE TABLE "sessions" (
-      "token_hash" text NOT NULL,
-      "user_id" uuid NOT NULL,
-      "last_used_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-      CONSTRAINT "PK_abaa9e068cdd390bc5210f79884" PRIMARY KEY ("token_hash")
-    )`);
-    await queryRunner.query(`CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions"  ("user_id")`);
-    await queryRunner.query(`CREATE TYPE "public"."sign_in_codes_language_enum" AS ENUM('en', 'es')`);
-    await queryRunner.query(`CREATE TABLE "sign_in_codes" (
+    await queryRunner.query(`CREATE TABLE "conversations" (
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-      "email" text NOT NULL,
-      "language" "public"."sign_in_codes_language_enum" NOT NULL,
-      "code_hash" text,
-      "wrong_guess_count" integer NOT NULL DEFAULT '0',
-      "is_active" boolean NOT NULL DEFAULT true,
+      "user_id" uuid NOT NULL,
+      "title" text NOT NULL,
       "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-      CONSTRAINT "PK_24f300b58e6f0c283b16257d15f" PRIMARY KEY ("id")
+      "last_asked_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_ee34f4f7ced4ec8681f26bf04ef" PRIMARY KEY ("id")
     )`);
     await queryRunner.query(
-      `CREATE INDEX "IDX_9df898cf1c5701e9e9d1a486b8" ON "sign_in_codes"  ("email", "created_at")`,
+      `CREATE INDEX "IDX_a66925cc3b62b9b39d762c79e8" ON "conversations"  ("user_id", "last_asked_at", "id")`,
     );
-    await queryRunner.query(`CREATE TABLE "blocks" (
-      "blocker_id" uuid NOT NULL,
-      "blocked_id" uuid NOT NULL,
-      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-      CONSTRAINT "PK_806f6a5d38d031cdd868fd5e37e" PRIMARY KEY ("blocker_id", "blocked_id")
+    await queryRunner.query(`CREATE TABLE "draft_templates" (
+      "id" text NOT NULL,
+      "citations" text array NOT NULL,
+      "reviewed_on" date NOT NULL,
+      "is_imported" boolean NOT NULL DEFAULT false,
+      "retired_at" TIMESTAMP(3) WITH TIME ZONE,
+      "title" text NOT NULL,
+      "keywords" text array NOT NULL,
+      "guidance" text NOT NULL,
+      "body" text NOT NULL,
+      CONSTRAINT "PK_702989e2137730dad7bce950de8" PRIMARY KEY ("id")
     )`);
-    await queryRunner.query(`CREATE INDEX "IDX_8aa6c887bed61ad10829450f2f" ON "blocks"  ("blocked_id")`);
+    await queryRunner.query(`CREATE TABLE "model_consents" (
+      "user_id" uuid NOT NULL,
+      "is_granted" boolean NOT NULL,
+      "decided_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_983789ff131411ce635f90041dc" PRIMARY KEY ("user_id")
+    )`);
+    await queryRunner.query(
+      `CREATE TYPE "public"."search_documents_kind_enum" AS ENUM('section', 'passage', 'outline', 'topic', 'library', 'question', 'lesson')`,
+    );
+    await queryRunner.query(`CREATE TABLE "search_documents" (
+      "id" integer NOT NULL,
+      "kind" "public"."search_documents_kind_enum" NOT NULL,
+      "citations" text array NOT NULL,
+      "library_item_id" text,
+      CONSTRAINT "PK_bc42b02dc01b44241830f638cf6" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE TABLE "search_terms" (
+      "term" text NOT NULL,
+      "idf" real NOT NULL,
+      "document_ids" integer array NOT NULL,
+      "weights" real array NOT NULL,
+      CONSTRAINT "PK_5dbe64fd530c2350fd868bf6460" PRIMARY KEY ("term")
+    )`);
+    await queryRunner.query(`CREATE TABLE "search_words" (
+      "word" text NOT NULL,
+      "occurrence_count" integer NOT NULL,
+      CONSTRAINT "PK_d9d27dac96e8272918599c9f537" PRIMARY KEY ("word")
+    )`);
     await queryRunner.query(
       `CREATE TYPE "public"."facilities_license_status_enum" AS ENUM('active', 'expired', 'revoked', 'unknown')`,
     );
@@ -126,6 +115,65 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(
       `CREATE INDEX "IDX_c9226083e93edf2ecb4c12130f" ON "facilities"  ("search_text", "id") WHERE is_listed`,
     );
+    await queryRunner.query(`CREATE TABLE "workspaces" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "facility_id" uuid NOT NULL,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      "archived_at" TIMESTAMP(3) WITH TIME ZONE,
+      CONSTRAINT "PK_098656ae401f3e1a4586f47fd8e" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_5fbb192b3f1809bf5ba133030d" ON "workspaces"  ("facility_id") WHERE archived_at IS NULL`,
+    );
+    await queryRunner.query(
+      `CREATE TYPE "public"."conversation_turns_status_enum" AS ENUM('pending', 'answered', 'failed', 'hidden')`,
+    );
+    await queryRunner.query(`CREATE TABLE "conversation_turns" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "conversation_id" uuid NOT NULL,
+      "position" integer NOT NULL,
+      "workspace_id" uuid,
+      "question" text NOT NULL,
+      "status" "public"."conversation_turns_status_enum" NOT NULL,
+      "answer" jsonb,
+      "asked_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_73857f0e1ae61da8995faed5f62" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_1900e4232b7b16584f16ee614a" ON "conversation_turns"  ("workspace_id")`);
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_5645a68ea470548d18d02711db" ON "conversation_turns"  ("conversation_id") WHERE status = 'pending'`,
+    );
+    await queryRunner.query(
+      `CREATE UNIQUE INDEX "IDX_d6a22de5d00486037c49816af3" ON "conversation_turns"  ("conversation_id", "position")`,
+    );
+    await queryRunner.query(`CREATE TABLE "sessions" (
+      "token_hash" text NOT NULL,
+      "user_id" uuid NOT NULL,
+      "last_used_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_abaa9e068cdd390bc5210f79884" PRIMARY KEY ("token_hash")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions"  ("user_id")`);
+    await queryRunner.query(`CREATE TYPE "public"."sign_in_codes_language_enum" AS ENUM('en', 'es')`);
+    await queryRunner.query(`CREATE TABLE "sign_in_codes" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "email" text NOT NULL,
+      "language" "public"."sign_in_codes_language_enum" NOT NULL,
+      "code_hash" text,
+      "wrong_guess_count" integer NOT NULL DEFAULT '0',
+      "is_active" boolean NOT NULL DEFAULT true,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_24f300b58e6f0c283b16257d15f" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_9df898cf1c5701e9e9d1a486b8" ON "sign_in_codes"  ("email", "created_at")`,
+    );
+    await queryRunner.query(`CREATE TABLE "blocks" (
+      "blocker_id" uuid NOT NULL,
+      "blocked_id" uuid NOT NULL,
+      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_806f6a5d38d031cdd868fd5e37e" PRIMARY KEY ("blocker_id", "blocked_id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_8aa6c887bed61ad10829450f2f" ON "blocks"  ("blocked_id")`);
     await queryRunner.query(
       `CREATE TYPE "public"."claims_claimant_role_enum" AS ENUM('owner', 'administrator', 'representative')`,
     );
@@ -193,16 +241,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       CONSTRAINT "UQ_eb3a0057e43a72fab3385befd75" UNIQUE ("user_id", "facility_id"),
       CONSTRAINT "PK_73e4e2c299319ac6029828a7081" PRIMARY KEY ("id")
     )`);
-    await queryRunner.query(`CREATE TABLE "workspaces" (
-      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-      "facility_id" uuid NOT NULL,
-      "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-      "archived_at" TIMESTAMP(3) WITH TIME ZONE,
-      CONSTRAINT "PK_098656ae401f3e1a4586f47fd8e" PRIMARY KEY ("id")
-    )`);
-    await queryRunner.query(
-      `CREATE UNIQUE INDEX "IDX_5fbb192b3f1809bf5ba133030d" ON "workspaces"  ("facility_id") WHERE archived_at IS NULL`,
-    );
     await queryRunner.query(
       `CREATE TYPE "public"."library_items_section_enum" AS ENUM('survey', 'checklist', 'lawwatch')`,
     );
@@ -566,6 +604,21 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       CONSTRAINT "PK_e6e80b55bb425ef1ed76195715d" PRIMARY KEY ("email_hash", "order_id")
     )`);
     await queryRunner.query(
+      `ALTER TABLE "conversations" ADD CONSTRAINT "FK_3a9ae579e61e81cc0e989afeb4a" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "model_consents" ADD CONSTRAINT "FK_983789ff131411ce635f90041dc" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "workspaces" ADD CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "conversation_turns" ADD CONSTRAINT "FK_3f3e491db4a4cda0b2d9ae34eff" FOREIGN KEY ("conversation_id") REFERENCES "conversations"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "conversation_turns" ADD CONSTRAINT "FK_1900e4232b7b16584f16ee614a0" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE SET NULL ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
       `ALTER TABLE "sessions" ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
@@ -594,9 +647,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     );
     await queryRunner.query(
       `ALTER TABLE "saved_contacts" ADD CONSTRAINT "FK_3511cc295e4f3ace351fbccaaea" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
-    );
-    await queryRunner.query(
-      `ALTER TABLE "workspaces" ADD CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea" FOREIGN KEY ("facility_id") REFERENCES "facilities"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
       `ALTER TABLE "checklist_edits" ADD CONSTRAINT "FK_aa99a56c0c660fa271bcbc9ad19" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
@@ -753,7 +803,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "checklist_edits" DROP CONSTRAINT "FK_3def123efe98ec9dfd787e97002"`);
     await queryRunner.query(`ALTER TABLE "checklist_edits" DROP CONSTRAINT "FK_0759500720b7067994760367c0b"`);
     await queryRunner.query(`ALTER TABLE "checklist_edits" DROP CONSTRAINT "FK_aa99a56c0c660fa271bcbc9ad19"`);
-    await queryRunner.query(`ALTER TABLE "workspaces" DROP CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea"`);
     await queryRunner.query(`ALTER TABLE "saved_contacts" DROP CONSTRAINT "FK_3511cc295e4f3ace351fbccaaea"`);
     await queryRunner.query(`ALTER TABLE "saved_contacts" DROP CONSTRAINT "FK_248db49c85a1bbbaf1c0e4d84c2"`);
     await queryRunner.query(`ALTER TABLE "proof_photos" DROP CONSTRAINT "FK_62aecd85ae9a9a5b5cd055dabea"`);
@@ -764,6 +813,11 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "blocks" DROP CONSTRAINT "FK_8aa6c887bed61ad10829450f2f0"`);
     await queryRunner.query(`ALTER TABLE "blocks" DROP CONSTRAINT "FK_74f530c6fbffc357047b263818d"`);
     await queryRunner.query(`ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"`);
+    await queryRunner.query(`ALTER TABLE "conversation_turns" DROP CONSTRAINT "FK_1900e4232b7b16584f16ee614a0"`);
+    await queryRunner.query(`ALTER TABLE "conversation_turns" DROP CONSTRAINT "FK_3f3e491db4a4cda0b2d9ae34eff"`);
+    await queryRunner.query(`ALTER TABLE "workspaces" DROP CONSTRAINT "FK_a4d62a677ea5db875cb4fd3e2ea"`);
+    await queryRunner.query(`ALTER TABLE "model_consents" DROP CONSTRAINT "FK_983789ff131411ce635f90041dc"`);
+    await queryRunner.query(`ALTER TABLE "conversations" DROP CONSTRAINT "FK_3a9ae579e61e81cc0e989afeb4a"`);
     await queryRunner.query(`DROP TABLE "purchases"`);
     await queryRunner.query(`DROP TYPE "public"."purchases_status_enum"`);
     await queryRunner.query(`DROP TABLE "study_attempts"`);
@@ -840,8 +894,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TABLE "library_items"`);
     await queryRunner.query(`DROP TYPE "public"."library_items_tier_enum"`);
     await queryRunner.query(`DROP TYPE "public"."library_items_section_enum"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_5fbb192b3f1809bf5ba133030d"`);
-    await queryRunner.query(`DROP TABLE "workspaces"`);
     await queryRunner.query(`DROP TABLE "saved_contacts"`);
     await queryRunner.query(`DROP TABLE "proof_photos"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_706b6012ecb3ef90b29d29abd9"`);
@@ -857,11 +909,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TABLE "claims"`);
     await queryRunner.query(`DROP TYPE "public"."claims_status_enum"`);
     await queryRunner.query(`DROP TYPE "public"."claims_claimant_role_enum"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_c9226083e93edf2ecb4c12130f"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_6b599256189e4425013c82bd7c"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_82be0ba6b45aa78a05ffeb4367"`);
-    await queryRunner.query(`DROP TABLE "facilities"`);
-    await queryRunner.query(`DROP TYPE "public"."facilities_license_status_enum"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_8aa6c887bed61ad10829450f2f"`);
     await queryRunner.query(`DROP TABLE "blocks"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_9df898cf1c5701e9e9d1a486b8"`);
@@ -869,15 +916,30 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TYPE "public"."sign_in_codes_language_enum"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_085d540d9f418cfbdc7bd55bb1"`);
     await queryRunner.query(`DROP TABLE "sessions"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_d6a22de5d00486037c49816af3"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_5645a68ea470548d18d02711db"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_1900e4232b7b16584f16ee614a"`);
+    await queryRunner.query(`DROP TABLE "conversation_turns"`);
+    await queryRunner.query(`DROP TYPE "public"."conversation_turns_status_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_5fbb192b3f1809bf5ba133030d"`);
+    await queryRunner.query(`DROP TABLE "workspaces"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_c9226083e93edf2ecb4c12130f"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_6b599256189e4425013c82bd7c"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_82be0ba6b45aa78a05ffeb4367"`);
+    await queryRunner.query(`DROP TABLE "facilities"`);
+    await queryRunner.query(`DROP TYPE "public"."facilities_license_status_enum"`);
+    await queryRunner.query(`DROP TABLE "search_words"`);
+    await queryRunner.query(`DROP TABLE "search_terms"`);
+    await queryRunner.query(`DROP TABLE "search_documents"`);
+    await queryRunner.query(`DROP TYPE "public"."search_documents_kind_enum"`);
+    await queryRunner.query(`DROP TABLE "model_consents"`);
+    await queryRunner.query(`DROP TABLE "draft_templates"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_a66925cc3b62b9b39d762c79e8"`);
+    await queryRunner.query(`DROP TABLE "conversations"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_af6e622476adfbb14a1f893aee"`);
     await queryRunner.query(`DROP TABLE "users"`);
     await queryRunner.query(`DROP TYPE "public"."users_language_enum"`);
     await queryRunner.query(`DROP TYPE "public"."users_mode_enum"`);
     await queryRunner.query(`DROP TYPE "public"."users_role_enum"`);
-    await queryRunner.query(`DROP TABLE "search_words"`);
-    await queryRunner.query(`DROP TABLE "search_terms"`);
-    await queryRunner.query(`DROP TABLE "search_documents"`);
-    await queryRunner.query(`DROP TYPE "public"."search_documents_kind_enum"`);
-    await queryRunner.query(`DROP TABLE "draft_templates"`);
   }
 }

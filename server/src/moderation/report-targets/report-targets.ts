@@ -1,4 +1,5 @@
 import type { ReportTargetType } from '../../reports/report.entity.js';
+import { assistantAnswerTarget } from './assistant-answer-target.js';
 import { messageTarget } from './message-target.js';
 import { postTarget } from './post-target.js';
 import { questionTarget } from './question-target.js';
@@ -7,6 +8,7 @@ import { roomTarget } from './room-target.js';
 import { userTarget } from './user-target.js';
 
 export const REPORT_TARGETS: Partial<Record<ReportTargetType, ReportTarget>> = {
+  assistant_answer: assistantAnswerTarget,
   message: messageTarget,
   post: postTarget,
   question: questionTarget,
