@@ -5,6 +5,9 @@ const LIGHT_COLORS = {
   muted: '#5A665F',
   divider: '#E4E8E3',
   control: '#7F8B84',
+  /** The ground of a segmented control, and its selected segment. */
+  track: '#E4E8E3',
+  thumb: '#FFFFFF',
   /** A fill only: text in this color has too little contrast on a light surface. */
   accent: '#D8EE6B',
   'accent-light': '#E6F59A',
@@ -43,6 +46,8 @@ const DARK_COLORS: Colors = {
   muted: '#A3B0A8',
   divider: '#28322C',
   control: '#76837B',
+  track: '#171E1A',
+  thumb: '#36433B',
   brand: '#B9DD6A',
   inverse: '#17402F',
   success: '#86DDA8',

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CharacterCounter } from '@/components/ui/character-counter';
 import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
+import { useAppearance } from '@/providers/appearance-provider';
 
 const MAX_INPUT_HEIGHT = 140;
 /** The counter appears once the text has used this share of the limit. */
@@ -25,6 +26,7 @@ interface ChatComposerProps {
 /** The footer of a Screen with `isResizedByKeyboard`. */
 export function ChatComposer({ label, text, onChangeText, maxLength, onSend, isSendDisabled }: ChatComposerProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useAppearance();
   const trimmedText = text.trim();
   const isValid = trimmedText.length > 0 && trimmedText.length <= maxLength;
   return (
@@ -38,7 +40,7 @@ export function ChatComposer({ label, text, onChangeText, maxLength, onSend, isS
             multiline
             numberOfLines={text === '' ? 1 : undefined}
             label={label}
-            placeholder={label}
+            placeholder={isLargeText ? t('common.write') : label}
             value={text}
             onChangeText={onChangeText}
             style={{ maxHeight: MAX_INPUT_HEIGHT }}

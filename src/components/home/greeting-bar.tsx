@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useProfile } from '@/hooks/account/use-profile';
 import { useDateFormat } from '@/hooks/common/use-date-format';
 import { getFirstName } from '@/lib/person-name';
+import { useAppearance } from '@/providers/appearance-provider';
 
 import { AttentionButton } from './attention-button';
 
@@ -16,6 +17,7 @@ export function GreetingBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useDateFormat();
+  const { isLargeText } = useAppearance();
   const { displayName } = useProfile();
   return (
     <View className="flex-row items-center gap-2.5">
@@ -23,9 +25,11 @@ export function GreetingBar() {
         <Avatar name={displayName} size={44} isOwn />
       </Touchable>
       <View className="flex-1">
-        <Text variant="caption" color="muted" maxScale={1.2} numberOfLines={1}>
-          {formatDate(new Date(), 'weekday')}
-        </Text>
+        {!isLargeText && (
+          <Text variant="caption" color="muted" maxScale={1.2}>
+            {formatDate(new Date(), 'weekday')}
+          </Text>
+        )}
         <Text variant="heading" role="heading" maxScale={1.2}>
           {t('home.greeting', { name: getFirstName(displayName) })}
         </Text>

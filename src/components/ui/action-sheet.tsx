@@ -26,6 +26,7 @@ export function ActionSheet({ actions, ...sheetProps }: SheetProps & { actions: 
               key={label}
               title={label}
               subtitle={description}
+              endIcon={null}
               titleColor={isDestructive ? 'danger' : 'text'}
               leading={<IconSquare icon={icon} tone={isDestructive ? 'danger' : 'neutral'} />}
               onPress={() => {

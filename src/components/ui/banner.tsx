@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { TINT_CLASS_NAMES, type Tone } from '@/constants/theme';
 import { joinClassNames } from '@/lib/class-names';
+import { useAppearance } from '@/providers/appearance-provider';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -18,12 +19,13 @@ interface BannerProps {
 }
 
 export function Banner({ message, tone = 'info', icon = 'info', action, maxScale }: BannerProps) {
+  const { isLargeText } = useAppearance();
   const className = joinClassNames('min-h-11 flex-row gap-2.5 rounded-control px-3.5 py-3', TINT_CLASS_NAMES[tone]);
   const textProps = { variant: 'detail', color: tone, maxScale } as const;
   const content = (
     <>
-      <Icon name={icon} size={20} color={tone} />
-      <Text {...textProps} className="flex-1">
+      {!isLargeText && <Icon name={icon} size={20} color={tone} />}
+      <Text {...textProps} className="min-w-0 flex-1">
         {message}
         {action && ' '}
         {action && (

@@ -1,6 +1,7 @@
 import type { IconName } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
 import { joinClassNames } from '@/lib/class-names';
+import { useAppearance } from '@/providers/appearance-provider';
 
 import { Icon } from './icon';
 import { Spinner } from './spinner';
@@ -54,6 +55,7 @@ export function Button({
   accessibilityLabel = label,
   className,
 }: ButtonProps) {
+  const { isLargeText } = useAppearance();
   const { className: variantClassName, color } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
   return (
     <Touchable
@@ -68,7 +70,7 @@ export function Button({
         className,
       )}
     >
-      {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} size={20} color={color} />}
+      {isBusy ? <Spinner color={color} /> : icon && !isLargeText && <Icon name={icon} size={20} color={color} />}
       <Text variant={size === 'large' ? 'label' : 'detail'} weight="bold" color={color} className="shrink text-center">
         {label}
       </Text>

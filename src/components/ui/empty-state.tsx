@@ -22,7 +22,7 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
       <Text variant="heading" role="heading" className="mt-3 text-center">
         {title}
       </Text>
-      <Text color="muted" className="text-center">
+      <Text color="muted" className="max-w-full text-center">
         {message}
       </Text>
       {action && <Button {...action} className="mt-3 self-stretch" />}

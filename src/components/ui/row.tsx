@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { IconName } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
 import { useAppearance } from '@/providers/appearance-provider';
 
@@ -19,9 +20,20 @@ interface RowProps {
   /** A control of its own, such as an IconButton, beside the pressable part. */
   action?: ReactNode;
   onPress?: () => void;
+  /** The mark at the end of a pressable row: `chevronRight` unless another is given, and none for null. */
+  endIcon?: IconName | null;
 }
 
-export function Row({ title, subtitle, titleColor, leading, trailing, action, onPress }: RowProps) {
+export function Row({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+  action,
+  onPress,
+  endIcon = 'chevronRight',
+}: RowProps) {
   const { isLargeText } = useAppearance();
   const Container = onPress ? Touchable : View;
   return (
@@ -40,7 +52,7 @@ export function Row({ title, subtitle, titleColor, leading, trailing, action, on
           {isLargeText && trailing ? <View className="mt-1.5 items-start">{trailing}</View> : null}
         </View>
         {!isLargeText && trailing ? <View className="max-w-[45%]">{trailing}</View> : null}
-        {onPress && !trailing && !action && <Icon name="chevronRight" size={20} color="muted" />}
+        {onPress && !trailing && !action && endIcon && <Icon name={endIcon} size={20} color="muted" />}
       </Container>
       {action}
     </View>

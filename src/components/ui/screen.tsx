@@ -113,7 +113,7 @@ export function RootScreen({ title, subtitle, action, ...frameProps }: ScreenPro
           </Text>
         ) : null}
       </View>
-      <View className="max-w-full flex-row gap-2">{action}</View>
+      <View className="max-w-full flex-row items-center gap-2">{action}</View>
     </View>
   );
   return <ScreenFrame {...frameProps} header={header} />;

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAppearance } from '@/providers/appearance-provider';
+
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Input } from './input';
 
 interface SearchInputProps {
-  /** Also the placeholder. */
+  /** Also the placeholder, unless text is too large for it to fit. */
   label: string;
   value: string;
   onChange: (value: string) => void;
@@ -15,13 +17,14 @@ interface SearchInputProps {
 
 export function SearchInput({ label, value, onChange, maxLength = 100, autoFocus }: SearchInputProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useAppearance();
   function clearSearch() {
     onChange('');
   }
   return (
     <Input
       label={label}
-      placeholder={label}
+      placeholder={isLargeText ? t('common.search') : label}
       value={value}
       onChangeText={onChange}
       maxLength={maxLength}

@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string | number>({
   const { haptics } = useDevice();
   const { isLargeText } = useAppearance();
   return (
-    <View role="tablist" className={joinClassNames('rounded-control bg-divider p-[3px]', !isLargeText && 'flex-row')}>
+    <View role="tablist" className={joinClassNames('rounded-control bg-track p-[3px]', !isLargeText && 'flex-row')}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             }}
             className={joinClassNames(
               'min-h-11 shrink grow items-center justify-center rounded-[13px] px-2 py-1',
-              isSelected && 'bg-surface',
+              isSelected && 'bg-thumb',
             )}
           >
             <Text variant="detail" weight="semibold" color={isSelected ? 'text' : 'neutral'} className="text-center">

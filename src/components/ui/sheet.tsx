@@ -90,7 +90,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'> & { 
         <View role="dialog" aria-label={title} className="gap-3">
           <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-divider" />
           <View className="flex-row items-center gap-3">
-            <Text variant="subtitle" role="heading" className="flex-1">
+            <Text variant="subtitle" role="heading" className="min-w-0 flex-1">
               {title}
             </Text>
             <IconButton icon="close" variant="secondary" label={t('common.close')} onPress={onClose} />

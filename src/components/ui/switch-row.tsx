@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { View } from 'react-native';
 
-import { useAppearance } from '@/providers/appearance-provider';
+import { joinClassNames } from '@/lib/class-names';
+import { useDevice } from '@/providers/environment-context';
 
 import { Row } from './row';
+import { Touchable } from './touchable';
 
 interface SwitchRowProps {
   title: string;
@@ -14,21 +16,33 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
+/** The whole row is the switch, since the system's own control is under 44 points tall. */
 export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
-  const { colors } = useAppearance();
+  const { haptics } = useDevice();
   return (
-    <Row
-      {...rowProps}
-      action={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          trackColor={{ true: colors.brand, false: colors.control }}
-          thumbColor={colors['on-inverse']}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => {
+        haptics.playSelection();
+        onChange(!value);
+      }}
+    >
+      <Row
+        {...rowProps}
+        action={
+          <View
+            className={joinClassNames(
+              'ms-2 w-[52px] rounded-full p-[3px]',
+              value ? 'items-end bg-brand' : 'items-start bg-control',
+              isDisabled && 'opacity-40',
+            )}
+          >
+            <View className="h-[26px] w-[26px] rounded-full bg-surface" />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }

@@ -4,12 +4,15 @@ import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW } from '@/constants/theme';
+import { joinClassNames } from '@/lib/class-names';
 import { useDevice } from '@/providers/environment-context';
 import { hideToast, useCurrentToast } from '@/stores/toast';
 
 import { Icon } from './icon';
 import { Text } from './text';
 
+/** A toast shows under the header, where it hides neither the back button nor anything behind the keyboard. */
+const HEADER_HEIGHT = 64;
 const DURATIONS_MS = { success: 3000, danger: 6000 };
 
 export function ToastHost() {
@@ -28,20 +31,22 @@ export function ToastHost() {
     };
   }, [toast, haptics]);
 
+  const isFailure = toast?.tone === 'danger';
+  const textColor = isFailure ? 'surface' : 'on-inverse';
   return (
-    <View className="pointer-events-none absolute inset-x-5" style={{ top: insets.top + 8 }}>
+    <View className="pointer-events-none absolute inset-x-5 items-center" style={{ top: insets.top + HEADER_HEIGHT }}>
       {toast && (
-        <Animated.View entering={FadeInUp.duration(180)} exiting={FadeOut.duration(120)}>
+        <Animated.View entering={FadeInUp.duration(180)} exiting={FadeOut.duration(120)} style={{ maxWidth: '100%' }}>
           <View
             role="status"
-            className="flex-row items-center gap-2.5 rounded-control bg-inverse px-4 py-3.5"
+            className={joinClassNames(
+              'flex-row items-center gap-2 rounded-hero py-3 pe-5 ps-4',
+              isFailure ? 'bg-danger' : 'bg-inverse-raised',
+            )}
             style={FLOATING_SHADOW}
           >
-            <Icon
-              name={toast.tone === 'success' ? 'checkCircle' : 'error'}
-              color={toast.tone === 'success' ? 'accent' : 'on-inverse'}
-            />
-            <Text variant="detail" weight="semibold" color="on-inverse" className="flex-1">
+            <Icon name={isFailure ? 'error' : 'checkCircle'} color={isFailure ? textColor : 'accent'} />
+            <Text variant="detail" weight="semibold" color={textColor} className="shrink">
               {toast.message}
             </Text>
           </View>

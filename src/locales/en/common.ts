@@ -19,6 +19,8 @@ export const common = {
   moreOptions: 'More options',
   locked: 'Locked',
   formerMember: 'Former member',
+  search: 'Search',
+  write: 'Write',
   clearSearch: 'Clear search',
   clearFilter: 'Clear filter: {{label}}',
   clearFilters: 'Clear filters',

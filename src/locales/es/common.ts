@@ -21,6 +21,8 @@ export const common: typeof english = {
   moreOptions: 'Más opciones',
   locked: 'Bloqueado',
   formerMember: 'Exmiembro',
+  search: 'Buscar',
+  write: 'Escriba',
   clearSearch: 'Borrar búsqueda',
   clearFilter: 'Quitar filtro: {{label}}',
   clearFilters: 'Quitar filtros',

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Logo } from '@/components/artwork/logo';
 import { Card, RowGroup } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -21,7 +20,6 @@ export function LegalNoticesScreen() {
   const openUrl = useOpenUrl();
   const openLegalPage = useOpenLegalPage();
   const operator = useOperator().data;
-  const linkIcon = <Icon name="externalLink" size={20} color="muted" />;
 
   return (
     <Screen title={t('settings.legal.title')}>
@@ -40,7 +38,7 @@ export function LegalNoticesScreen() {
             <Row
               key={page}
               title={t(`settings.legal.${page}`)}
-              trailing={linkIcon}
+              endIcon="externalLink"
               onPress={() => openLegalPage(page)}
             />
           ))}
