@@ -1,4 +1,5 @@
 import { account } from './en/account';
+import { assistant } from './en/assistant';
 import { attention } from './en/attention';
 import { auth } from './en/auth';
 import { claims } from './en/claims';
@@ -24,6 +25,7 @@ import { workspaces } from './en/workspaces';
 export const en = {
   account,
   attention,
+  assistant,
   auth,
   claims,
   common,

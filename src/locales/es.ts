@@ -1,5 +1,6 @@
 import type { en } from './en';
 import { account } from './es/account';
+import { assistant } from './es/assistant';
 import { attention } from './es/attention';
 import { auth } from './es/auth';
 import { claims } from './es/claims';
@@ -26,6 +27,7 @@ import { workspaces } from './es/workspaces';
 export const es: typeof en = {
   account,
   attention,
+  assistant,
   auth,
   claims,
   common,

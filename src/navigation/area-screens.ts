@@ -6,6 +6,9 @@ import { NotificationSettingsScreen } from '@/screens/account/notification-setti
 import { LegalNoticesScreen } from '@/screens/account/legal-notices-screen';
 import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
 import { SettingsScreen } from '@/screens/account/settings-screen';
+import { ConversationScreen } from '@/screens/assistant/conversation-screen';
+import { ConversationsScreen } from '@/screens/assistant/conversations-screen';
+import { DraftEditorScreen } from '@/screens/assistant/draft-editor-screen';
 import { AttentionScreen } from '@/screens/attention/attention-screen';
 import { EnterCodeScreen } from '@/screens/auth/enter-code-screen';
 import { RegisterScreen } from '@/screens/auth/register-screen';
@@ -152,4 +155,7 @@ export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
   Recordings: RecordingsScreen,
   RecordingPlayer: RecordingPlayerScreen,
   // Assistant
+  DraftEditor: DraftEditorScreen,
+  Conversations: ConversationsScreen,
+  Conversation: ConversationScreen,
 };

@@ -28,6 +28,7 @@ export const DEEP_LINKS: LinkingOptions<StackParamList> = {
       TrainingAdmin: 'training',
       Members: 'members',
       MyTraining: 'my-training',
+      Conversations: 'assistant',
     },
   },
 };

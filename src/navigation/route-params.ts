@@ -88,6 +88,9 @@ export interface AccountParams {
   RecordingPlayer: { recordingId: string };
   // Assistant
   Conversations: undefined;
+  /** Without `conversationId` it starts a new conversation. */
+  Conversation: { conversationId?: string };
+  DraftEditor: { conversationId: string; turnId: string };
 }
 
 /** React Navigation needs a type alias: an interface has no implicit index signature. */

@@ -15,6 +15,8 @@ interface ChatListProps<Item> {
   onStartReached?: () => void;
   /** The list scrolls to its end when this changes to a new value, such as the id of a message being sent. */
   scrollToEndKey?: string;
+  /** For items that can be taller than the screen: the list goes to the start of the last one, not to its end. */
+  isLastItemShownFromStart?: boolean;
 }
 
 /**
@@ -29,12 +31,17 @@ export function ChatList<Item>({
   footer,
   onStartReached,
   scrollToEndKey,
+  isLastItemShownFromStart = false,
 }: ChatListProps<Item>) {
   const listRef = useRef<LegendListRef>(null);
 
+  const anchorIndex = isLastItemShownFromStart ? items.length - 1 : undefined;
+
   useEffect(() => {
-    if (scrollToEndKey) void listRef.current?.scrollToEnd({ animated: false });
-  }, [scrollToEndKey]);
+    if (!scrollToEndKey) return;
+    if (anchorIndex === undefined) void listRef.current?.scrollToEnd({ animated: false });
+    else if (anchorIndex > 0) void listRef.current?.scrollToIndex({ index: anchorIndex, animated: false });
+  }, [scrollToEndKey, anchorIndex]);
 
   return (
     <LegendList
@@ -45,8 +52,9 @@ export function ChatList<Item>({
       extraData={renderItem}
       estimatedItemSize={80}
       recycleItems={false}
-      initialScrollAtEnd
-      maintainScrollAtEnd
+      initialScrollIndex={anchorIndex}
+      initialScrollAtEnd={!isLastItemShownFromStart}
+      maintainScrollAtEnd={!isLastItemShownFromStart}
       maintainVisibleContentPosition
       onStartReached={onStartReached}
       keyboardShouldPersistTaps="handled"

@@ -9,7 +9,9 @@ import { useAppearance } from '@/providers/appearance-provider';
 import { Text } from './text';
 
 // The `zero` preset leaves out images, HTML and the typographer, which would turn "(c)" into a copyright sign.
-const parser = MarkdownIt('zero').enable(['list', 'heading', 'emphasis', 'link', 'escape', 'newline']);
+const TEXT_RULE_NAMES = ['list', 'heading', 'emphasis', 'escape', 'newline'];
+const parser = MarkdownIt('zero').enable([...TEXT_RULE_NAMES, 'link']);
+const parserWithoutLinks = MarkdownIt('zero').enable(TEXT_RULE_NAMES);
 
 /** A line that starts "4." is a legal paragraph label. Parsed as a list, it would be renumbered. */
 function escapeNumberedLines(markdown: string): string {
@@ -25,7 +27,7 @@ const renderHeading: RenderRules['heading2'] = (node) => (
 const RULES: RenderRules = { heading1: renderHeading, heading2: renderHeading, heading3: renderHeading };
 
 /** Renders Markdown: paragraphs, headings, bullets, bold, and https, tel and mailto links. It requests no image. */
-export function FormattedText({ markdown }: { markdown: string }) {
+export function FormattedText({ markdown, hasLinks = true }: { markdown: string; hasLinks?: boolean }) {
   const { colors } = useAppearance();
   const { style: bodyStyle } = useTextStyle({});
   const openUrl = useOpenUrl();
@@ -41,7 +43,7 @@ export function FormattedText({ markdown }: { markdown: string }) {
   return (
     <View className="-mb-3">
       <Markdown
-        markdownit={parser}
+        markdownit={hasLinks ? parser : parserWithoutLinks}
         rules={RULES}
         style={styles}
         onLinkPress={(url) => {

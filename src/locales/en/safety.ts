@@ -23,7 +23,7 @@ export const safety = {
     room: "We'll hide it for you and send it to a moderator. The facility won't know who reported it.",
     message: "We'll hide it for you. A moderator will see this message only, not the rest of your chat.",
     user: "We'll hide their posts and messages for you and tell a moderator. They won't know who reported them.",
-    assistant_answer: 'A moderator will see a copy of this answer.',
+    assistant_answer: 'A moderator will see a copy of your question and this answer.',
     question: 'A moderator will check the question and its answer.',
   },
   reasons: {

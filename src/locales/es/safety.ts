@@ -23,7 +23,7 @@ export const safety = {
     room: 'Lo ocultaremos para usted y lo enviaremos a un moderador. El centro no sabrá quién lo reportó.',
     message: 'Lo ocultaremos para usted. Un moderador verá solo este mensaje, no el resto de la conversación.',
     user: 'Le ocultaremos sus publicaciones y mensajes, y avisaremos a un moderador. No sabrá quién hizo el reporte.',
-    assistant_answer: 'Un moderador verá una copia de esta respuesta.',
+    assistant_answer: 'Un moderador verá una copia de su pregunta y de esta respuesta.',
     question: 'Un moderador revisará la pregunta y su respuesta.',
   },
   reasons: {
