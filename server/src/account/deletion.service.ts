@@ -8,6 +8,7 @@ import { JobsService, type JobQueue } from '../jobs/jobs.service.js';
 import { MailTransport } from '../mail/mail-transport.js';
 import { Membership } from '../members/membership.entity.js';
 import { Workspace } from '../members/workspace.entity.js';
+import { AVAILABLE_USER } from '../users/available-user.js';
 import { User } from '../users/user.entity.js';
 import type { DeletionPlan } from './account.schemas.js';
 import { buildDeletionMail } from './deletion.mail.js';
@@ -18,9 +19,10 @@ async function listOwnedWorkspaceIds(manager: EntityManager, userId: string): Pr
   return memberships.map(({ workspaceId }) => workspaceId);
 }
 
+/** A member who is suspended or awaiting deletion cannot take ownership, and so does not block the deletion. */
 async function listBlockers(manager: EntityManager, ownedWorkspaceIds: string[]): Promise<DeletionPlan['items']> {
   const otherMembers = await manager.find(Membership, {
-    where: { workspaceId: In(ownedWorkspaceIds), role: Not('owner'), status: 'active' },
+    where: { workspaceId: In(ownedWorkspaceIds), role: Not('owner'), status: 'active', user: AVAILABLE_USER },
     relations: { workspace: { facility: true } },
     order: { workspace: { createdAt: 'ASC' } },
   });
@@ -61,6 +63,8 @@ export class DeletionService {
       if ((await listBlockers(manager, workspaceIds)).length > 0) {
         throw new ConflictError('ownership_transfer_required', 'The user owns a workspace with other active members');
       }
+      // Otherwise a member who regains the account could use a workspace that the purge then deletes.
+      await manager.update(Membership, { workspaceId: In(workspaceIds), role: Not('owner') }, { status: 'revoked' });
 
       await manager.update(
         User,

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { EntityManager, IsNull } from 'typeorm';
+import { EntityManager } from 'typeorm';
 import { ConflictError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
+import { AVAILABLE_USER } from '../users/available-user.js';
 import { ListingAccessRequest } from './listing-access-request.entity.js';
 import { ListingAccessService } from './listing-access.service.js';
 import { Listing } from './listing.entity.js';
@@ -24,7 +25,7 @@ export class ListingsService {
   async getListingState(userId: string, facilityId: string): Promise<ListingState> {
     const listing = await this.manager.findOneBy(Listing, {
       facilityId,
-      accessRequest: { status: 'approved', user: { suspendedAt: IsNull(), deletionRequestedAt: IsNull() } },
+      accessRequest: { status: 'approved', user: AVAILABLE_USER },
     });
     return {
       listing: listing && mapListing(listing),

@@ -3,7 +3,8 @@ import { buildVisibleUserSql } from '../blocks/user-visibility.js';
 import type { Facility } from '../directory/facility.entity.js';
 import { Membership } from '../members/membership.entity.js';
 import { createVisiblePostsQuery } from '../network/visible-posts.js';
-import { RoomPost } from '../rooms/room-post.entity.js';
+import { buildConfirmedClaimSql } from '../rooms/room-eligibility.js';
+import { createVisibleRoomPostsQuery } from '../rooms/visible-room-posts.js';
 import type { ThreadSource, Topic } from './topic.js';
 
 interface Recipient {
@@ -14,13 +15,11 @@ interface Recipient {
 
 type RecipientFinder = (manager: EntityManager, viewerId: string, sourceId: string) => Promise<Recipient | null>;
 
+/** A post outlives its author's claim, after which the author no longer represents the facility. */
 const findRoomAuthor: RecipientFinder = async (manager, viewerId, id) => {
-  const roomPost = await manager
-    .createQueryBuilder(RoomPost, 'room_post')
-    .innerJoinAndSelect('room_post.facility', 'facility')
-    .innerJoin('room_post.author', 'author')
-    .where({ id, isHidden: false })
-    .andWhere(buildVisibleUserSql('author'), { viewerId })
+  const roomPost = await createVisibleRoomPostsQuery(manager, viewerId)
+    .andWhere({ id })
+    .andWhere(buildConfirmedClaimSql('facility', 'post.author_id'))
     .getOne();
   if (!roomPost) return null;
   const { authorId, facility, roomType, monthlyRate } = roomPost;
@@ -32,7 +31,7 @@ const findPostAuthor: RecipientFinder = async (manager, viewerId, id) => {
   return post && { userId: post.authorId, facility: post.workspace.facility, room: null };
 };
 
-const findFacilityOwner: RecipientFinder = async (manager, viewerId, facilityId) => {
+const findVisibleOwner: RecipientFinder = async (manager, viewerId, facilityId) => {
   const membership = await manager
     .createQueryBuilder(Membership, 'membership')
     .innerJoinAndSelect('membership.workspace', 'workspace', 'workspace.archived_at IS NULL')
@@ -44,7 +43,7 @@ const findFacilityOwner: RecipientFinder = async (manager, viewerId, facilityId)
   return membership?.userId ? { userId: membership.userId, facility: membership.workspace.facility, room: null } : null;
 };
 
-const FINDERS = { room: findRoomAuthor, post: findPostAuthor, facility: findFacilityOwner };
+const FINDERS = { room: findRoomAuthor, post: findPostAuthor, facility: findVisibleOwner };
 
 /** Returns the user behind `source`, or null when `viewerId` cannot reach anyone through it. */
 export function findRecipient(manager: EntityManager, viewerId: string, { sourceType, sourceId }: ThreadSource) {

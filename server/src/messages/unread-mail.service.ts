@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { subMinutes } from 'date-fns';
-import { EntityManager, IsNull, LessThanOrEqual } from 'typeorm';
+import { EntityManager, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { JobsService, type JobQueue } from '../jobs/jobs.service.js';
 import { MailTransport } from '../mail/mail-transport.js';
+import { AVAILABLE_USER } from '../users/available-user.js';
 import { User } from '../users/user.entity.js';
 import { ThreadMember } from './thread-member.entity.js';
 import { createVisibleThreadsQuery, UNREAD_COUNT_SQL } from './thread-queries.js';
@@ -62,8 +63,7 @@ export class UnreadMailService {
     const recipient = await this.manager.findOneBy(User, {
       id: userId,
       isMessageEmailEnabled: true,
-      suspendedAt: IsNull(),
-      deletionRequestedAt: IsNull(),
+      ...AVAILABLE_USER,
     });
     const thread = await createVisibleThreadsQuery(this.manager, userId)
       .select('counterpart.display_name', 'senderName')

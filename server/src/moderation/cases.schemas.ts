@@ -104,7 +104,7 @@ export const reportCaseSchema = z
           createdAt: timestampSchema,
         }),
       )
-      .describe('The oldest 30 open reports of the target.'),
+      .describe('The oldest 30 open reports of the target. Empty when the caller is its author.'),
   })
   .meta({ id: 'ReportCase' });
 

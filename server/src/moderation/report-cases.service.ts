@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { ConflictError, NotFoundError } from '../common/api-error.js';
-import { Clock } from '../common/clock.js';
 import { PAGE_SIZE } from '../common/pagination.js';
 import { Report } from '../reports/report.entity.js';
 import { AccountsService } from './accounts.service.js';
@@ -30,7 +29,7 @@ async function isPartyToReport(manager: EntityManager, report: Report, moderator
 
 function listActions({ targetType, author }: Report): ReportAction[] {
   const actions: ReportAction[] = ['dismiss'];
-  if (REPORT_TARGETS[targetType]?.hideContent) actions.push('hide');
+  if (REPORT_TARGETS[targetType].hideContent) actions.push('hide');
   if (author && !author.suspendedAt) actions.push('suspend');
   return actions;
 }
@@ -40,7 +39,6 @@ function listActions({ targetType, author }: Report): ReportAction[] {
 export class ReportCasesService {
   constructor(
     private readonly manager: EntityManager,
-    private readonly clock: Clock,
     private readonly decisionsService: DecisionsService,
     private readonly accountsService: AccountsService,
   ) {}
@@ -60,13 +58,16 @@ export class ReportCasesService {
       actions: listActions(report),
       isOwnCase: await isPartyToReport(this.manager, report, moderatorId),
       reportCount,
-      reports: reports.map(({ id, reporter, reason, contentCopy, createdAt }) => ({
-        id,
-        reporterName: reporter.displayName,
-        reason,
-        contentCopy,
-        createdAt: createdAt.toISOString(),
-      })),
+      // A moderator who is the reported author must not learn who reported.
+      reports: (report.authorId === moderatorId ? [] : reports).map(
+        ({ id, reporter, reason, contentCopy, createdAt }) => ({
+          id,
+          reporterName: reporter.displayName,
+          reason,
+          contentCopy,
+          createdAt: createdAt.toISOString(),
+        }),
+      ),
     };
   }
 
@@ -82,7 +83,7 @@ export class ReportCasesService {
       }
 
       const isDismissed = action === 'dismiss';
-      if (!isDismissed) await REPORT_TARGETS[targetType]?.hideContent?.(manager, targetId, this.clock.getNow());
+      if (!isDismissed) await REPORT_TARGETS[targetType].hideContent?.(manager, targetId);
       if (action === 'suspend' && authorId) await this.accountsService.suspendUser(manager, authorId);
       const { raw } = await manager
         .createQueryBuilder()

@@ -18,7 +18,7 @@ export class ReportSubmissionService {
     const reportKey = { reporterId: reporter.id, targetType, targetId };
     // The first report hid the target from the reporter, so a retry could no longer read it.
     if (await this.manager.existsBy(Report, reportKey)) return;
-    const content = await REPORT_TARGETS[targetType]?.readContent(this.manager, targetId, reporter);
+    const content = await REPORT_TARGETS[targetType].readContent(this.manager, targetId, reporter);
     if (!content) throw new NotFoundError(targetType, targetId);
     const { authorId, text } = content;
     if (authorId === reporter.id) throw new ConflictError('own_account', `the caller is the author of ${targetId}`);

@@ -6,13 +6,14 @@ import { formatFloridaDate } from '../common/calendar-date.js';
 import { revokeListingAccess } from '../listings/revoke-listing-access.js';
 import { Membership } from '../members/membership.entity.js';
 import { Workspace } from '../members/workspace.entity.js';
+import { AVAILABLE_USER } from '../users/available-user.js';
 import { User } from '../users/user.entity.js';
 import { revokeClaim } from './revoke-claim.js';
 
 /** Refuses an account that is suspended or awaiting deletion, and keeps it from becoming so until the commit. */
 export async function lockAvailableUser(manager: EntityManager, id: string): Promise<void> {
-  const user = await manager.findOne(User, { where: { id }, lock: { mode: 'pessimistic_read' } });
-  if (!user || user.suspendedAt || user.deletionRequestedAt) {
+  const user = await manager.findOne(User, { where: { id, ...AVAILABLE_USER }, lock: { mode: 'pessimistic_read' } });
+  if (!user) {
     throw new ConflictError('account_unavailable', `User ${id} is suspended or awaiting deletion`);
   }
 }

@@ -2,18 +2,22 @@ import type { EntityManager } from 'typeorm';
 import { buildLicenseExpiresSql } from '../directory/facility.entity.js';
 import { RoomPost } from './room-post.entity.js';
 
+/** SQL that is true when the user `userIdSql` has the confirmed claim on the facility `facilityAlias`. */
+export function buildConfirmedClaimSql(facilityAlias: string, userIdSql: string): string {
+  return `EXISTS (
+    SELECT 1 FROM claims confirmed_claim
+    WHERE confirmed_claim.facility_id = ${facilityAlias}.id
+      AND confirmed_claim.user_id = ${userIdSql}
+      AND confirmed_claim.status = 'confirmed')`;
+}
+
 /**
  * SQL for the reason code that stops `userIdSql` from posting rooms for the facility `facilityAlias`, or NULL when the
  * user is eligible. Reads the parameter `:today`.
  */
 export function buildIneligibilityReasonSql(facilityAlias: string, userIdSql: string): string {
   return `CASE
-    WHEN NOT EXISTS (
-      SELECT 1 FROM claims confirmed_claim
-      WHERE confirmed_claim.facility_id = ${facilityAlias}.id
-        AND confirmed_claim.user_id = ${userIdSql}
-        AND confirmed_claim.status = 'confirmed'
-    ) THEN 'claim_required'
+    WHEN NOT ${buildConfirmedClaimSql(facilityAlias, userIdSql)} THEN 'claim_required'
     WHEN ${facilityAlias}.license_status <> 'active' THEN 'license_inactive'
     WHEN (${buildLicenseExpiresSql(facilityAlias)} >= :today) IS NOT TRUE THEN 'license_expired'
   END`;

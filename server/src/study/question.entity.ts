@@ -37,4 +37,8 @@ export class Question extends ContentEntity {
   /** Open to guests. */
   @Column('boolean')
   isSample!: boolean;
+
+  /** Set by a moderator. An import clears it when the question's values change. */
+  @Column('boolean', { default: false })
+  isHidden!: boolean;
 }

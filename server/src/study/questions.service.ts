@@ -26,10 +26,11 @@ export class QuestionsService {
     private readonly sourcesService: SourcesService,
   ) {}
 
+  /** A free question replaces a sample that is hidden or retired, so that a guest still gets three. */
   async listSampleQuestions(): Promise<StudyQuestionList> {
     const questions = await this.dataSource.manager.find(Question, {
-      where: { isSample: true, retiredAt: IsNull() },
-      order: { topic: 'ASC', id: 'ASC' },
+      where: { isFree: true, isHidden: false, retiredAt: IsNull() },
+      order: { isSample: 'DESC', topic: 'ASC', id: 'ASC' },
       take: SAMPLE_QUESTION_COUNT,
     });
     return this.buildQuestionList(questions);
@@ -78,7 +79,7 @@ export class QuestionsService {
     return this.dataSource.manager
       .createQueryBuilder(Question, 'question')
       .leftJoin(LatestAttempt, 'latest', 'latest.question_id = question.id AND latest.user_id = :viewerId')
-      .where('question.retired_at IS NULL')
+      .where({ isHidden: false, retiredAt: IsNull() })
       .andWhere(buildNotReportedSql('question', 'question.id'))
       .setParameters({ viewerId: user.id, hasAccess: user.examPrepAccess });
   }

@@ -112,7 +112,7 @@ export class AssignmentsService {
       .where({ id: assignmentId })
       .andWhere(IS_ACTIVE_ASSIGNEE_SQL)
       .getOne();
-    if (!assignment?.user) return;
+    if (!assignment?.user || assignment.user.suspendedAt) return;
     const { email, language } = assignment.user;
     await this.mailTransport.sendMail({ to: email, ...buildAssignmentMail(language, assignment) });
   }

@@ -4,6 +4,7 @@ import { User } from '../../src/users/user.entity.js';
 import { createRoomPost } from '../factories/rooms.js';
 import { createUser, type TestUser } from '../factories/users.js';
 import { createClaimedFacility, createMember } from '../factories/workspaces.js';
+import { createInvite, listMembers } from '../members/requests.js';
 import { signInWithCode } from '../support/sign-in.js';
 import {
   clock,
@@ -55,6 +56,25 @@ describe('requesting deletion', () => {
     await requestDeletion(owner).expect(204);
 
     expect(await getManager().findOneBy(Membership, invite)).toMatchObject({ status: 'revoked' });
+  });
+
+  it.each(['suspendedAt', 'deletionRequestedAt'])('revokes a member with %s set, who cannot take over', async (key) => {
+    const { owner, workspace } = await createClaimedFacility();
+    const member = await createMember(workspace, 'manager', { [key]: clock.getNow() });
+
+    await requestDeletion(owner).expect(204);
+
+    expect(await getManager().findBy(Membership, { userId: member.id })).toMatchObject([{ status: 'revoked' }]);
+  });
+
+  it('keeps the pending invites when it is refused', async () => {
+    const { owner, workspace } = await createClaimedFacility();
+    await createMember(workspace, 'staff');
+    await createInvite(owner, workspace);
+
+    await requestDeletion(owner).expect(409);
+
+    expect((await listMembers(owner, workspace)).invites).toHaveLength(1);
   });
 
   it('revokes the session', async () => {

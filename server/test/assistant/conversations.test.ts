@@ -193,7 +193,7 @@ describe('conversations', () => {
     const { owner, conversationId } = await createScenario();
     const { id } = await askQuestion(owner, conversationId);
 
-    await assistantAnswerTarget.hideContent?.(getManager(), id, clock.getNow());
+    await assistantAnswerTarget.hideContent?.(getManager(), id);
 
     expect(await getLastTurn(owner, conversationId)).toMatchObject({ status: 'hidden', answer: null });
   });

@@ -141,3 +141,27 @@ describe('import-content', () => {
     expect(JSON.parse(stdout)).toMatchObject({ createdCount: 0, updatedCount: 0, unchangedCount: createdCount });
   });
 });
+
+describe('a question that a moderator hid', () => {
+  async function importHiddenQuestion(): Promise<void> {
+    await importFiles(buildQuestionFiles({}));
+    await getManager().update(Question, { id: 'first' }, { isHidden: true });
+  }
+
+  it('stays hidden, and is reported, when the same file is imported', async () => {
+    await importHiddenQuestion();
+
+    const summary = await importFiles(buildQuestionFiles({}));
+
+    expect(await getManager().find(Question)).toMatchObject([{ isHidden: true }]);
+    expect(summary.problems).toContainEqual(expect.objectContaining({ location: 'Question first' }));
+  });
+
+  it.each([{ answerIndex: 2 }, { reviewedOn: '2027-01-05' }])('is restored by the change %o', async (change) => {
+    await importHiddenQuestion();
+
+    await importFiles(buildQuestionFiles(change));
+
+    expect(await getManager().find(Question)).toMatchObject([{ isHidden: false }]);
+  });
+});

@@ -158,7 +158,7 @@ describe('reports', () => {
   it('hides a message that a moderator hid from both people', async () => {
     const { owner, agent, threadId, messageId } = await createThreadWithMessage();
 
-    await messageTarget.hideContent?.(getManager(), messageId, clock.getNow());
+    await messageTarget.hideContent?.(getManager(), messageId);
 
     expect(await listNewMessages(owner, threadId)).toMatchObject([{ text: null }]);
     expect(await listNewMessages(agent, threadId)).toMatchObject([{ text: null }]);

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { Claim } from '../../src/claims/claim.entity.js';
 import type { MessagePage, ThreadPage, ThreadResponse } from '../../src/messages/messages.schemas.js';
 import { createFacility } from '../factories/facilities.js';
 import { createNetworkPost } from '../factories/network-posts.js';
@@ -6,7 +7,7 @@ import { createRoomPost } from '../factories/rooms.js';
 import { createThread, markThreadRead, sendMessage, startThread } from '../factories/threads.js';
 import { createUser, type TestUser } from '../factories/users.js';
 import { createClaimedFacility } from '../factories/workspaces.js';
-import { clock, createClient, useTestServer } from '../support/test-server.js';
+import { clock, createClient, getManager, useTestServer } from '../support/test-server.js';
 
 useTestServer();
 
@@ -54,6 +55,15 @@ describe('starting a thread', () => {
 
   it('refuses an unclaimed facility', async () => {
     const response = await startThread(await createUser(), 'facility', (await createFacility()).id);
+
+    expect(response.body).toMatchObject({ status: 409, code: 'recipient_unavailable' });
+  });
+
+  it('refuses the room post of a former owner', async () => {
+    const roomPost = await createRoomPost(await createClaimedFacility());
+    await getManager().update(Claim, { userId: roomPost.authorId }, { status: 'revoked' });
+
+    const response = await startThread(await createUser(), 'room', roomPost.id);
 
     expect(response.body).toMatchObject({ status: 409, code: 'recipient_unavailable' });
   });

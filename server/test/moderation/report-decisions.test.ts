@@ -5,7 +5,7 @@ import { createReport } from '../factories/cases.js';
 import { createRoomPost } from '../factories/rooms.js';
 import { createModerator, createUser, type TestUser } from '../factories/users.js';
 import { createClaimedFacility } from '../factories/workspaces.js';
-import { waitForMail } from '../support/moderation.js';
+import { resolveReport, waitForMail } from '../support/moderation.js';
 import { signInWithCode } from '../support/sign-in.js';
 import { clock, createClient, getManager, useTestServer } from '../support/test-server.js';
 
@@ -17,13 +17,20 @@ async function createReportedRoom() {
   return { author: claimed.owner, report: await createReport({ targetId, authorId }) };
 }
 
-function resolveReport(moderator: TestUser, report: Report, action: string) {
-  return createClient(moderator).post(`/moderation/reports/${report.id}/resolution`).send({ action });
-}
-
 function decideAccount(moderator: TestUser, user: TestUser, action: string) {
   return createClient(moderator).post(`/moderation/accounts/${user.id}/decisions`).send({ action });
 }
+
+describe('reading a report', () => {
+  it('withholds the reporters from a moderator who wrote the content', async () => {
+    const moderator = await createModerator();
+    const report = await createReport({ authorId: moderator.id });
+
+    const response = await createClient(moderator).get(`/moderation/reports/${report.id}`);
+
+    expect(response.body).toMatchObject({ isOwnCase: true, reportCount: 1, reports: [] });
+  });
+});
 
 describe('resolving a report', () => {
   it('dismisses it without touching the content or telling the author', async () => {

@@ -133,7 +133,7 @@ describe('the feed', () => {
   it('leaves out a post that a moderator hid', async () => {
     const post = await createNetworkPost(await createClaimedFacility());
 
-    await postTarget.hideContent?.(getManager(), post.id, clock.getNow());
+    await postTarget.hideContent?.(getManager(), post.id);
 
     expect((await listPosts(await createUser())).items).toEqual([]);
   });

@@ -9,6 +9,10 @@ export function rejectRequest(moderator: TestUser, kind: string, request: { id: 
   return createClient(moderator).post('/moderation/rejections').send({ kind, requestId: request.id, reason });
 }
 
+export function resolveReport(moderator: TestUser, report: { id: string }, action: string) {
+  return createClient(moderator).post(`/moderation/reports/${report.id}/resolution`).send({ action });
+}
+
 export async function getClaimState(user: TestUser, facility: { id: string }) {
   return (await createClient(user).get(`/facilities/${facility.id}/claim-state`).expect(200)).body;
 }

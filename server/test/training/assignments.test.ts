@@ -8,6 +8,7 @@ import { createTrainingModule } from '../factories/content.js';
 import { createAssignment } from '../factories/training.js';
 import { createUser, type TestUser } from '../factories/users.js';
 import { createClaimedFacility, createMember, revokeMembership } from '../factories/workspaces.js';
+import { createInvite, listOwnRoles } from '../members/requests.js';
 import { clock, createClient, getManager, inbox, useTestServer, waitForJobs } from '../support/test-server.js';
 import { buildAssignmentPath, createAssignedStaff, getOwnTraining } from './scenario.js';
 
@@ -38,6 +39,17 @@ describe('assigning a module', () => {
     expect(response.body).toEqual({ assignedCount: 2, skippedCount: 0 });
     expect(inbox.listMessages(owner.email)).toMatchObject([{ subject: 'New training: Porch safety' }]);
     expect(inbox.listMessages(staff.email)).toMatchObject([{ text: expect.stringContaining('1 de febrero de 2027') }]);
+  });
+
+  it('sends no e-mail to a suspended assignee', async () => {
+    const { owner, workspace } = await createClaimedFacility();
+    const staff = await createMember(workspace, 'staff', { suspendedAt: clock.getNow() });
+
+    const response = await assignModule(owner, workspace, { userIds: [staff.id] });
+    await waitForJobs();
+
+    expect(response.body.assignedCount).toBe(1);
+    expect(inbox.listMessages(staff.email)).toEqual([]);
   });
 
   it.each([{ status: 'draft' as const }, { retiredAt: new Date(0) }])('refuses a module with %o', async (values) => {
@@ -156,6 +168,16 @@ describe('the completion table', () => {
     await revokeMembership(workspace, staff);
 
     expect((await listAssignments(owner, workspace)).items).toMatchObject([{ id, assignee: { id: staff.id } }]);
+  });
+
+  it('restores the unfinished assignment of a revoked member who is invited again', async () => {
+    const { owner, workspace, staff, assignment } = await createAssignedStaff();
+    await revokeMembership(workspace, staff);
+
+    await createInvite(owner, workspace, { email: staff.email });
+    await listOwnRoles(staff);
+
+    expect((await getOwnTraining(staff)).assignments).toMatchObject([{ id: assignment.id }]);
   });
 
   it("keeps a deleted account's complete assignment without a name", async () => {

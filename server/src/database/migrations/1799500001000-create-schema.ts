@@ -518,6 +518,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "explanation" text NOT NULL,
       "is_free" boolean NOT NULL,
       "is_sample" boolean NOT NULL,
+      "is_hidden" boolean NOT NULL DEFAULT false,
       CONSTRAINT "PK_08a6d4b0f49ff300bf3a0ca60ac" PRIMARY KEY ("id")
     )`);
     await queryRunner.query(`CREATE TABLE "latest_attempts" (

@@ -10,6 +10,7 @@ import { TrainingModule } from '../../training/training-module.entity.js';
 import type { ImportProblem, ImportSummary } from '../import-summary.js';
 import { findLawAsOf } from '../law/import-law.js';
 import { listContentCitations, type ContentCitation } from './content-citations.js';
+import { restoreRevisedQuestions } from './hidden-questions.js';
 import { readContentDirectory } from './read-content-directory.js';
 import { writeContentRows } from './write-content-rows.js';
 
@@ -44,6 +45,7 @@ export async function importContent(
   { directory, now }: { directory: string; now: Date },
 ): Promise<ContentImportSummary> {
   const content = await readContentDirectory(directory);
+  const hiddenQuestionProblems = await restoreRevisedQuestions(manager, content.questions);
   const summaries = [
     await writeContentRows(manager, LibraryItem, content.libraryItems, now),
     await writeContentRows(manager, Question, content.questions, now),
@@ -66,6 +68,7 @@ export async function importContent(
     unresolvedCitations,
     problems: [
       ...summaries.flatMap(({ problems }) => problems),
+      ...hiddenQuestionProblems,
       ...(await describeUnresolvedCitations(manager, unresolvedCitations)),
     ],
   };

@@ -20,7 +20,7 @@ import {
 
 export const SHIPPED_CONTENT_DIRECTORY = join(SERVER_DIRECTORY, 'content');
 
-export type ContentValues<Entity extends ContentEntity> = Omit<Entity, 'isImported' | 'retiredAt'>;
+export type ContentValues<Entity extends ContentEntity> = Omit<Entity, 'isImported' | 'retiredAt' | 'isHidden'>;
 type LocatedLibraryItem = Located<ContentValues<LibraryItem>>;
 
 export interface Content {

@@ -5,7 +5,7 @@ import { upsertInBatches } from '../../database/upsert-in-batches.js';
 import type { ImportSummary } from '../import-summary.js';
 import type { ContentValues } from './read-content-directory.js';
 
-function hasValues(row: ContentEntity, values: object): boolean {
+export function hasValues(row: ContentEntity, values: object): boolean {
   return Object.entries(values).every(([key, value]) => isDeepStrictEqual(Reflect.get(row, key), value));
 }
 

@@ -1,7 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import type { User } from '../../users/user.entity.js';
 
-export interface ReportedContent {
+interface ReportedContent {
   /** Null for content that no user wrote. */
   authorId: string | null;
   text: string;
@@ -12,5 +12,5 @@ export interface ReportTarget {
   /** Returns null unless `reporter` may see the target, so that nobody can pull private content into the queue. */
   readContent(manager: EntityManager, targetId: string, reporter: User): Promise<ReportedContent | null>;
   /** Hides the target from everyone. Absent for a type that cannot be hidden. */
-  hideContent?(manager: EntityManager, targetId: string, now: Date): Promise<unknown>;
+  hideContent?(manager: EntityManager, targetId: string): Promise<unknown>;
 }

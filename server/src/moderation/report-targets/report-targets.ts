@@ -7,7 +7,7 @@ import type { ReportTarget } from './report-target.js';
 import { roomTarget } from './room-target.js';
 import { userTarget } from './user-target.js';
 
-export const REPORT_TARGETS: Partial<Record<ReportTargetType, ReportTarget>> = {
+export const REPORT_TARGETS: Record<ReportTargetType, ReportTarget> = {
   assistant_answer: assistantAnswerTarget,
   message: messageTarget,
   post: postTarget,
