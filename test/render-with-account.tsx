@@ -33,13 +33,19 @@ interface RenderOptions {
   device?: FakeDevice;
   /** The stub API of an earlier render, for a restart of the app. */
   api?: StubApi;
+  /** Rendered in place of the screen once the session has ended. */
+  guestElement?: ReactElement;
 }
 
-function AccountScreen({ element }: { element: ReactElement }) {
+function AccountScreen({ element, guestElement }: { element: ReactElement; guestElement?: ReactElement }) {
   function RootScreen() {
     return <View testID="account-screen">{element}</View>;
   }
-  return useSession().account ? <StackNavigator screens={{ Root: RootScreen }} /> : <View testID="signed-out" />;
+  return useSession().account ? (
+    <StackNavigator screens={{ Root: RootScreen }} />
+  ) : (
+    <View testID="signed-out">{guestElement}</View>
+  );
 }
 
 /** Renders `element` as the one screen of a signed-in app, with the real providers, a fake device and a stub API. */
@@ -57,7 +63,7 @@ export async function renderWithAccount(element: ReactElement, options: RenderOp
       <LanguageProvider>
         <AppearanceProvider>
           <SessionProvider>
-            <AccountScreen element={element} />
+            <AccountScreen element={element} guestElement={options.guestElement} />
           </SessionProvider>
           <ToastHost />
         </AppearanceProvider>
