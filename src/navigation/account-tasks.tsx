@@ -2,7 +2,9 @@ import { RefusedEditsSheet } from '@/components/app/refused-edits-sheet';
 import { useEditQueueSync } from '@/hooks/common/use-edit-queue-sync';
 import { useDirectorySync } from '@/hooks/directory/use-directory-sync';
 import { useLibrarySync } from '@/hooks/library/use-library-sync';
+import { useAccessChangeRefresh } from '@/hooks/members/use-access-change-refresh';
 import { useLostWorkspaceCleanup } from '@/hooks/members/use-lost-workspace-cleanup';
+import { useSelectionSync } from '@/hooks/members/use-selected-membership';
 import { useNotificationLinks } from '@/hooks/reminders/use-notification-links';
 import { useNotificationSync } from '@/hooks/reminders/use-notification-sync';
 import { useOwnTrainingSync } from '@/hooks/training/use-own-training-sync';
@@ -13,6 +15,8 @@ export function AccountTasks() {
   useDirectorySync();
   useLibrarySync();
   useLostWorkspaceCleanup();
+  useAccessChangeRefresh();
+  useSelectionSync();
   useNotificationSync();
   useNotificationLinks();
   useOwnTrainingSync();

@@ -18,10 +18,14 @@ function useAttentionQuery() {
   return useStoredQuery(listAttentionItemsOptions({ client }));
 }
 
-/** The server's list, without the items of a lost facility and those that an unsent edit has dealt with. */
+/**
+ * The server's list, without the items of a lost facility and those that an unsent edit has dealt with. `data` is
+ * undefined until the memberships are known, because every facility would count as lost.
+ */
 export function useAttentionItems() {
   const { data, error, refetch, dataUpdatedAt } = useAttentionQuery();
-  const memberships = useMemberships().data?.items;
+  const membershipsQuery = useMemberships();
+  const memberships = membershipsQuery.data?.items;
   const edits = useQueuedEdits('checklist');
 
   function isResolvedOnPhone({ kind, workspaceId, refId }: AttentionItem): boolean {
@@ -33,15 +37,21 @@ export function useAttentionItems() {
 
   const entries = useMemo(
     () =>
+      memberships &&
       data?.items.map((item): AttentionEntry => ({
         ...item,
         key: [item.kind, item.workspaceId, item.refId].join(),
-        facility: memberships?.find(({ workspaceId }) => workspaceId === item.workspaceId)?.facility,
+        facility: memberships.find(({ workspaceId }) => workspaceId === item.workspaceId)?.facility,
       })),
     [data, memberships],
   );
   const items = entries?.filter((item) => (item.workspaceId === null || item.facility) && !isResolvedOnPhone(item));
-  return { data: items && { items }, error, refetch, syncedAtMs: dataUpdatedAt };
+  return {
+    data: items && { items },
+    error: error ?? (memberships ? null : membershipsQuery.error),
+    refetch: () => Promise.all([refetch(), membershipsQuery.refetch()]),
+    syncedAtMs: dataUpdatedAt,
+  };
 }
 
 export function useUnreadLawWatchIds(): string[] {

@@ -7,7 +7,7 @@ import { useMemberships } from './use-memberships';
 
 const WORKSPACE_ID_PATTERN = /"workspaceId":"([^"]+)"/;
 
-/** Erases, from memory and from the phone, every query of a workspace in which the user is no longer a member. */
+/** Erases, from memory and from the phone, every query of a workspace that the user no longer owns or manages. */
 export function useLostWorkspaceCleanup(): void {
   const { storage, queryClient } = useAccount();
   const { crashReporter } = useDevice();
@@ -15,7 +15,9 @@ export function useLostWorkspaceCleanup(): void {
 
   useEffect(() => {
     if (!memberships) return;
-    const workspaceIds = new Set(memberships.map(({ workspaceId }) => workspaceId));
+    const workspaceIds = new Set(
+      memberships.filter(({ role }) => role !== 'staff').map(({ workspaceId }) => workspaceId),
+    );
     function isOfLostWorkspace(key: string): boolean {
       const workspaceId = WORKSPACE_ID_PATTERN.exec(key)?.[1];
       return workspaceId !== undefined && !workspaceIds.has(workspaceId);

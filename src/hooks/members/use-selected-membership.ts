@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import type { OwnMembership } from '@/api/generated/types.gen';
 import { useAccountStore } from '@/hooks/common/use-account-store';
 import { WORKSPACE_SELECTION } from '@/stores/workspace-selection';
@@ -17,4 +19,13 @@ export function useSelectWorkspace() {
   return (workspaceId: string) => {
     setSelection({ workspaceId });
   };
+}
+
+/** Stores the implicit selection of a user's only membership, so that gaining a second one does not clear it. */
+export function useSelectionSync(): void {
+  const workspaceId = useSelectedMembership()?.workspaceId;
+  const [{ workspaceId: storedWorkspaceId }, setSelection] = useAccountStore(WORKSPACE_SELECTION);
+  useEffect(() => {
+    if (workspaceId && workspaceId !== storedWorkspaceId) setSelection({ workspaceId });
+  }, [workspaceId, storedWorkspaceId, setSelection]);
 }

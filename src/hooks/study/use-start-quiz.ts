@@ -21,6 +21,7 @@ export function useStartQuiz() {
         : selectSessionQuestions({ client, query: request.query, throwOnError: true }));
       return data.items;
     },
+    meta: { skipsInvalidation: true },
   });
 
   function startQuiz(request: QuizRequest, onStarted: () => void) {
