@@ -48,4 +48,6 @@ export const account = {
   signOutMessage: 'What Sabal stored on this phone for offline use will be erased.',
   unsentChanges_one: "{{count}} change hasn't synced yet and will be lost.",
   unsentChanges_other: "{{count}} changes haven't synced yet and will be lost.",
+  unsentDrafts_one: '{{count}} draft or unsent message will be lost.',
+  unsentDrafts_other: '{{count}} drafts or unsent messages will be lost.',
 };

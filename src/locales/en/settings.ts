@@ -17,8 +17,6 @@ export const settings = {
   notifications: 'Notifications',
   messageEmail: 'E-mail about unread messages',
   messageEmailHint: 'One e-mail, without the text, after 10 minutes',
-  studyReminder: 'Study reminder',
-  reminders: 'Reminders',
   language: 'Language',
   appearance: 'Appearance',
   system: 'Same as my phone',

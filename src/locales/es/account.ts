@@ -50,4 +50,6 @@ export const account: typeof english = {
   signOutMessage: 'Se borrará lo que Sabal guardó en este teléfono para usar sin conexión.',
   unsentChanges_one: '{{count}} cambio aún no se ha sincronizado y se perderá.',
   unsentChanges_other: '{{count}} cambios aún no se han sincronizado y se perderán.',
+  unsentDrafts_one: 'Se perderá {{count}} borrador o mensaje sin enviar.',
+  unsentDrafts_other: 'Se perderán {{count}} borradores o mensajes sin enviar.',
 };

@@ -19,8 +19,6 @@ export const settings: typeof english = {
   notifications: 'Notificaciones',
   messageEmail: 'Correo sobre mensajes sin leer',
   messageEmailHint: 'Un correo, sin el texto, a los 10 minutos',
-  studyReminder: 'Recordatorio de estudio',
-  reminders: 'Recordatorios',
   language: 'Idioma',
   appearance: 'Apariencia',
   system: 'Igual que mi teléfono',

@@ -17,17 +17,18 @@ import { Section } from '@/components/ui/section';
 import { useTransferOwnership } from '@/hooks/claims/use-transfer-ownership';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useIsOnline } from '@/hooks/common/use-is-online';
+import { useFacilityName } from '@/hooks/members/use-facility-name';
 import { useMembers } from '@/hooks/members/use-members';
-import { useMemberships } from '@/hooks/members/use-memberships';
 import type { RouteProps } from '@/navigation/route-params';
 
 interface CandidateListProps {
   candidates: Member[];
   selectedId: string | undefined;
   onSelect: (membershipId: string) => void;
+  onInvite: () => void;
 }
 
-function CandidateList({ candidates, selectedId, onSelect }: CandidateListProps) {
+function CandidateList({ candidates, selectedId, onSelect, onInvite }: CandidateListProps) {
   const { t } = useTranslation();
   if (candidates.length === 0) {
     return (
@@ -35,6 +36,7 @@ function CandidateList({ candidates, selectedId, onSelect }: CandidateListProps)
         illustration="people"
         title={t('claims.transfer.emptyTitle')}
         message={t('claims.transfer.emptyMessage')}
+        action={{ label: t('members.invite'), onPress: onInvite }}
       />
     );
   }
@@ -67,7 +69,7 @@ export function TransferOwnershipScreen({ route }: RouteProps<'TransferOwnership
   const isOnline = useIsOnline();
   const { workspaceId } = route.params;
   const query = useMembers(workspaceId);
-  const membership = useMemberships().data?.items.find((item) => item.workspaceId === workspaceId);
+  const facilityName = useFacilityName(workspaceId);
   const transferOwnership = useTransferOwnership();
   const sheet = useDisclosure();
   const [selectedId, setSelectedId] = useState<string>();
@@ -77,7 +79,7 @@ export function TransferOwnershipScreen({ route }: RouteProps<'TransferOwnership
   return (
     <Screen
       title={t('claims.transfer.title')}
-      subtitle={membership?.facility.name}
+      subtitle={facilityName}
       footer={
         candidates.length > 0 && (
           <Button label={t('common.continue')} isDisabled={!successor || !isOnline} onPress={sheet.open} />
@@ -86,7 +88,14 @@ export function TransferOwnershipScreen({ route }: RouteProps<'TransferOwnership
     >
       <ScrollContent>
         <QueryContent query={query}>
-          {() => <CandidateList candidates={candidates} selectedId={selectedId} onSelect={setSelectedId} />}
+          {() => (
+            <CandidateList
+              candidates={candidates}
+              selectedId={selectedId}
+              onSelect={setSelectedId}
+              onInvite={() => navigation.navigate('InviteMember', { workspaceId })}
+            />
+          )}
         </QueryContent>
       </ScrollContent>
       {successor && (
