@@ -7,7 +7,7 @@ import { buildNotReportedSql } from '../reports/report-visibility.js';
 export function buildVisibleUserSql(userAlias: string): string {
   return `${userAlias}.suspended_at IS NULL
     AND ${userAlias}.deletion_requested_at IS NULL
-    AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = :viewerId AND blocked_id = ${userAlias}.id)
-    AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocked_id = :viewerId AND blocker_id = ${userAlias}.id)
+    AND ${userAlias}.id <> ALL (ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = :viewerId))
+    AND ${userAlias}.id <> ALL (ARRAY(SELECT blocker_id FROM blocks WHERE blocked_id = :viewerId))
     AND ${buildNotReportedSql('user', `${userAlias}.id`)}`;
 }
