@@ -16,7 +16,7 @@ export function buildLicenseExpiresSql(alias: string): string {
 /** Imports write the `listed` columns and moderators the `verified` ones. */
 @Entity('facilities')
 @Index(['searchText', 'id'], { where: 'is_listed' })
-@Index(['county', 'beds'], { where: 'is_listed' })
+@Index(['county', 'isListed', 'beds'])
 @Index(['isImported', 'listAsOf'])
 @Index('facilities_search_text_trigrams', { synchronize: false })
 export class Facility {

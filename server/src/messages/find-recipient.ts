@@ -9,7 +9,7 @@ import type { ThreadSource, Topic } from './topic.js';
 
 interface Recipient {
   userId: string;
-  facility: Facility;
+  facility: Pick<Facility, 'id' | 'name'>;
   room: Topic['room'];
 }
 

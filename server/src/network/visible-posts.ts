@@ -10,15 +10,16 @@ import { NetworkPost } from './network-post.entity.js';
 export function createVisiblePostsQuery(manager: EntityManager, viewerId: string) {
   return manager
     .createQueryBuilder(NetworkPost, 'post')
-    .innerJoinAndSelect('post.author', 'author')
-    .innerJoinAndSelect('post.workspace', 'workspace')
-    .innerJoinAndSelect('workspace.facility', 'facility')
+    .innerJoin('post.author', 'author')
+    .innerJoin('post.workspace', 'workspace', 'workspace.archived_at IS NULL')
+    .innerJoin('workspace.facility', 'facility')
+    .addSelect(['author.id', 'author.displayName', 'workspace.id'])
+    .addSelect(['facility.id', 'facility.name', 'facility.city', 'facility.licenseNumber'])
     .where({ isHidden: false })
     .andWhere(
-      `EXISTS (
-        SELECT 1 FROM memberships
-        WHERE workspace_id = post.workspace_id AND user_id = post.author_id AND role = 'owner' AND status = 'active'
-      )`,
+      // As a join, this check is estimated to drop nearly every post, and the planner then sorts the whole table.
+      `(SELECT user_id = post.author_id FROM memberships
+        WHERE workspace_id = post.workspace_id AND role = 'owner' AND status = 'active')`,
     )
     .andWhere(buildVisibleUserSql('author'), { viewerId })
     .andWhere(buildNotReportedSql('post', 'post.id'));

@@ -11,7 +11,9 @@ import { buildIneligibilityReasonSql } from './room-eligibility.js';
 import { ROOM_POST_STATUSES, RoomPost } from './room-post.entity.js';
 import type { RoomBoardQuery, RoomPostPage, RoomPostResponse } from './rooms.schemas.js';
 
-const IS_OPEN_SQL = `(post.status = 'open' AND ${buildIneligibilityReasonSql('facility', 'post.author_id')} IS NULL)`;
+// Without the subquery, the planner expects IS NULL to be rare, and sorts every open post instead of using the index.
+const IS_OPEN_SQL = `(post.status = 'open'
+  AND (SELECT ${buildIneligibilityReasonSql('facility', 'post.author_id')} IS NULL))`;
 
 const ownPostSortKeySchema = z
   .string()
@@ -64,7 +66,8 @@ export class RoomBoardService {
     return manager
       .createQueryBuilder(RoomPost, 'post')
       .innerJoinAndSelect('post.facility', 'facility')
-      .innerJoinAndSelect('post.author', 'author')
+      .innerJoin('post.author', 'author')
+      .addSelect(['author.id', 'author.displayName'])
       .addSelect(IS_OPEN_SQL, 'is_open')
       .setParameter('today', this.clock.getToday())
       .limit(PAGE_SIZE + 1);
