@@ -1,13 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import { EntityManager, type SelectQueryBuilder } from 'typeorm';
 import { Clock } from '../common/clock.js';
-import { buildPage, decodeCursor, PAGE_SIZE, textSortKeySchema, type Page } from '../common/pagination.js';
+import { buildPage, decodeCursor, PAGE_SIZE, textSortKeySchema } from '../common/pagination.js';
 import { mapFacility, type FacilitySearchQuery, type FacilitySearchResult } from './directory.schemas.js';
 import { Facility } from './facility.entity.js';
 import { findListDate } from './list-date.js';
 import { buildExactMatch, buildTypoMatch, type SearchMatch } from './search-match.js';
 
 const SPECIALTIES_SQL = 'COALESCE(facility.verified_specialties, facility.listed_specialties)';
+
+interface CountRow {
+  total_count: number;
+}
 
 @Injectable()
 export class FacilitySearchService {
@@ -33,10 +37,15 @@ export class FacilitySearchService {
   private async findMatches(search: FacilitySearchQuery, match?: SearchMatch) {
     const builder = this.createFilteredQuery(search);
     if (match) builder.andWhere(match.conditionSql, match.parameters);
-    const count = await builder.clone().select('count(*)::int', 'totalCount').getRawOne<{ totalCount: number }>();
-    if (!count?.totalCount) return { items: [], nextCursor: null, totalCount: 0 };
     const sortKeySql = match ? `(${match.rankSql} || facility.search_text)` : 'facility.search_text';
-    return { ...(await this.findPage(builder, sortKeySql, search.cursor)), totalCount: count.totalCount };
+    // Ranking reads every match anyway, so the first page of a text search counts them in the same pass.
+    const isCountedWithPage = match && !search.cursor;
+    const count = isCountedWithPage
+      ? undefined
+      : await builder.clone().select('count(*)::int', 'total_count').getRawOne<CountRow>();
+    if (isCountedWithPage) builder.addSelect('count(*) OVER ()::int', 'total_count');
+    const { page, firstRow } = await this.findPage(builder, sortKeySql, search.cursor);
+    return { ...page, totalCount: (count ?? firstRow)?.total_count ?? 0 };
   }
 
   private createFilteredQuery({ county, minBeds, maxBeds, specialty = [] }: FacilitySearchQuery) {
@@ -55,11 +64,7 @@ export class FacilitySearchService {
     return builder;
   }
 
-  private async findPage(
-    builder: SelectQueryBuilder<Facility>,
-    sortKeySql: string,
-    cursor?: string,
-  ): Promise<Page<Facility>> {
+  private async findPage(builder: SelectQueryBuilder<Facility>, sortKeySql: string, cursor?: string) {
     if (cursor) {
       builder.andWhere(`(${sortKeySql}, facility.id) > (:sortKey, :id)`, decodeCursor(cursor, textSortKeySchema));
     }
@@ -68,7 +73,8 @@ export class FacilitySearchService {
       .orderBy('sort_key')
       .addOrderBy('facility.id')
       .limit(PAGE_SIZE + 1)
-      .getRawAndEntities<{ sort_key: string }>();
-    return buildPage(entities, (facility) => raw[entities.indexOf(facility)]?.sort_key ?? '');
+      .getRawAndEntities<{ sort_key: string } & Partial<CountRow>>();
+    const page = buildPage(entities, (facility) => raw[entities.indexOf(facility)]?.sort_key ?? '');
+    return { page, firstRow: raw[0] };
   }
 }

@@ -46,7 +46,8 @@ function buildMatch(words: string[], isCorrectable: (word: string) => boolean): 
     distinctWords
       .map((word, index) => {
         const prefixSql = `${textSql} LIKE :prefix${index}`;
-        return isCorrectable(word) ? `(${prefixSql} OR ${textSql} ~ :typo${index})` : prefixSql;
+        // CASE hides the typo pattern from the planner, which would look it up in the index.
+        return isCorrectable(word) ? `CASE WHEN ${prefixSql} THEN TRUE ELSE ${textSql} ~ :typo${index} END` : prefixSql;
       })
       .join(' AND ') || 'FALSE';
   // One edit leaves one half of a word intact, which the index finds far sooner than it finds the typo pattern.
