@@ -1,16 +1,24 @@
 import { Injectable } from '@nestjs/common';
-import { EntityManager, IsNull, LessThan, MoreThan, Not } from 'typeorm';
+import { EntityManager, IsNull, LessThan, Not } from 'typeorm';
 import { z } from 'zod';
+import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { buildPage, decodeCursor, PAGE_SIZE, type PageQuery } from '../common/pagination.js';
 import { insertOnce } from '../database/insert-once.js';
 import { Message } from './message.entity.js';
 import type { MessageList, MessagePage, MessageResponse, SendMessageRequest } from './messages.schemas.js';
 import { ThreadMember } from './thread-member.entity.js';
-import { getVisibleMember, lockVisibleThread, MESSAGE_JSON_SQL } from './thread-queries.js';
+import { createVisibleThreadsQuery, getVisibleMember, lockVisibleThread, MESSAGE_JSON_SQL } from './thread-queries.js';
 import { Thread } from './thread.entity.js';
 
 const MAX_NEW_MESSAGE_COUNT = 100;
+
+/** A column of the access check, so that a poll is one query. */
+const NEW_MESSAGES_SQL = `ARRAY(
+  SELECT ${MESSAGE_JSON_SQL} FROM messages message
+  WHERE message.thread_id = member.thread_id AND message.sequence_number > :after
+  ORDER BY message.sequence_number LIMIT ${MAX_NEW_MESSAGE_COUNT}
+)`;
 
 async function updateThreadState(manager: EntityManager, message: Message): Promise<void> {
   const { threadId, senderId, sequenceNumber, topic, sentAt } = message;
@@ -31,7 +39,11 @@ export class MessagesService {
   /** Pages back through the history, newest first. */
   async listMessages(userId: string, threadId: string, { cursor }: PageQuery): Promise<MessagePage> {
     await getVisibleMember(this.manager, userId, threadId);
-    const builder = this.createMessagesQuery(userId, threadId);
+    const builder = this.manager
+      .createQueryBuilder(Message, 'message')
+      .select(MESSAGE_JSON_SQL, 'response')
+      .where({ threadId })
+      .setParameters({ viewerId: userId });
     if (cursor) builder.andWhere({ sequenceNumber: LessThan(decodeCursor(cursor, z.int32()).sortKey) });
     const rows = await builder
       .orderBy('message.sequence_number', 'DESC')
@@ -45,13 +57,13 @@ export class MessagesService {
 
   /** Lists the messages that follow the sequence number `after`, oldest first. */
   async listNewMessages(userId: string, threadId: string, after: number): Promise<MessageList> {
-    await getVisibleMember(this.manager, userId, threadId);
-    const rows = await this.createMessagesQuery(userId, threadId)
-      .andWhere({ sequenceNumber: MoreThan(after) })
-      .orderBy('message.sequence_number')
-      .limit(MAX_NEW_MESSAGE_COUNT)
-      .getRawMany<{ response: MessageResponse }>();
-    return { items: rows.map((row) => row.response) };
+    const list = await createVisibleThreadsQuery(this.manager, userId)
+      .select(NEW_MESSAGES_SQL, 'items')
+      .andWhere({ threadId })
+      .setParameters({ after })
+      .getRawOne<MessageList>();
+    if (!list) throw new NotFoundError('Thread', threadId);
+    return list;
   }
 
   /** The thread's lock makes sequence numbers commit in order, so a poll never skips one. */
@@ -71,13 +83,5 @@ export class MessagesService {
       if (isCreated) await updateThreadState(manager, row);
       return { ...row, isOwn: true, text: row.isHidden ? null : row.text, sentAt: row.sentAt.toISOString() };
     });
-  }
-
-  private createMessagesQuery(viewerId: string, threadId: string) {
-    return this.manager
-      .createQueryBuilder(Message, 'message')
-      .select(MESSAGE_JSON_SQL, 'response')
-      .where({ threadId })
-      .setParameters({ viewerId });
   }
 }
