@@ -10,8 +10,8 @@ function buildRequestCasesSql(tableName: string, groupColumn: 'facility_id' | 'i
   return `SELECT DISTINCT ON (request.${groupColumn})
       request.id, request.created_at, facility_id, user_id, NULL AS target_type, NULL AS reason,
       count(*) OVER (PARTITION BY request.${groupColumn}) AS submission_count
-    FROM ${tableName} request JOIN users ON users.id = user_id
-    WHERE status = 'pending' AND deletion_requested_at IS NULL
+    FROM ${tableName} request
+    WHERE status = 'pending' AND user_id NOT IN (SELECT id FROM users WHERE deletion_requested_at IS NOT NULL)
     ORDER BY request.${groupColumn}, request.created_at, request.id`;
 }
 
@@ -45,12 +45,14 @@ export class ReviewQueueService {
     const rows = await this.manager.query<CaseRow[]>(
       `SELECT cases.id, cases.created_at AS "createdAt", facilities.name AS "facilityName",
          users.display_name AS "userName", target_type AS "targetType", reason, submission_count::int AS "submissionCount"
-       FROM (${CASES_SQL[kind]}) cases
+       FROM (
+         SELECT * FROM (${CASES_SQL[kind]}) open_cases
+         WHERE $1::timestamptz IS NULL OR (created_at, id) > ($1, $2::uuid)
+         ORDER BY created_at, id LIMIT ${PAGE_SIZE + 1}
+       ) cases
        LEFT JOIN facilities ON facilities.id = facility_id
        LEFT JOIN users ON users.id = user_id
-       WHERE $1::timestamptz IS NULL OR (cases.created_at, cases.id) > ($1, $2::uuid)
-       ORDER BY cases.created_at, cases.id
-       LIMIT ${PAGE_SIZE + 1}`,
+       ORDER BY cases.created_at, cases.id`,
       [position?.sortKey, position?.id],
     );
     const items = rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));

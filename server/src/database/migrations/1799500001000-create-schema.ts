@@ -110,7 +110,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       `CREATE INDEX "IDX_82be0ba6b45aa78a05ffeb4367" ON "facilities"  ("is_imported", "list_as_of")`,
     );
     await queryRunner.query(
-      `CREATE INDEX "IDX_6b599256189e4425013c82bd7c" ON "facilities"  ("county", "beds") WHERE is_listed`,
+      `CREATE INDEX "IDX_6b599256189e4425013c82bd7c" ON "facilities"  ("county", "is_listed", "beds")`,
     );
     await queryRunner.query(
       `CREATE INDEX "IDX_c9226083e93edf2ecb4c12130f" ON "facilities"  ("search_text", "id") WHERE is_listed`,
