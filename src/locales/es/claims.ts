@@ -54,7 +54,7 @@ export const claims: typeof english = {
     label: 'Foto del comprobante',
     prompt: 'Fotografíe la licencia o un documento con su nombre y el del centro.',
     hint: 'No incluya datos de residentes. Solo la ven los moderadores y se elimina 30 días después de la decisión.',
-    required: 'Agregue una foto de su comprobante.',
+    required: 'Añada una foto de su comprobante.',
     take: 'Tomar foto',
     framing: 'Encuadre el documento completo',
     capture: 'Capturar',
@@ -62,13 +62,13 @@ export const claims: typeof english = {
     choose: 'Elegir foto',
     denied: 'Sabal no tiene acceso a la cámara. Elija una foto o permita el acceso en Ajustes.',
     openSettings: 'Abrir ajustes',
-    failed: 'No funcionó. Intente de nuevo o agregue la foto de la otra forma.',
+    failed: 'No funcionó. Intente de nuevo o añada la foto de la otra forma.',
   },
   record: { title: 'Registro estatal', status: 'Estado' },
   licenseCheck: {
     title: 'Verificación de licencia',
     intro:
-      '¿Su renovación está en revisión, la fecha no está al día o falta una licencia especial? Un moderador consulta a AHCA y actualiza el registro de su centro.',
+      '¿Su renovación está en revisión, la fecha no está al día o falta una licencia de especialidad? Un moderador consulta a AHCA y actualiza el registro de su centro.',
     latest: 'Su última solicitud',
     note: '¿Qué debemos verificar? (opcional)',
     noteHint: 'Por ejemplo, la fecha en que presentó la renovación.',
@@ -79,7 +79,7 @@ export const claims: typeof english = {
     lockedMessage: 'Solo el propietario con un reclamo confirmado puede solicitar una verificación.',
   },
   transfer: {
-    title: 'Transferir propiedad',
+    title: 'Transferir la propiedad',
     choose: 'Elija al nuevo propietario',
     consequences:
       'Usted pasa a ser gerente. Su reclamo y su acceso a la ficha finalizan, y sus anuncios de cuartos se cierran. Las listas, los miembros y la capacitación se conservan.',

@@ -51,7 +51,7 @@ export const directory: typeof english = {
   shareText: 'Compartir como texto',
   shareTextDetail: 'Nombre, dirección, teléfono y número de licencia',
   shareCard: 'Compartir tarjeta de contacto',
-  shareCardDetail: 'Para una app de contactos, sin su nota',
+  shareCardDetail: 'Para una aplicación de contactos, sin su nota',
   savedContacts: 'Contactos guardados',
   contactCount_one: '{{count}} contacto',
   contactCount_other: '{{count}} contactos',

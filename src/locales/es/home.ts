@@ -6,9 +6,9 @@ export const home: typeof english = {
   ofTotal: 'de {{count}}',
   itemsDone: 'tareas hechas',
   pendingClaim: {
-    title: 'Su solicitud está en revisión',
+    title: 'Su reclamo está en revisión',
     message: 'Le enviaremos por correo la decisión sobre {{name}}.',
-    action: 'Ver mi solicitud',
+    action: 'Ver mi reclamo',
   },
   tiles: {
     library: 'Biblioteca',
@@ -22,7 +22,7 @@ export const home: typeof english = {
     network: 'Red',
     study: 'Estudio',
     reminders: 'Recordatorios',
-    claims: 'Mis solicitudes',
+    claims: 'Mis reclamos',
     review: 'Revisiones',
   },
   nextSteps: {
@@ -39,7 +39,7 @@ export const home: typeof english = {
     consultant: {
       title: 'Busque un centro',
       message: 'Todos los centros de la lista estatal, con su licencia.',
-      action: 'Abrir directorio',
+      action: 'Abrir el directorio',
     },
     learning: {
       title: 'Estudie para el examen',

@@ -24,12 +24,12 @@ export const library: typeof english = {
   tiers: {
     free: 'Para todos',
     member: 'Para propietarios y gerentes',
-    premium: 'Acceso de preparación',
+    premium: 'Preparación para el examen',
   },
   unlockMember:
     'Disponible para el propietario y los gerentes del centro seleccionado. Reclame su centro o pida al propietario una invitación como gerente.',
   unlockPremium:
-    'Disponible con el acceso de preparación para el examen. Si ya lo tiene, inicie sesión con el correo que usó para obtenerlo.',
+    'Disponible con la preparación para el examen. Si ya la tiene, inicie sesión con el correo que usó para obtenerla.',
   new: 'Nuevo',
   effective: 'Vigencia: {{date}}',
   appliesTo: 'Aplica a: {{appliesTo}}',

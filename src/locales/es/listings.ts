@@ -24,7 +24,7 @@ export const listings: typeof english = {
   requestAccess: 'Solicitar acceso a la ficha pública',
   requestTitle: 'Acceso a la ficha',
   requestMessage:
-    'Con acceso puede añadir descripción, teléfono, sitio web, idiomas y formas de pago a la página de este centro. Un moderador revisa cada solicitud, aparte de cualquier reclamación, y le envía la decisión por correo.',
+    'Con acceso puede añadir descripción, teléfono, sitio web, idiomas y formas de pago a la página de este centro. Un moderador revisa cada solicitud, aparte de cualquier reclamo, y le envía la decisión por correo.',
   requestNote: '¿Qué relación tiene con este centro?',
   requestNoteHint: 'Su cargo y quién puede confirmarlo. Solo lo ven los moderadores.',
   sendRequest: 'Enviar solicitud',

@@ -44,9 +44,9 @@ export const moderation: typeof english = {
     verifiedDate: 'Vencimiento verificado (opcional)',
     verifiedDateHint: 'Solo después de consultar a AHCA. A más tardar el {{date}}.',
     clearDate: 'Quitar fecha',
-    recordSpecialties: 'Registrar licencias especiales',
+    recordSpecialties: 'Registrar licencias de especialidad',
     recordSpecialtiesHint: 'Si no marca ninguna, se registra que no tiene.',
-    valueRequired: 'Indique una fecha verificada o registre las licencias especiales.',
+    valueRequired: 'Indique una fecha verificada o registre las licencias de especialidad.',
     verify: 'Verificar',
   },
   actions: {

@@ -30,5 +30,5 @@ export const network: typeof english = {
   memberMessage:
     'Pida al propietario de su centro que publique. Si usted es propietario de otro centro, búsquelo en el directorio y reclámelo.',
   findFacility: 'Buscar mi centro',
-  viewClaims: 'Ver mis solicitudes',
+  viewClaims: 'Ver mis reclamos',
 };

@@ -47,11 +47,11 @@ export const problems = {
   invite_not_pending: 'Esta invitación ya fue aceptada o cancelada.',
   invite_sent_recently: 'La invitación se acaba de enviar. Espere 10 minutos para reenviarla.',
   resend_limit_reached: 'Esta invitación ya se reenvió 5 veces. Revise que la dirección sea correcta.',
-  too_many_invites: 'Un centro puede enviar 50 invitaciones al día. Inténtelo mañana.',
+  too_many_invites: 'Un centro puede enviar 50 invitaciones al día. Intente mañana.',
   member_limit_reached: 'Un centro puede tener 500 miembros e invitaciones. Quite algunos primero.',
   owner_cannot_leave: 'Transfiera la propiedad antes de salir de este centro.',
   // Rooms
-  claim_required: 'Solo el dueño confirmado del centro puede anunciar sus cuartos.',
+  claim_required: 'Solo el propietario confirmado del centro puede anunciar sus cuartos.',
   license_expired:
     'La fecha de la licencia registrada ya pasó. Pida una verificación de licencia para anunciar cuartos.',
   license_inactive: 'La lista estatal no muestra esta licencia como activa, así que no se pueden anunciar cuartos.',

@@ -24,7 +24,7 @@ export const reminders: typeof english = {
   confirmRequired: 'Confirme la fecha para guardar este recordatorio.',
   pastTime: 'Esa fecha y hora ya pasaron. Elija otras más adelante.',
   disclaimer:
-    'Verifique la fecha en sus propios registros. Un recordatorio no es un hallazgo de inspección ni una garantía de cumplimiento.',
+    'Verifique la fecha en sus propios registros. Un recordatorio no es un resultado de inspección ni una garantía de cumplimiento.',
   openItem: 'Abrir el elemento relacionado',
   deleteNamed: 'Eliminar: {{title}}',
   deleteTitle: '¿Eliminar este recordatorio?',

@@ -41,7 +41,7 @@ export const settings: typeof english = {
     terms: 'Términos de uso',
     privacy: 'Aviso de privacidad',
     support: 'Ayuda y soporte',
-    contact: 'Contactar con soporte',
+    contact: 'Contactar a soporte',
     version: 'Sabal {{version}}',
     notices: {
       content: {
