@@ -10,7 +10,7 @@ export interface InboxMessage {
   text: string;
 }
 
-export async function listInboxMessages(apiUrl: string, email: string): Promise<InboxMessage[]> {
+async function listInboxMessages(apiUrl: string, email: string): Promise<InboxMessage[]> {
   return (await axios.get<InboxMessage[]>(`${apiUrl}/dev/inbox/${encodeURIComponent(email)}`)).data;
 }
 

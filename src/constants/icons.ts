@@ -5,7 +5,6 @@ export const ICONS = {
   alarm: { ios: 'alarm', material: 'alarm' },
   appearance: { ios: 'circle.lefthalf.filled', material: 'contrast' },
   arrowBack: { ios: 'arrow.left', material: 'arrow_back' },
-  arrowForward: { ios: 'arrow.right', material: 'arrow_forward' },
   arrowUp: { ios: 'arrow.up', material: 'arrow_upward' },
   assistant: { ios: 'sparkles', material: 'auto_awesome' },
   bed: { ios: 'bed.double', material: 'bed' },

@@ -1,7 +1,7 @@
 import type { StudyAnswer, StudyQuestion } from '@/api/generated/types.gen';
 
 export const EXAM_QUESTION_COUNT = 100;
-export const EXAM_DURATION_MS = 2 * 60 * 60 * 1000;
+const EXAM_DURATION_MS = 2 * 60 * 60 * 1000;
 
 export type QuizKind = 'session' | 'exam';
 

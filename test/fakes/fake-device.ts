@@ -13,7 +13,7 @@ import type { SharedFile } from '@/device/sharing';
 
 import { noopCrashReporter } from './noop-crash-reporter';
 
-export const FAKE_PHOTO: Photo = { uri: 'data:image/jpeg;base64,/9j/2Q==', base64: '/9j/2Q==' };
+const FAKE_PHOTO: Photo = { uri: 'data:image/jpeg;base64,/9j/2Q==', base64: '/9j/2Q==' };
 
 /** Tests read these fields to assert, and assign them to arrange. */
 export interface FakeDeviceState {

@@ -53,7 +53,7 @@ export function ProofPhotoField({ value, onChange, error }: ProofPhotoFieldProps
             tone="warning"
             icon="camera"
             message={t('claims.photo.denied')}
-            action={{ label: t('claims.photo.openSettings'), onPress: () => void linking.openSettings() }}
+            action={{ label: t('common.openSettings'), onPress: () => void linking.openSettings() }}
           />
         )}
         {status === 'failed' && <Banner tone="danger" icon="error" message={t('claims.photo.failed')} />}

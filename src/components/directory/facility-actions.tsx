@@ -30,7 +30,7 @@ export function FacilityActions({ facility }: { facility: Facility }) {
           className="grow"
           variant="surface"
           icon="message"
-          label={t('directory.message')}
+          label={t('messages.message')}
           isBusy={isStarting}
           isDisabled={!isOnline}
           onPress={() => startThread({ sourceType: 'facility', sourceId: facility.id })}

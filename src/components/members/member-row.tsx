@@ -37,7 +37,7 @@ export function MemberRow({ member, ownMembership }: { member: Member; ownMember
         title={name}
         subtitle={t(`common.roles.${member.role}`)}
         leading={<Avatar name={name} isOwn={isOwn} />}
-        trailing={isOwn && <Badge label={t('members.you')} />}
+        trailing={isOwn && <Badge label={t('common.you')} />}
         action={
           hasMenu && (
             <IconButton icon="more" variant="plain" label={t('members.options', { name })} onPress={menu.open} />

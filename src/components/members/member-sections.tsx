@@ -21,7 +21,7 @@ function ExitRow({ membership }: { membership: OwnMembership }) {
   if (membership.role === 'owner') {
     return (
       <Row
-        title={t('members.transfer')}
+        title={t('claims.transfer.title')}
         subtitle={t('members.transferHint')}
         leading={<IconSquare icon="swap" tone="neutral" />}
         onPress={() => navigation.navigate('TransferOwnership', { workspaceId: membership.workspaceId })}

@@ -44,7 +44,7 @@ export function MessageRow({ row: { message, isDayStart, isGroupEnd }, counterpa
       ) : (
         <ChatBubble
           isOwn={isOwn}
-          accessibilityLabel={`${isOwn ? t('messages.you') : counterpartName}: ${text}`}
+          accessibilityLabel={`${isOwn ? t('common.you') : counterpartName}: ${text}`}
           onPress={onPress}
         >
           {text}

@@ -49,7 +49,7 @@ function ThreadPreview({ thread: { id, lastMessage, unreadCount } }: { thread: T
   if (draft.trim()) return <Text {...textProps} color="brand">{`${t('messages.draft')}: ${draft.trim()}`}</Text>;
   return (
     <Text {...textProps} color="muted">
-      {lastMessage?.isOwn ? `${t('messages.you')}: ${text}` : text}
+      {lastMessage?.isOwn ? `${t('common.you')}: ${text}` : text}
     </Text>
   );
 }

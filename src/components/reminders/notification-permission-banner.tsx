@@ -18,7 +18,7 @@ export function NotificationPermissionBanner() {
   const action = canPrompt
     ? { label: t('reminders.allowNotifications'), onPress: () => void requestPermission() }
     : {
-        label: t('reminders.openSettings'),
+        label: t('common.openSettings'),
         onPress: () => void linking.openSettings().catch(crashReporter.recordError),
       };
   return <Banner tone="warning" icon="bell" message={t('reminders.permissionDenied')} action={action} />;

@@ -37,7 +37,7 @@ export function RoomContactActions({ post }: { post: RoomPost }) {
             icon="phone"
             className="grow"
             label={t('common.call')}
-            accessibilityLabel={t('rooms.callFacility', { name })}
+            accessibilityLabel={t('directory.callFacility', { name })}
             onPress={() => openUrl(`tel:${phone}`)}
           />
         ) : null}
@@ -47,7 +47,7 @@ export function RoomContactActions({ post }: { post: RoomPost }) {
           icon="message"
           className="grow"
           label={t('messages.message')}
-          accessibilityLabel={t('rooms.messageFacility', { name })}
+          accessibilityLabel={t('messages.messagePerson', { name })}
           isBusy={isStarting}
           isDisabled={!isOnline}
           onPress={() => startThread({ sourceType: 'room', sourceId: post.id })}

@@ -49,7 +49,7 @@ export function RoomEligibilityBanners({ isExhaustive = false }: { isExhaustive?
   }
   if (eligibility.items.length === 0) {
     const onPress = () => navigation.navigate('Root', { screen: 'Directory' }, { pop: true });
-    return <Banner message={t('rooms.claimRequired')} action={{ label: t('rooms.findFacility'), onPress }} />;
+    return <Banner message={t('rooms.claimRequired')} action={{ label: t('workspaces.findFacility'), onPress }} />;
   }
   if (!isExhaustive && listEligibleFacilities(eligibility).length > 0) return null;
   return eligibility.items.map(

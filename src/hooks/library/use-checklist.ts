@@ -20,7 +20,7 @@ export type DeriveChecklistState = (item: LibraryItem, queuedEdits: QueuedEdit<'
 export function useChecklist() {
   const { t } = useTranslation();
   const client = useApiClient();
-  const user = { id: useProfile().id, label: t('library.you') };
+  const user = { id: useProfile().id, label: t('common.you') };
   const membership = useSelectedManagedMembership();
   const workspaceId = membership?.workspaceId ?? '';
   const query = useStoredQuery({

@@ -59,7 +59,6 @@ export const claims = {
     retake: 'Retake',
     choose: 'Choose photo',
     denied: "Sabal doesn't have access to the camera. Choose a photo instead, or allow it in Settings.",
-    openSettings: 'Open settings',
     failed: "That didn't work. Try again, or add the photo the other way.",
   },
   record: { title: 'State record', status: 'Status' },

@@ -18,6 +18,8 @@ export const common = {
   showMore: 'Show more',
   moreOptions: 'More options',
   locked: 'Locked',
+  you: 'You',
+  openSettings: 'Open settings',
   formerMember: 'Former member',
   search: 'Search',
   write: 'Write',

@@ -45,7 +45,6 @@ export const directory = {
   noPhone: 'Not in the state list',
   copyAddress: 'Copy address',
   callFacility: 'Call {{name}}',
-  message: 'Message',
   shareText: 'Share as text',
   shareTextDetail: 'Name, address, phone and license number',
   shareCard: 'Share contact card',

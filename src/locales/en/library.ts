@@ -47,7 +47,6 @@ export const library = {
     overdue: 'Overdue',
     not_applicable: 'Does not apply',
   },
-  you: 'You',
   waiting: 'waiting to sync',
   repeats: 'repeats',
   due: 'Due {{date}}',

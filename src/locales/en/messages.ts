@@ -6,7 +6,6 @@ export const messages = {
   emptyMessage: 'To start a conversation, tap Message on a room, a network post or a facility.',
   browseRooms: 'Browse rooms',
   offline: 'Sending needs a connection. What you write is kept.',
-  you: 'You',
   draft: 'Draft',
   message: 'Message',
   messagePerson: 'Message {{name}}',

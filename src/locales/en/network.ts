@@ -27,6 +27,5 @@ export const network = {
     'Find your facility in the directory and claim it. You can post as soon as we confirm the claim. Anyone can read posts and message their authors.',
   memberMessage:
     "Ask your facility's owner to post for it. If you own another facility, find it in the directory and claim it.",
-  findFacility: 'Find my facility',
   viewClaims: 'See my claims',
 };

@@ -29,7 +29,6 @@ export const reminders = {
   deleteMessage: "You won't get an alert for it.",
   deleted: 'Reminder deleted',
   permissionDenied: "Notifications are off for Sabal. Reminders are saved, but they won't alert you.",
-  openSettings: 'Open settings',
   allowNotifications: 'Allow notifications',
   study: {
     title: 'Study reminder',

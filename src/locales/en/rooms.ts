@@ -32,8 +32,6 @@ export const rooms = {
   availableOn: 'From {{date}}',
   closed: 'Closed',
   hidden: 'Hidden by a moderator',
-  callFacility: 'Call {{name}}',
-  messageFacility: 'Message {{name}}',
   moreOptions: 'More options: {{name}}',
   openFacility: 'See the facility',
   stillAvailable: 'Still available',
@@ -48,7 +46,6 @@ export const rooms = {
   deleteMessage: "It leaves the board and your room posts. This can't be undone.",
   postDeleted: 'Post deleted',
   claimRequired: 'To post rooms, claim your facility first.',
-  findFacility: 'Find my facility',
   eligibilityFailed: "We couldn't check whether you can post rooms.",
   reasons: {
     claim_pending: "Your claim for {{name}} is in review. You can post its rooms once it's confirmed.",

@@ -9,7 +9,6 @@ export const safety = {
   },
   moreMatches: 'And {{count}} more',
   sendAnyway: 'Send anyway',
-  report: 'Report',
   reportTitles: {
     post: 'Report this post',
     room: 'Report this room post',

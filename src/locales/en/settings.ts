@@ -62,7 +62,6 @@ export const settings = {
     transferTitle: 'Transfer ownership first',
     transferMessage:
       'Other people work in these facilities. Make one of them the owner, so that their checklists and training are kept.',
-    transfer: 'Transfer ownership',
     whatHappens: 'What happens',
     nowTitle: 'Right away',
     nowText: 'You are signed out everywhere. Your posts and messages are hidden.',

@@ -61,7 +61,6 @@ export const claims: typeof english = {
     retake: 'Repetir',
     choose: 'Elegir foto',
     denied: 'Sabal no tiene acceso a la cámara. Elija una foto o permita el acceso en Ajustes.',
-    openSettings: 'Abrir ajustes',
     failed: 'No funcionó. Intente de nuevo o añada la foto de la otra forma.',
   },
   record: { title: 'Registro estatal', status: 'Estado' },

@@ -20,6 +20,8 @@ export const common: typeof english = {
   showMore: 'Ver más',
   moreOptions: 'Más opciones',
   locked: 'Bloqueado',
+  you: 'Usted',
+  openSettings: 'Abrir ajustes',
   formerMember: 'Exmiembro',
   search: 'Buscar',
   write: 'Escriba',

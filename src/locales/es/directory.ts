@@ -47,7 +47,6 @@ export const directory: typeof english = {
   noPhone: 'No figura en la lista estatal',
   copyAddress: 'Copiar dirección',
   callFacility: 'Llamar a {{name}}',
-  message: 'Mensaje',
   shareText: 'Compartir como texto',
   shareTextDetail: 'Nombre, dirección, teléfono y número de licencia',
   shareCard: 'Compartir tarjeta de contacto',

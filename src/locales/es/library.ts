@@ -48,7 +48,6 @@ export const library: typeof english = {
     overdue: 'Atrasado',
     not_applicable: 'No aplica',
   },
-  you: 'Usted',
   waiting: 'por sincronizar',
   repeats: 'se repite',
   due: 'Para el {{date}}',

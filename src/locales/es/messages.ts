@@ -8,7 +8,6 @@ export const messages: typeof english = {
   emptyMessage: 'Para empezar una conversación, toque Mensaje en un cuarto, una publicación de la red o un centro.',
   browseRooms: 'Ver cuartos',
   offline: 'Para enviar necesita conexión. Lo que escriba se guarda.',
-  you: 'Usted',
   draft: 'Borrador',
   message: 'Mensaje',
   messagePerson: 'Mensaje a {{name}}',

@@ -29,6 +29,5 @@ export const network: typeof english = {
     'Busque su centro en el directorio y reclámelo. Podrá publicar en cuanto lo confirmemos. Cualquiera puede leer las publicaciones y escribir a sus autores.',
   memberMessage:
     'Pida al propietario de su centro que publique. Si usted es propietario de otro centro, búsquelo en el directorio y reclámelo.',
-  findFacility: 'Buscar mi centro',
   viewClaims: 'Ver mis reclamos',
 };

@@ -32,7 +32,6 @@ export const reminders: typeof english = {
   deleted: 'Recordatorio eliminado',
   permissionDenied:
     'Las notificaciones de Sabal están desactivadas. Los recordatorios se guardan, pero no le avisarán.',
-  openSettings: 'Abrir ajustes',
   allowNotifications: 'Permitir notificaciones',
   study: {
     title: 'Recordatorio de estudio',

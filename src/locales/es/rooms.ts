@@ -32,8 +32,6 @@ export const rooms = {
   availableOn: 'Desde el {{date}}',
   closed: 'Cerrado',
   hidden: 'Ocultado por un moderador',
-  callFacility: 'Llamar a {{name}}',
-  messageFacility: 'Mensaje a {{name}}',
   moreOptions: 'Más opciones: {{name}}',
   openFacility: 'Ver centro',
   stillAvailable: 'Sigue libre',
@@ -48,7 +46,6 @@ export const rooms = {
   deleteMessage: 'Se quitará de los cuartos publicados y de sus anuncios. No se puede deshacer.',
   postDeleted: 'Anuncio eliminado',
   claimRequired: 'Para anunciar cuartos, primero reclame su centro.',
-  findFacility: 'Buscar mi centro',
   eligibilityFailed: 'No pudimos comprobar si puede anunciar cuartos.',
   reasons: {
     claim_pending: 'Su reclamo de {{name}} está en revisión. Podrá anunciar sus cuartos cuando se confirme.',

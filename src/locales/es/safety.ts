@@ -9,7 +9,6 @@ export const safety = {
   },
   moreMatches: 'Y {{count}} más',
   sendAnyway: 'Enviar de todos modos',
-  report: 'Reportar',
   reportTitles: {
     post: 'Reportar esta publicación',
     room: 'Reportar este anuncio',

@@ -65,7 +65,6 @@ export const settings: typeof english = {
     transferTitle: 'Primero transfiera la propiedad',
     transferMessage:
       'Otras personas trabajan en estos centros. Nombre propietario a una de ellas para conservar sus listas y su capacitación.',
-    transfer: 'Transferir la propiedad',
     whatHappens: 'Qué ocurre',
     nowTitle: 'De inmediato',
     nowText: 'Se cierra su sesión en todas partes. Sus publicaciones y mensajes se ocultan.',

@@ -28,7 +28,7 @@ function TransferSection({ blockers }: { blockers: DeletionBlocker[] }) {
           <Row
             key={workspaceId}
             title={facilityName}
-            subtitle={t('settings.deletion.transfer')}
+            subtitle={t('claims.transfer.title')}
             leading={<IconSquare icon="facility" />}
             onPress={() => navigation.navigate('TransferOwnership', { workspaceId })}
           />

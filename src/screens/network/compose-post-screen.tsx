@@ -31,7 +31,7 @@ export function ComposePostScreen() {
                 message={t(items.length > 0 ? 'network.memberMessage' : 'network.ownersOnlyMessage')}
               />
               <Button
-                label={t('network.findFacility')}
+                label={t('workspaces.findFacility')}
                 onPress={() => navigation.navigate('Root', { screen: 'Directory' }, { pop: true })}
               />
               <Button
