@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FilterChip } from '@/components/ui/filter-chip';
-import { OptionSheet } from '@/components/ui/option-sheet';
-import { useDisclosure } from '@/hooks/common/use-disclosure';
+import { OptionFilterChip } from '@/components/ui/option-filter-chip';
 import type { DirectorySearch } from '@/lib/search-directory';
 
 type BedRange = Pick<DirectorySearch, 'minBeds' | 'maxBeds'>;
@@ -18,7 +16,6 @@ const BED_RANGES: BedRange[] = [
 
 export function BedFilterChip({ value, onChange }: { value: BedRange; onChange: (range: BedRange) => void }) {
   const { t } = useTranslation();
-  const sheet = useDisclosure();
 
   function formatRange({ minBeds, maxBeds }: BedRange): string {
     if (minBeds === undefined) return t('directory.bedsUpTo', { maxBeds });
@@ -27,7 +24,8 @@ export function BedFilterChip({ value, onChange }: { value: BedRange; onChange: 
       : t('directory.bedsBetween', { minBeds, maxBeds });
   }
 
-  function selectRange(range?: BedRange) {
+  function selectRange(index: number | undefined) {
+    const range = index === undefined ? undefined : BED_RANGES[index];
     onChange({ minBeds: range?.minBeds, maxBeds: range?.maxBeds });
   }
 
@@ -36,21 +34,12 @@ export function BedFilterChip({ value, onChange }: { value: BedRange; onChange: 
     ({ minBeds, maxBeds }) => minBeds === value.minBeds && maxBeds === value.maxBeds,
   );
   return (
-    <>
-      <FilterChip
-        label={t('directory.beds')}
-        valueLabel={options[selectedIndex]?.label}
-        onPress={sheet.open}
-        onClear={() => selectRange()}
-      />
-      <OptionSheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={t('directory.bedsTitle')}
-        options={options}
-        value={selectedIndex}
-        onChange={(index) => selectRange(BED_RANGES[index])}
-      />
-    </>
+    <OptionFilterChip
+      label={t('directory.beds')}
+      title={t('directory.bedsTitle')}
+      options={options}
+      value={selectedIndex}
+      onChange={selectRange}
+    />
   );
 }

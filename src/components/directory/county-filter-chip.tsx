@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CountySchema } from '@/api/generated/schemas.gen';
 import type { County, CountyCount } from '@/api/generated/types.gen';
-import { FilterChip } from '@/components/ui/filter-chip';
-import { OptionSheet } from '@/components/ui/option-sheet';
-import { useDisclosure } from '@/hooks/common/use-disclosure';
+import { OptionFilterChip } from '@/components/ui/option-filter-chip';
 
 interface CountyFilterChipProps {
   value: County | undefined;
@@ -15,30 +13,19 @@ interface CountyFilterChipProps {
 
 export function CountyFilterChip({ value, onChange, counts }: CountyFilterChipProps) {
   const { t } = useTranslation();
-  const sheet = useDisclosure();
   const options = counts
-    ?.filter(({ facilityCount }) => facilityCount > 0)
+    ?.filter(({ county, facilityCount }) => facilityCount > 0 || county === value)
     .map(({ county, facilityCount }) => ({
       value: county,
       label: county,
       description: t('directory.facilityCount', { count: facilityCount }),
     }));
   return (
-    <>
-      <FilterChip
-        label={t('directory.county')}
-        valueLabel={value}
-        onPress={sheet.open}
-        onClear={() => onChange(undefined)}
-      />
-      <OptionSheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={t('directory.county')}
-        options={options ?? CountySchema.enum.map((county) => ({ value: county, label: county }))}
-        value={value}
-        onChange={onChange}
-      />
-    </>
+    <OptionFilterChip
+      label={t('directory.county')}
+      options={options ?? CountySchema.enum.map((county) => ({ value: county, label: county }))}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

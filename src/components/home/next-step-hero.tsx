@@ -6,6 +6,7 @@ import type { Mode } from '@/api/generated/types.gen';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { usePendingClaim } from '@/hooks/claims/use-pending-claim';
+import { useOpenTab } from '@/hooks/common/use-open-tab';
 import type { TabParams } from '@/navigation/route-params';
 
 import { HeroCard } from './hero-card';
@@ -21,12 +22,13 @@ const TABS_BY_MODE: Record<Mode, keyof TabParams> = {
 export function NextStepHero({ mode }: { mode: Mode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const pendingClaim = usePendingClaim();
   const step = pendingClaim ? 'home.pendingClaim' : (`home.nextSteps.${mode}` as const);
 
   function openStep() {
     if (pendingClaim) navigation.navigate('MyClaims');
-    else navigation.navigate('Root', { screen: TABS_BY_MODE[mode] });
+    else openTab(TABS_BY_MODE[mode]);
   }
 
   return (

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { CARD_SHADOW } from '@/constants/theme';
 import { TOOL_TILES, type ToolName } from '@/constants/tool-tiles';
 import { useProfile } from '@/hooks/account/use-profile';
+import { useOpenTab } from '@/hooks/common/use-open-tab';
 import { useMemberships } from '@/hooks/members/use-memberships';
 import { listTools } from '@/lib/list-tools';
 import { useAppearance } from '@/providers/appearance-provider';
@@ -19,13 +20,14 @@ const MIN_TILE_WIDTH = 160;
 export function ToolGrid() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { textScale, systemFontScale } = useAppearance();
   const memberRoles = useMemberships().data?.items.map(({ role }) => role) ?? [];
   const tools = listTools(useProfile(), memberRoles);
 
   function openTool(tool: ToolName) {
     const tile = TOOL_TILES[tool];
-    if ('tab' in tile) navigation.navigate('Root', { screen: tile.tab });
+    if ('tab' in tile) openTab(tile.tab);
     else navigation.navigate(tile.screen);
   }
 

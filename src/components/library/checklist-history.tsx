@@ -14,7 +14,7 @@ function EventRow({ event: { field, isSet, dueOn, editor, editedAt } }: { event:
   return (
     <Row
       title={t(`library.events.${field}.${isSet ? 'set' : 'cleared'}`, { date: dueOn && formatDate(dueOn) })}
-      subtitle={`${editor?.displayName ?? t('common.formerMember')} · ${formatDate(editedAt)}, ${formatDate(editedAt, 'time')}`}
+      subtitle={`${editor?.displayName ?? t('common.formerMember')} · ${formatDate(editedAt, 'dateTime')}`}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { useOpenTab } from '@/hooks/common/use-open-tab';
 import { useMemberships } from '@/hooks/members/use-memberships';
 import { useSelectedMembership } from '@/hooks/members/use-selected-membership';
 
@@ -14,7 +14,7 @@ import { WorkspaceSwitcher } from './workspace-switcher';
 
 function NoFacilityState() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   return (
     <EmptyState
       illustration="house"
@@ -22,7 +22,7 @@ function NoFacilityState() {
       message={t('workspaces.noneMessage')}
       action={{
         label: t('workspaces.findFacility'),
-        onPress: () => navigation.navigate('Root', { screen: 'Directory' }, { pop: true }),
+        onPress: () => openTab('Directory'),
       }}
     />
   );

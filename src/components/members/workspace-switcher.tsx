@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,19 +5,20 @@ import { Button } from '@/components/ui/button';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { IconSquare } from '@/components/ui/icon-square';
 import { Sheet } from '@/components/ui/sheet';
+import { useOpenTab } from '@/hooks/common/use-open-tab';
 import { useMemberships } from '@/hooks/members/use-memberships';
 import { useSelectedMembership, useSelectWorkspace } from '@/hooks/members/use-selected-membership';
 
 export function WorkspaceSwitcher({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const memberships = useMemberships().data?.items ?? [];
   const selectedMembership = useSelectedMembership();
   const selectWorkspace = useSelectWorkspace();
 
   function openDirectory() {
     onClose();
-    navigation.navigate('Root', { screen: 'Directory' }, { pop: true });
+    openTab('Directory');
   }
 
   return (

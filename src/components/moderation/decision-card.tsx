@@ -52,8 +52,7 @@ export function DecisionCard({ decision }: { decision: Decision }) {
         <Text variant="caption" color="muted">
           {t('moderation.log.byLine', {
             name: decision.moderatorName ?? deletedAccount,
-            date: formatDate(decision.createdAt),
-            time: formatDate(decision.createdAt, 'time'),
+            time: formatDate(decision.createdAt, 'dateTime'),
           })}
         </Text>
       </View>

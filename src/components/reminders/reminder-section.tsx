@@ -26,7 +26,7 @@ export function ReminderSection({ period, reminders, onDelete }: ReminderSection
   function describeReminder(reminder: Reminder): string {
     const dueTime = getDueTime(reminder);
     const facility = memberships?.find(({ workspaceId }) => workspaceId === reminder.workspaceId)?.facility;
-    return [`${formatDate(dueTime)}, ${formatDate(dueTime, 'time')}`, facility?.name].filter(Boolean).join(' · ');
+    return [formatDate(dueTime, 'dateTime'), facility?.name].filter(Boolean).join(' · ');
   }
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Facility, RoomIneligibilityReason } from '@/api/generated/types.gen';
 import { Banner } from '@/components/ui/banner';
 import { useIsOnline } from '@/hooks/common/use-is-online';
+import { useOpenTab } from '@/hooks/common/use-open-tab';
 import { listEligibleFacilities, useRoomEligibility } from '@/hooks/rooms/use-room-eligibility';
 
 const NEXT_STEPS = {
@@ -37,7 +38,7 @@ function ReasonBanner({ facility, reason }: { facility: Facility; reason: RoomIn
 /** Says why the user cannot post, with the next step. With `isExhaustive`, also when another facility is eligible. */
 export function RoomEligibilityBanners({ isExhaustive = false }: { isExhaustive?: boolean }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const isOnline = useIsOnline();
   const { data: eligibility, isError, refetch } = useRoomEligibility();
 
@@ -48,7 +49,7 @@ export function RoomEligibilityBanners({ isExhaustive = false }: { isExhaustive?
     ) : null;
   }
   if (eligibility.items.length === 0) {
-    const onPress = () => navigation.navigate('Root', { screen: 'Directory' }, { pop: true });
+    const onPress = () => openTab('Directory');
     return <Banner message={t('rooms.claimRequired')} action={{ label: t('workspaces.findFacility'), onPress }} />;
   }
   if (!isExhaustive && listEligibleFacilities(eligibility).length > 0) return null;

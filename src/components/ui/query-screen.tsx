@@ -6,19 +6,21 @@ import { ScrollContent } from './scroll-content';
 
 interface QueryScreenProps<Data> {
   title: string;
+  backIcon?: 'close';
   query: QueryState<Data>;
+  skeleton?: ReactNode;
   /** Renders the whole screen, whose footer and form state depend on the data. */
   children: (data: Data) => ReactNode;
 }
 
 /** Shows the loading and failure states of `query` as a screen of their own. */
-export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<Data>) {
+export function QueryScreen<Data>({ title, backIcon, query, skeleton, children }: QueryScreenProps<Data>) {
   const data = getVisibleData(query);
   if (data !== undefined) return children(data);
   return (
-    <Screen title={title}>
+    <Screen title={title} backIcon={backIcon}>
       <ScrollContent>
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={skeleton} />
       </ScrollContent>
     </Screen>
   );

@@ -4,6 +4,7 @@ import type { Tone } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/common/use-date-format';
 import { useManagedMemberships } from '@/hooks/library/use-managed-memberships';
 import { countDaysUntil } from '@/lib/calendar-date';
+import { useLanguage } from '@/providers/language-provider';
 
 import type { AttentionEntry } from './use-attention-items';
 
@@ -12,7 +13,8 @@ export function useAttentionText(
   { kind, title, assigneeName, facility, dueOn, sinceOn }: AttentionEntry,
   isFacilityImplied = false,
 ) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const { formatDate } = useDateFormat();
   const hasSeveralFacilities = useManagedMemberships().length > 1;
 
@@ -35,7 +37,7 @@ export function useAttentionText(
 
   const facilityName = hasSeveralFacilities && !isFacilityImplied && facility?.name;
   return {
-    title: title?.[i18n.language === 'es' ? 'es' : 'en'] ?? t(`attention.titles.${kind}`),
+    title: title?.[language] ?? t(`attention.titles.${kind}`),
     subtitle: [t(`attention.details.${kind}`), assigneeName, facilityName].filter(Boolean).join(' · '),
     badge: getBadge(),
   };

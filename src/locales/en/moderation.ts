@@ -121,7 +121,7 @@ export const moderation = {
     emptyMessage: 'Every decision is listed here, with who made it and when.',
     deletedAccount: 'Deleted account',
     verifiedUntil: 'Verified through {{date}}',
-    byLine: 'By {{name}} · {{date}}, {{time}}',
+    byLine: 'By {{name}} · {{time}}',
     actions: {
       claim_confirmed: 'Claim confirmed',
       owner_replaced: 'Owner replaced',

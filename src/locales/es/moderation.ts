@@ -133,7 +133,7 @@ export const moderation: typeof english = {
     emptyMessage: 'Aquí aparece cada decisión, con quién la tomó y cuándo.',
     deletedAccount: 'Cuenta eliminada',
     verifiedUntil: 'Verificada hasta el {{date}}',
-    byLine: 'Por {{name}} · {{date}}, {{time}}',
+    byLine: 'Por {{name}} · {{time}}',
     actions: {
       claim_confirmed: 'Reclamo confirmado',
       owner_replaced: 'Propietario reemplazado',

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { OwnFacilityClaim } from '@/api/generated/types.gen';
@@ -9,14 +8,15 @@ import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
 import { CardsSkeleton } from '@/components/ui/skeleton';
 import { useOwnClaims } from '@/hooks/claims/use-own-claims';
+import { useOpenTab } from '@/hooks/common/use-open-tab';
 
 export function MyClaimsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const query = useOwnClaims();
 
   function openDirectory() {
-    navigation.navigate('Root', { screen: 'Directory' }, { pop: true });
+    openTab('Directory');
   }
 
   function isLatestClaim({ id, facility }: OwnFacilityClaim): boolean {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { SaveContactRequestSchema } from '@/api/generated/schemas.gen';
 import { Button } from '@/components/ui/button';
-import { QueryFallback } from '@/components/ui/query-content';
+import { QueryScreen } from '@/components/ui/query-screen';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { TextField } from '@/components/ui/text-field';
@@ -51,12 +51,9 @@ export function ContactNoteScreen({ route }: RouteProps<'ContactNote'>) {
   const { t } = useTranslation();
   const { facilityId } = route.params;
   const query = useSavedContacts();
-  if (query.data) return <NoteForm facilityId={facilityId} note={findContact(query.data, facilityId)?.note} />;
   return (
-    <Screen title={t('directory.noteTitle')}>
-      <ScrollContent>
-        <QueryFallback query={query} />
-      </ScrollContent>
-    </Screen>
+    <QueryScreen title={t('directory.noteTitle')} query={query}>
+      {(contacts) => <NoteForm facilityId={facilityId} note={findContact(contacts, facilityId)?.note} />}
+    </QueryScreen>
   );
 }

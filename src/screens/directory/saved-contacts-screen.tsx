@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ContactCard } from '@/components/directory/contact-card';
@@ -8,12 +7,13 @@ import { LastSyncedText } from '@/components/ui/last-synced-text';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
 import { useIsOnline } from '@/hooks/common/use-is-online';
+import { useOpenTab } from '@/hooks/common/use-open-tab';
 import { useSavedContacts } from '@/hooks/directory/use-saved-contacts';
 import { useShareFacility } from '@/hooks/directory/use-share-facility';
 
 export function SavedContactsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const isOnline = useIsOnline();
   const query = useSavedContacts();
   const { shareCards } = useShareFacility();
@@ -44,7 +44,7 @@ export function SavedContactsScreen() {
             message={t('directory.noContactsMessage')}
             action={{
               label: t('directory.browse'),
-              onPress: () => navigation.navigate('Root', { screen: 'Directory' }, { pop: true }),
+              onPress: () => openTab('Directory'),
             }}
           />
         }

@@ -7,7 +7,7 @@ import { ListingChoices } from '@/components/listings/listing-choices';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { QueryFallback } from '@/components/ui/query-content';
+import { QueryScreen } from '@/components/ui/query-screen';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { TextField } from '@/components/ui/text-field';
@@ -116,12 +116,9 @@ function ListingForm({ facilityId, listing }: { facilityId: string; listing: Lis
 export function ListingEditorScreen({ route }: RouteProps<'ListingEditor'>) {
   const { t } = useTranslation();
   const query = useListingState(route.params.facilityId);
-  if (query.data) return <ListingForm facilityId={route.params.facilityId} listing={query.data.listing} />;
   return (
-    <Screen title={t('listings.title')}>
-      <ScrollContent>
-        <QueryFallback query={query} />
-      </ScrollContent>
-    </Screen>
+    <QueryScreen title={t('listings.title')} query={query}>
+      {({ listing }) => <ListingForm facilityId={route.params.facilityId} listing={listing} />}
+    </QueryScreen>
   );
 }

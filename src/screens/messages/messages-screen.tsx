@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ThreadCard } from '@/components/messages/thread-card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
+import { useOpenTab } from '@/hooks/common/use-open-tab';
 import { useThreads } from '@/hooks/messages/use-threads';
 
 export function MessagesScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const threads = useThreads();
   return (
     <Screen title={t('messages.title')} offlineDetail={t('messages.offline')}>
@@ -24,7 +24,7 @@ export function MessagesScreen() {
             message={t('messages.emptyMessage')}
             action={{
               label: t('messages.browseRooms'),
-              onPress: () => navigation.navigate('Root', { screen: 'Rooms' }, { pop: true }),
+              onPress: () => openTab('Rooms'),
             }}
           />
         }

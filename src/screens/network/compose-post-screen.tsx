@@ -7,12 +7,14 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { useOpenTab } from '@/hooks/common/use-open-tab';
 import { useMemberships } from '@/hooks/members/use-memberships';
 import { useSelectedMembership } from '@/hooks/members/use-selected-membership';
 
 export function ComposePostScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const memberships = useMemberships();
   const selectedMembership = useSelectedMembership();
   const ownerships = memberships.data?.items.filter(({ role }) => role === 'owner') ?? [];
@@ -30,10 +32,7 @@ export function ComposePostScreen() {
                 title={t('network.ownersOnlyTitle')}
                 message={t(items.length > 0 ? 'network.memberMessage' : 'network.ownersOnlyMessage')}
               />
-              <Button
-                label={t('workspaces.findFacility')}
-                onPress={() => navigation.navigate('Root', { screen: 'Directory' }, { pop: true })}
-              />
+              <Button label={t('workspaces.findFacility')} onPress={() => openTab('Directory')} />
               <Button
                 variant="surface"
                 label={t('network.viewClaims')}

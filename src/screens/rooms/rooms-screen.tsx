@@ -13,6 +13,7 @@ import { QueryList } from '@/components/ui/query-list';
 import { Row } from '@/components/ui/row';
 import { RootScreen } from '@/components/ui/screen';
 import { CardsSkeleton } from '@/components/ui/skeleton';
+import { useOpenTab } from '@/hooks/common/use-open-tab';
 import { hasRoomFilters, useOwnRoomPosts, useRoomBoard, type RoomFilters } from '@/hooks/rooms/use-room-posts';
 
 function OwnPostsLink() {
@@ -35,11 +36,11 @@ function OwnPostsLink() {
 
 function EmptyBoard({ filters, onClear }: { filters: RoomFilters; onClear: () => void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   if (!hasRoomFilters(filters)) {
     const action = {
       label: t('rooms.openDirectory'),
-      onPress: () => navigation.navigate('Root', { screen: 'Directory' }),
+      onPress: () => openTab('Directory'),
     };
     return (
       <EmptyState

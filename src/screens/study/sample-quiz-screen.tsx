@@ -8,7 +8,7 @@ import { NoQuestions } from '@/components/study/no-questions';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ProgressCard } from '@/components/ui/progress-card';
-import { QueryFallback } from '@/components/ui/query-content';
+import { QueryScreen } from '@/components/ui/query-screen';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { CardsSkeleton } from '@/components/ui/skeleton';
@@ -72,12 +72,14 @@ function SampleQuiz({ questions }: { questions: StudyQuestion[] }) {
 export function SampleQuizScreen() {
   const { t } = useTranslation();
   const sampleQuestions = useSampleQuestions();
-  if (sampleQuestions.data) return <SampleQuiz questions={sampleQuestions.data.items} />;
   return (
-    <Screen title={t('study.sample.title')} backIcon="close">
-      <ScrollContent>
-        <QueryFallback query={sampleQuestions} skeleton={<CardsSkeleton lineCount={0} />} />
-      </ScrollContent>
-    </Screen>
+    <QueryScreen
+      title={t('study.sample.title')}
+      backIcon="close"
+      query={sampleQuestions}
+      skeleton={<CardsSkeleton lineCount={0} />}
+    >
+      {({ items }) => <SampleQuiz questions={items} />}
+    </QueryScreen>
   );
 }
