@@ -17,7 +17,7 @@ const LIGHT_COLORS = {
   'inverse-raised': '#2F5043',
   'on-inverse': '#FFFFFF',
   'on-inverse-muted': '#C4D5CB',
-  /** The ground of the welcome scene, in both themes. */
+  /** The background of the welcome scene, in both themes. */
   night: '#0D231B',
   success: '#17663F',
   'success-tint': '#E1F4E7',

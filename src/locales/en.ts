@@ -6,11 +6,11 @@ import { claims } from './en/claims';
 import { common } from './en/common';
 import { directory } from './en/directory';
 import { home } from './en/home';
-import { listings } from './en/listings';
-import { moderation } from './en/moderation';
-import { members } from './en/members';
 import { library } from './en/library';
+import { listings } from './en/listings';
+import { members } from './en/members';
 import { messages } from './en/messages';
+import { moderation } from './en/moderation';
 import { network } from './en/network';
 import { problems } from './en/problems';
 import { reminders } from './en/reminders';
@@ -24,18 +24,18 @@ import { workspaces } from './en/workspaces';
 
 export const en = {
   account,
-  attention,
   assistant,
+  attention,
   auth,
   claims,
   common,
   directory,
   home,
-  listings,
-  moderation,
-  members,
   library,
+  listings,
+  members,
   messages,
+  moderation,
   network,
   problems,
   reminders,

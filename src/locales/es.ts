@@ -7,11 +7,11 @@ import { claims } from './es/claims';
 import { common } from './es/common';
 import { directory } from './es/directory';
 import { home } from './es/home';
-import { listings } from './es/listings';
-import { moderation } from './es/moderation';
-import { members } from './es/members';
 import { library } from './es/library';
+import { listings } from './es/listings';
+import { members } from './es/members';
 import { messages } from './es/messages';
+import { moderation } from './es/moderation';
 import { network } from './es/network';
 import { problems } from './es/problems';
 import { reminders } from './es/reminders';
@@ -26,18 +26,18 @@ import { workspaces } from './es/workspaces';
 /** Model-translated. The type makes a missing string a compile error. */
 export const es: typeof en = {
   account,
-  attention,
   assistant,
+  attention,
   auth,
   claims,
   common,
   directory,
   home,
-  listings,
-  moderation,
-  members,
   library,
+  listings,
+  members,
   messages,
+  moderation,
   network,
   problems,
   reminders,

@@ -1,10 +1,10 @@
 import type { ComponentType } from 'react';
 
-import { ProfileScreen } from '@/screens/account/profile-screen';
+import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
+import { LegalNoticesScreen } from '@/screens/account/legal-notices-screen';
 import { ModeAndFocusScreen } from '@/screens/account/mode-and-focus-screen';
 import { NotificationSettingsScreen } from '@/screens/account/notification-settings-screen';
-import { LegalNoticesScreen } from '@/screens/account/legal-notices-screen';
-import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
+import { ProfileScreen } from '@/screens/account/profile-screen';
 import { SettingsScreen } from '@/screens/account/settings-screen';
 import { ConversationScreen } from '@/screens/assistant/conversation-screen';
 import { ConversationsScreen } from '@/screens/assistant/conversations-screen';
@@ -14,14 +14,23 @@ import { EnterCodeScreen } from '@/screens/auth/enter-code-screen';
 import { RegisterScreen } from '@/screens/auth/register-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { WelcomeScreen } from '@/screens/auth/welcome-screen';
-import { ContactNoteScreen } from '@/screens/directory/contact-note-screen';
-import { DirectoryScreen } from '@/screens/directory/directory-screen';
-import { FacilityDetailScreen } from '@/screens/directory/facility-detail-screen';
-import { SavedContactsScreen } from '@/screens/directory/saved-contacts-screen';
 import { ClaimFormScreen } from '@/screens/claims/claim-form-screen';
 import { LicenseCheckScreen } from '@/screens/claims/license-check-screen';
 import { MyClaimsScreen } from '@/screens/claims/my-claims-screen';
 import { TransferOwnershipScreen } from '@/screens/claims/transfer-ownership-screen';
+import { ContactNoteScreen } from '@/screens/directory/contact-note-screen';
+import { DirectoryScreen } from '@/screens/directory/directory-screen';
+import { FacilityDetailScreen } from '@/screens/directory/facility-detail-screen';
+import { SavedContactsScreen } from '@/screens/directory/saved-contacts-screen';
+import { HomeScreen } from '@/screens/home/home-screen';
+import { LibraryItemScreen } from '@/screens/library/library-item-screen';
+import { LibraryScreen } from '@/screens/library/library-screen';
+import { ListingAccessFormScreen } from '@/screens/listings/listing-access-form-screen';
+import { ListingEditorScreen } from '@/screens/listings/listing-editor-screen';
+import { InviteMemberScreen } from '@/screens/members/invite-member-screen';
+import { MembersScreen } from '@/screens/members/members-screen';
+import { ChatScreen } from '@/screens/messages/chat-screen';
+import { MessagesScreen } from '@/screens/messages/messages-screen';
 import { AccountLookupScreen } from '@/screens/moderation/account-lookup-screen';
 import { ClaimCaseScreen } from '@/screens/moderation/claim-case-screen';
 import { DecisionLogScreen } from '@/screens/moderation/decision-log-screen';
@@ -30,21 +39,14 @@ import { ListingRequestCaseScreen } from '@/screens/moderation/listing-request-c
 import { RejectRequestScreen } from '@/screens/moderation/reject-request-screen';
 import { ReportCaseScreen } from '@/screens/moderation/report-case-screen';
 import { ReviewQueueScreen } from '@/screens/moderation/review-queue-screen';
-import { HomeScreen } from '@/screens/home/home-screen';
+import { ComposePostScreen } from '@/screens/network/compose-post-screen';
+import { NetworkScreen } from '@/screens/network/network-screen';
 import { ReminderEditorScreen } from '@/screens/reminders/reminder-editor-screen';
 import { RemindersScreen } from '@/screens/reminders/reminders-screen';
 import { StudyReminderScreen } from '@/screens/reminders/study-reminder-screen';
-import { ListingAccessFormScreen } from '@/screens/listings/listing-access-form-screen';
-import { ListingEditorScreen } from '@/screens/listings/listing-editor-screen';
-import { ChatScreen } from '@/screens/messages/chat-screen';
-import { MessagesScreen } from '@/screens/messages/messages-screen';
-import { ComposePostScreen } from '@/screens/network/compose-post-screen';
-import { NetworkScreen } from '@/screens/network/network-screen';
 import { MyRoomPostsScreen } from '@/screens/rooms/my-room-posts-screen';
 import { RoomEditorScreen } from '@/screens/rooms/room-editor-screen';
 import { RoomsScreen } from '@/screens/rooms/rooms-screen';
-import { LibraryItemScreen } from '@/screens/library/library-item-screen';
-import { LibraryScreen } from '@/screens/library/library-screen';
 import { BlockedAccountsScreen } from '@/screens/safety/blocked-accounts-screen';
 import { SourceReaderScreen } from '@/screens/sources/source-reader-screen';
 import { ExamSessionScreen } from '@/screens/study/exam-session-screen';
@@ -56,8 +58,6 @@ import { SampleQuizScreen } from '@/screens/study/sample-quiz-screen';
 import { StudyScreen } from '@/screens/study/study-screen';
 import { StudySessionScreen } from '@/screens/study/study-session-screen';
 import { StudySetupScreen } from '@/screens/study/study-setup-screen';
-import { InviteMemberScreen } from '@/screens/members/invite-member-screen';
-import { MembersScreen } from '@/screens/members/members-screen';
 import { AssignModuleScreen } from '@/screens/training/assign-module-screen';
 import { AssignmentDetailScreen } from '@/screens/training/assignment-detail-screen';
 import { LessonPreviewScreen } from '@/screens/training/lesson-preview-screen';
@@ -69,19 +69,15 @@ import { TrainingAdminScreen } from '@/screens/training/training-admin-screen';
 
 import type { AccountParams, GuestParams, ScreenTable, TabParams } from './route-params';
 
-export const TAB_SCREENS: Partial<Record<keyof TabParams, ComponentType>> = {
+export const TAB_SCREENS: Record<keyof TabParams, ComponentType> = {
   Home: HomeScreen,
-  // Directory
   Directory: DirectoryScreen,
-  // Rooms
   Rooms: RoomsScreen,
-  // Network
   Network: NetworkScreen,
-  // Study
   Study: StudyScreen,
 };
 
-export const GUEST_SCREENS: Partial<ScreenTable<GuestParams>> = {
+export const GUEST_SCREENS: ScreenTable<GuestParams> = {
   Welcome: WelcomeScreen,
   SignIn: SignInScreen,
   EnterCode: EnterCodeScreen,
@@ -89,7 +85,7 @@ export const GUEST_SCREENS: Partial<ScreenTable<GuestParams>> = {
   SampleQuiz: SampleQuizScreen,
 };
 
-export const ACCOUNT_SCREENS: Partial<ScreenTable<AccountParams>> = {
+export const ACCOUNT_SCREENS: ScreenTable<AccountParams> = {
   // Account
   Settings: SettingsScreen,
   Profile: ProfileScreen,

@@ -8,7 +8,7 @@ import { InlineQueryContent } from '@/components/ui/query-content';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { useAttentionItems } from '@/hooks/attention/use-attention-items';
-import { useManagedMemberships } from '@/hooks/library/use-managed-memberships';
+import { useManagedMemberships } from '@/hooks/members/use-managed-memberships';
 import { useSelectedMembership } from '@/hooks/members/use-selected-membership';
 
 const PREVIEW_COUNT = 5;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
 import { useOpenTab } from '@/hooks/common/use-open-tab';
-import { useManagedMemberships } from '@/hooks/library/use-managed-memberships';
+import { useManagedMemberships } from '@/hooks/members/use-managed-memberships';
 
 /** Says how to start tracking progress, to someone who has no managed facility selected. */
 export function NoWorkspaceBanner({ onOpenSwitcher }: { onOpenSwitcher: () => void }) {

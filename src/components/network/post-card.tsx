@@ -14,7 +14,7 @@ import { useIsOnline } from '@/hooks/common/use-is-online';
 import { useStartThread } from '@/hooks/messages/use-start-thread';
 import { useAppearance } from '@/providers/appearance-provider';
 
-import { FoldedText } from './folded-text';
+import { ExpandableText } from './expandable-text';
 
 export function PostCard({ post, onOpenMenu }: { post: NetworkPost; onOpenMenu: () => void }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function PostCard({ post, onOpenMenu }: { post: NetworkPost; onOpenMenu: 
           <IconButton icon="more" variant="plain" label={t('network.postOptions', { name })} onPress={onOpenMenu} />
         </View>
       </View>
-      <FoldedText text={post.text} />
+      <ExpandableText text={post.text} />
       <Text variant="micro" weight="regular" color="muted">
         {`${t('common.licenseNotice', { licenseNumber: facility.licenseNumber })} · ${formatAge(post.createdAt)}`}
       </Text>

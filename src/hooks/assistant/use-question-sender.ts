@@ -41,7 +41,7 @@ export function useQuestionSender(
   const workspaceId = useSelectedMembership()?.workspaceId;
   const modelConsent = useAssistantSetup().data?.modelConsent;
   const askQuestion = useAskQuestion();
-  const [heldQuestion, setHeldQuestion] = useState<string | null>(null);
+  const [pendingQuestion, setPendingQuestion] = useState<string | null>(null);
 
   function postQuestion(question: string) {
     const { isError, variables } = askQuestion;
@@ -60,14 +60,14 @@ export function useQuestionSender(
     isSending: askQuestion.isPending,
     sendQuestion: (question: string) => {
       if (askQuestion.isPending) return;
-      if (modelConsent === 'undecided') setHeldQuestion(question);
+      if (modelConsent === 'undecided') setPendingQuestion(question);
       else postQuestion(question);
     },
     consentSheetProps: {
-      isOpen: heldQuestion !== null,
-      onClose: () => setHeldQuestion(null),
+      isOpen: pendingQuestion !== null,
+      onClose: () => setPendingQuestion(null),
       onDecided: () => {
-        if (heldQuestion !== null) postQuestion(heldQuestion);
+        if (pendingQuestion !== null) postQuestion(pendingQuestion);
       },
     },
   };

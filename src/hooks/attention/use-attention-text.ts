@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/common/use-date-format';
-import { useManagedMemberships } from '@/hooks/library/use-managed-memberships';
+import { useManagedMemberships } from '@/hooks/members/use-managed-memberships';
 import { countDaysUntil } from '@/lib/calendar-date';
 import { useLanguage } from '@/providers/language-provider';
 

@@ -4,12 +4,11 @@ import { listChecklistProgressOptions } from '@/api/generated/@tanstack/react-qu
 import type { LibraryItem } from '@/api/generated/types.gen';
 import { useProfile } from '@/hooks/account/use-profile';
 import { useStoredQuery } from '@/hooks/common/use-stored-query';
+import { useSelectedManagedMembership } from '@/hooks/members/use-managed-memberships';
 import { formatCalendarDate } from '@/lib/calendar-date';
 import { deriveChecklistState, type ChecklistState } from '@/lib/checklist-state';
 import { useApiClient } from '@/providers/api-provider';
 import type { QueuedEdit } from '@/stores/edit-queue';
-
-import { useSelectedManagedMembership } from './use-managed-memberships';
 
 export type DeriveChecklistState = (item: LibraryItem, queuedEdits: QueuedEdit<'checklist'>[]) => ChecklistState;
 

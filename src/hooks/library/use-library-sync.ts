@@ -1,10 +1,10 @@
 import { queryOptions, useQueries } from '@tanstack/react-query';
 
 import { listChecklistProgressOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { useManagedMemberships } from '@/hooks/members/use-managed-memberships';
 import { useAccount } from '@/providers/session-provider';
 
 import { useLibrary } from './use-library';
-import { useManagedMemberships } from './use-managed-memberships';
 
 /** Keeps the library and each managed facility's progress on the phone, whether or not the user opens them. */
 export function useLibrarySync(): void {

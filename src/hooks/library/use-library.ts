@@ -4,11 +4,10 @@ import { useMemo } from 'react';
 import { downloadLibraryOptions, getLibraryVersionQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { getLibraryVersion } from '@/api/generated/sdk.gen';
 import { useStoredQuery } from '@/hooks/common/use-stored-query';
+import { useManagedMemberships } from '@/hooks/members/use-managed-memberships';
 import { useMemberships } from '@/hooks/members/use-memberships';
 import { useSelectedMembership } from '@/hooks/members/use-selected-membership';
 import { useAccount } from '@/providers/session-provider';
-
-import { useManagedMemberships } from './use-managed-memberships';
 
 /**
  * The library's items, stored on the phone. A refresh requests only the version, and the content when that differs.

@@ -62,14 +62,12 @@ export const problems = {
   recipient_is_self: "This is yours, so there's no one to message.",
   // Blocks and reports
   own_account: "You can't block or report yourself.",
-  // Library and sources
   // Training
   module_not_published: 'This module can no longer be assigned. Choose another.',
   assignee_not_member: 'Someone you chose is no longer a member. Choose again.',
   already_assigned: 'Everyone you chose is already working on this module.',
   assignment_complete: 'This training is complete, so it stays in the record as it is.',
   due_date_out_of_range: 'Choose a date from today to two years ahead.',
-  // Study
   // Assistant
   answer_pending: 'Wait for the last answer before you ask again.',
   turn_limit_reached: 'This conversation is full. Start a new one.',

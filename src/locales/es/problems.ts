@@ -63,14 +63,12 @@ export const problems = {
   recipient_is_self: 'Esto es suyo, así que no hay a quién escribirle.',
   // Blocks and reports
   own_account: 'No puede bloquear ni reportar su propia cuenta.',
-  // Library and sources
   // Training
   module_not_published: 'Este módulo ya no se puede asignar. Elija otro.',
   assignee_not_member: 'Una de las personas elegidas ya no es miembro. Elija de nuevo.',
   already_assigned: 'Todas las personas elegidas ya tienen este módulo pendiente.',
   assignment_complete: 'Esta capacitación ya se completó y queda así en el registro.',
   due_date_out_of_range: 'Elija una fecha entre hoy y dentro de dos años.',
-  // Study
   // Assistant
   answer_pending: 'Espere la última respuesta antes de volver a preguntar.',
   turn_limit_reached: 'Esta conversación está llena. Empiece una nueva.',

@@ -8,7 +8,7 @@ import { SurveySummaryButton } from '@/components/library/survey-summary-button'
 import { Screen } from '@/components/ui/screen';
 import { useDateFormat } from '@/hooks/common/use-date-format';
 import { useLibrary } from '@/hooks/library/use-library';
-import { useManagedMemberships, useSelectedManagedMembership } from '@/hooks/library/use-managed-memberships';
+import { useManagedMemberships, useSelectedManagedMembership } from '@/hooks/members/use-managed-memberships';
 import { LIBRARY_SECTIONS } from '@/lib/library-rows';
 import type { RouteProps } from '@/navigation/route-params';
 import { useAppearance } from '@/providers/appearance-provider';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { getExcerpt } from '@/lib/excerpt';
 
-export function FoldedText({ text }: { text: string }) {
+export function ExpandableText({ text }: { text: string }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const excerpt = getExcerpt(text);

@@ -1,6 +1,7 @@
 import type { OwnMembership } from '@/api/generated/types.gen';
-import { useMemberships } from '@/hooks/members/use-memberships';
-import { useSelectedMembership } from '@/hooks/members/use-selected-membership';
+
+import { useMemberships } from './use-memberships';
+import { useSelectedMembership } from './use-selected-membership';
 
 /** The facilities that the user owns or manages. Empty until the memberships have loaded. */
 export function useManagedMemberships(): OwnMembership[] {
