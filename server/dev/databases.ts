@@ -48,6 +48,17 @@ export async function createTemporaryDatabase(databaseUrl: string, templateUrl?:
   return replaceDatabaseName(databaseUrl, name);
 }
 
+/**
+ * Ends the role's own connections first. WITH (FORCE) would also signal an autovacuum worker, which only a superuser
+ * may do, whereas a plain DROP DATABASE stops that worker itself.
+ */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await queryCluster(databaseUrl, `DROP DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`);
+  const name = getDatabaseName(databaseUrl);
+  await queryCluster(databaseUrl, `ALTER DATABASE ${pg.escapeIdentifier(name)} ALLOW_CONNECTIONS false`);
+  await queryCluster(
+    databaseUrl,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
+  );
+  await queryCluster(databaseUrl, `DROP DATABASE ${pg.escapeIdentifier(name)}`);
 }
