@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { Response } from 'express';
+import { isConnectionError } from '../database/connection-error.js';
 import { ApiError, type Problem } from './api-error.js';
 import { describeError } from './describe-error.js';
 import type { ProblemCode } from './problem-codes.js';
@@ -32,6 +33,10 @@ export class ProblemFilter implements ExceptionFilter {
     const status = getHttpStatus(error);
     if (status < 500) {
       return new ApiError(status, CODES_BY_STATUS[status] ?? 'malformed_request', STATUS_CODES[status] ?? 'Error');
+    }
+    if (isConnectionError(error)) {
+      this.logger.warn({ event: 'database_unreachable', ...describeError(error) });
+      return new ApiError(503, 'service_unavailable', 'The database is unreachable');
     }
     this.logger.error({ event: 'request_failed', ...describeError(error) });
     return new ApiError(500, 'internal_error', 'The request failed unexpectedly');

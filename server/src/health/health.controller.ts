@@ -3,7 +3,6 @@ import { SkipThrottle } from '@nestjs/throttler';
 import { EntityManager } from 'typeorm';
 import { z } from 'zod';
 import { Access } from '../auth/access.decorators.js';
-import { ApiError } from '../common/api-error.js';
 import { Returns } from '../common/route.decorators.js';
 
 const healthSchema = z.object({ status: z.literal('ok') }).meta({ id: 'Health' });
@@ -17,11 +16,7 @@ export class HealthController {
   @SkipThrottle()
   @Returns(healthSchema)
   async getHealth(): Promise<z.infer<typeof healthSchema>> {
-    try {
-      await this.manager.query('SELECT 1');
-    } catch {
-      throw new ApiError(503, 'service_unavailable', 'The database is unreachable');
-    }
+    await this.manager.query('SELECT 1');
     return { status: 'ok' };
   }
 }

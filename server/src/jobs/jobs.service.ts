@@ -6,9 +6,11 @@ import {
   type OnApplicationBootstrap,
 } from '@nestjs/common';
 import PgBoss from 'pg-boss';
-import type { EntityManager } from 'typeorm';
+import { EntityManager } from 'typeorm';
 import { describeError } from '../common/describe-error.js';
 import { CONFIG, type Config } from '../config/config.js';
+import { acquireTransactionLock } from '../database/advisory-lock.js';
+import { JobDatabase } from './job-database.js';
 
 /** A payload holds ids, never a code, an address or user text. */
 type JobPayload = Record<string, string>;
@@ -33,16 +35,24 @@ export interface JobQueue<Payload extends JobPayload> {
 const BATCH_SIZE = 10;
 // With backoff, 14 retries span more than four hours.
 const RETRY_OPTIONS = { retryLimit: 14, retryDelay: 1, retryBackoff: true, expireInSeconds: 300 };
+// Maintenance requeues the expired jobs of an instance that was killed.
+const MAINTENANCE_INTERVAL_SECONDS = 10;
 
 @Injectable()
 export class JobsService implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly logger = new Logger(JobsService.name);
+  private readonly database: JobDatabase;
   private readonly boss: PgBoss;
   private readonly queueStarters: (() => Promise<void>)[] = [];
 
-  constructor(@Inject(CONFIG) config: Config) {
-    this.boss = new PgBoss({ connectionString: config.DATABASE_URL, max: 3 });
-    this.boss.on('error', (error) => this.logger.error({ event: 'job_queue_failed', ...describeError(error) }));
+  constructor(
+    @Inject(CONFIG) config: Config,
+    private readonly manager: EntityManager,
+  ) {
+    const logError = (error: Error) => this.logger.error({ event: 'job_queue_failed', ...describeError(error) });
+    this.database = new JobDatabase(config.DATABASE_URL, logError);
+    this.boss = new PgBoss({ db: this.database, maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS });
+    this.boss.on('error', logError);
   }
 
   /** Call it in a provider's constructor: workers start once every provider exists. */
@@ -57,12 +67,18 @@ export class JobsService implements OnApplicationBootstrap, BeforeApplicationShu
   }
 
   async onApplicationBootstrap(): Promise<void> {
-    await this.boss.start();
-    for (const startQueue of this.queueStarters) await startQueue();
+    await this.manager.transaction(async (manager) => {
+      // Instances that create queues at the same time can deadlock in pg-boss.
+      await acquireTransactionLock(manager, 'start-job-queues');
+      await this.boss.start();
+      for (const startQueue of this.queueStarters) await startQueue();
+    });
   }
 
   async beforeApplicationShutdown(): Promise<void> {
+    this.database.stopRetrying();
     await this.boss.stop({ graceful: true, wait: true, timeout: 20_000 });
+    await this.database.close();
   }
 
   private async startQueue<Payload extends JobPayload>(definition: JobDefinition<Payload>): Promise<void> {
