@@ -15,6 +15,7 @@ import { Message } from '../messages/message.entity.js';
 import { NetworkPost } from '../network/network-post.entity.js';
 import { Report } from '../reports/report.entity.js';
 import { RoomPost } from '../rooms/room-post.entity.js';
+import { StudyAttempt } from '../study/study-attempt.entity.js';
 import { Assignment } from '../training/assignment.entity.js';
 import { LessonCompletion } from '../training/lesson-completion.entity.js';
 
@@ -41,8 +42,9 @@ export const EXPORT_QUERIES: Record<string, (manager: EntityManager, userId: str
       where: { reporterId },
       select: { id: true, targetType: true, reason: true, createdAt: true },
     }),
-  checklistEdits: (manager, userId) => manager.findBy(ChecklistEdit, { userId }),
+  checklistEdits: (manager, userId) => manager.find(ChecklistEdit, { where: { userId }, order: { editedAt: 'ASC' } }),
   lawWatchReads: (manager, userId) => manager.findBy(LawWatchRead, { userId }),
+  studyAttempts: (manager, userId) => manager.find(StudyAttempt, { where: { userId }, order: { answeredAt: 'ASC' } }),
   trainingAssignments: (manager, userId) => manager.findBy(Assignment, { userId }),
   lessonCompletions: (manager, userId) => manager.findBy(LessonCompletion, { assignment: { userId } }),
 };

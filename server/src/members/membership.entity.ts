@@ -38,6 +38,7 @@ export class Membership {
   status!: (typeof MEMBERSHIP_STATUSES)[number];
 
   /** Null for an owner who came in through a claim. */
+  @Index()
   @Column('text', { nullable: true })
   invitedEmail!: string | null;
 
