@@ -30,6 +30,7 @@ const MAX_VALID_REQUEST_COUNT = 100;
 const MALFORMED_VALUES_PER_FIELD = 5;
 /** A rule refuses these for the seeded owner, or they need a mailed code. They still reach their service. */
 const REFUSED_OPERATION_IDS = ['signIn', 'leaveWorkspace', 'requestDeletion'];
+const STATE_DEPENDENT_STATUSES = [401, 403, 404, 409, 429];
 const MALFORMED_BODIES: [contentType: string, body: string][] = [
   ['application/json', '{"id":'],
   ['application/json', 'null'],
@@ -44,6 +45,7 @@ const MALFORMED_BODIES: [contentType: string, body: string][] = [
 let actor: TestUser;
 let knownValues: KnownValues;
 let existingIds: string[];
+let isSeedChanged = false;
 
 useSeededServer();
 
@@ -64,6 +66,7 @@ async function restoreSeed(): Promise<void> {
   await resetDatabase(getApp().get(DataSource), isUserData);
   const inserts = listUserTables().map((table) => `copy_${table} AS (INSERT INTO ${table} TABLE seed_${table})`);
   await getManager().query(`WITH ${inserts.join(', ')} SELECT 1`);
+  isSeedChanged = false;
 }
 
 beforeAll(async () => {
@@ -100,7 +103,17 @@ function createRequest({ method, path }: Operation, request: GeneratedRequest) {
 }
 
 async function sendRequest(operation: Operation, request: GeneratedRequest): Promise<number> {
-  return (await createRequest(operation, request).send(request.body as object | undefined)).status;
+  const { status } = await createRequest(operation, request).send(request.body as object | undefined);
+  if (operation.method !== 'get' && status < 300) isSeedChanged = true;
+  return status;
+}
+
+/** An earlier success may have used up the row, as a decision does, so a refused request is repeated on the seed. */
+async function sendMutatedRequest(operation: Operation, request: GeneratedRequest): Promise<number> {
+  const status = await sendRequest(operation, request);
+  if (!isSeedChanged || !STATE_DEPENDENT_STATUSES.includes(status)) return status;
+  await restoreSeed();
+  return sendRequest(operation, request);
 }
 
 /** Returns the first generated request that succeeds, or else the last one. */
@@ -131,7 +144,7 @@ async function listServerErrors(operation: Operation, validRequest: GeneratedReq
     });
     for (const value of [...listBoundaryValues(field, existingIds), ...malformedValues]) {
       const request = replaceField(renewClientIds(validRequest), field.path, value) as GeneratedRequest;
-      const status = await sendRequest(operation, request);
+      const status = await sendMutatedRequest(operation, request);
       if (status >= 500) serverErrors.push(`${field.path.join('.')} = ${JSON.stringify(value)?.slice(0, 100)}`);
     }
   }
@@ -143,14 +156,12 @@ async function listServerErrors(operation: Operation, validRequest: GeneratedReq
 }
 
 describe('malformed and oversized input', () => {
-  it.for(OPERATIONS)('never gives a 500 from $operationId', async (operation, { onTestFinished }) => {
-    const isWrite = operation.method !== 'get';
-    if (isWrite) onTestFinished(restoreSeed, 60_000);
+  it.each(OPERATIONS)('never gives a 500 from $operationId', async (operation) => {
+    if (isSeedChanged) await restoreSeed();
     const isRefused = REFUSED_OPERATION_IDS.includes(operation.operationId);
     const arbitrary = buildValidArbitrary(buildRequestSchema(operation), knownValues);
     const requests = fc.sample(arbitrary, { seed: SEED, numRuns: isRefused ? 1 : MAX_VALID_REQUEST_COUNT });
     const { request, status } = await findAcceptedRequest(operation, requests as GeneratedRequest[]);
-    if (isWrite && operation.requestBody) await restoreSeed();
 
     const serverErrors = await listServerErrors(operation, request);
 

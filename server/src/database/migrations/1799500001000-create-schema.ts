@@ -341,6 +341,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     )`);
     await queryRunner.query(`CREATE INDEX "IDX_9b76ecf1dda18a6adec17fe71c" ON "memberships"  ("workspace_id")`);
     await queryRunner.query(`CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships"  ("user_id")`);
+    await queryRunner.query(`CREATE INDEX "IDX_9ba92b78fe676ccee32dc607fc" ON "memberships"  ("invited_email")`);
     await queryRunner.query(
       `CREATE UNIQUE INDEX "IDX_c90a4c13476dc3267e6dd17461" ON "memberships"  ("invited_email", "workspace_id") WHERE status <> 'revoked'`,
     );
@@ -874,6 +875,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP INDEX "public"."IDX_41c05ab184052e20a218c45b23"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_a41ecb9a996cb126eff0c3183b"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_c90a4c13476dc3267e6dd17461"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_9ba92b78fe676ccee32dc607fc"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_9b76ecf1dda18a6adec17fe71c"`);
     await queryRunner.query(`DROP TABLE "memberships"`);
