@@ -40,7 +40,7 @@ export function QuestionComposer({ conversation, sender, text, onChangeText, onS
         <Button icon="add" label={t('assistant.newConversation')} onPress={onStartNew} />
       ) : (
         <ChatComposer
-          label={t(conversation ? 'assistant.askFollowUp' : 'assistant.ask')}
+          label={t(conversation ? 'assistant.askFollowUp' : 'assistant.askFirst')}
           text={text}
           onChangeText={onChangeText}
           maxLength={AskQuestionRequestSchema.properties.question.maxLength}

@@ -40,7 +40,8 @@ export function ChatList<Item>({
   useEffect(() => {
     if (!scrollToEndKey) return;
     if (anchorIndex === undefined) void listRef.current?.scrollToEnd({ animated: false });
-    else if (anchorIndex > 0) void listRef.current?.scrollToIndex({ index: anchorIndex, animated: false });
+    else if (anchorIndex > 0)
+      void listRef.current?.scrollToIndex({ index: anchorIndex, viewPosition: 0, animated: false });
   }, [scrollToEndKey, anchorIndex]);
 
   return (
@@ -52,7 +53,7 @@ export function ChatList<Item>({
       extraData={renderItem}
       estimatedItemSize={80}
       recycleItems={false}
-      initialScrollIndex={anchorIndex}
+      initialScrollIndex={anchorIndex ? { index: anchorIndex, viewPosition: 0 } : undefined}
       initialScrollAtEnd={!isLastItemShownFromStart}
       maintainScrollAtEnd={!isLastItemShownFromStart}
       maintainVisibleContentPosition

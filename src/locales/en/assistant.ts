@@ -3,6 +3,7 @@ export const assistant = {
   heroTitle: 'Ask in your own words',
   heroMessage: 'Answers from Florida rules, with sources, and drafts of notices and plans.',
   ask: 'Ask a question',
+  askFirst: 'Ask a question',
   askFollowUp: 'Ask a follow-up',
   conversation: 'Conversation',
   conversations: 'Your conversations',
