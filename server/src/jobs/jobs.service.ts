@@ -28,8 +28,8 @@ export interface JobDefinition<Payload extends JobPayload> {
 }
 
 export interface JobQueue<Payload extends JobPayload> {
-  /** Adds a job inside the transaction of `manager`, so that it exists only if that transaction commits. */
-  enqueue: (manager: EntityManager, payload: Payload) => Promise<void>;
+  /** Adds one job per payload, in one query. The jobs exist only if the transaction of `manager` commits. */
+  enqueue: (manager: EntityManager, ...payloads: Payload[]) => Promise<void>;
 }
 
 const BATCH_SIZE = 10;
@@ -59,9 +59,10 @@ export class JobsService implements OnApplicationBootstrap, BeforeApplicationShu
   createQueue<Payload extends JobPayload>(definition: JobDefinition<Payload>): JobQueue<Payload> {
     this.queueStarters.push(() => this.startQueue(definition));
     return {
-      enqueue: async (manager, payload) => {
+      enqueue: async (manager, ...payloads) => {
         const db: PgBoss.Db = { executeSql: async (sql, values) => ({ rows: await manager.query(sql, values) }) };
-        await this.boss.send(definition.name, payload, { ...RETRY_OPTIONS, db });
+        const jobs = payloads.map((data) => ({ ...RETRY_OPTIONS, name: definition.name, data }));
+        await this.boss.insert(jobs, { db });
       },
     };
   }

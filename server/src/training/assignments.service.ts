@@ -51,7 +51,8 @@ export class AssignmentsService {
         .returning('id')
         .updateEntity(false)
         .execute();
-      for (const { id } of result.raw as { id: string }[]) await this.mailQueue.enqueue(manager, { assignmentId: id });
+      const payloads = (result.raw as { id: string }[]).map(({ id }) => ({ assignmentId: id }));
+      await this.mailQueue.enqueue(manager, ...payloads);
 
       const assignedCount = await manager.countBy(Assignment, { ...batch, userId: In(userIds) });
       if (assignedCount === 0) {
