@@ -3,7 +3,7 @@ import { subMinutes } from 'date-fns';
 import { EntityManager, LessThanOrEqual } from 'typeorm';
 import { ConflictError, NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import { buildPage, decodeCursor, PAGE_SIZE, timestampSortKeySchema, type PageQuery } from '../common/pagination.js';
+import { applyNewestFirstPage, buildPage, type PageQuery } from '../common/pagination.js';
 import { insertOnce } from '../database/insert-once.js';
 import { JobsService, type JobQueue } from '../jobs/jobs.service.js';
 import { Membership } from '../members/membership.entity.js';
@@ -41,11 +41,8 @@ export class ConversationsService {
   /** Most recently used first. */
   async listConversations(userId: string, { cursor }: PageQuery): Promise<ConversationPage> {
     const builder = this.manager.createQueryBuilder(Conversation, 'conversation').where({ userId });
-    if (cursor) builder.andWhere('(last_asked_at, id) < (:sortKey, :id)', decodeCursor(cursor, timestampSortKeySchema));
-    const conversations = await builder
-      .orderBy({ 'conversation.lastAskedAt': 'DESC', 'conversation.id': 'DESC' })
-      .limit(PAGE_SIZE + 1)
-      .getMany();
+    applyNewestFirstPage(builder, ['conversation.last_asked_at', 'conversation.id'], cursor);
+    const conversations = await builder.getMany();
     const items = conversations.map(({ id, title, lastAskedAt }) => ({
       id,
       title,

@@ -2,7 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { ConflictError, NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import { buildPage, decodeCursor, PAGE_SIZE, timestampSortKeySchema, type PageQuery } from '../common/pagination.js';
+import { applyNewestFirstPage, buildPage, type PageQuery } from '../common/pagination.js';
+import { insertMissing } from '../database/insert-missing.js';
 import { User } from '../users/user.entity.js';
 import { Block } from './block.entity.js';
 import type { BlockedUserPage } from './blocks.schemas.js';
@@ -25,13 +26,7 @@ export class BlocksService {
   async blockUser(blockerId: string, blockedId: string): Promise<void> {
     if (blockerId === blockedId) throw new ConflictError('own_account', 'userId is the id of the caller');
     if (!(await this.manager.existsBy(User, { id: blockedId }))) throw new NotFoundError('User', blockedId);
-    await this.manager
-      .createQueryBuilder()
-      .insert()
-      .into(Block)
-      .values({ blockerId, blockedId, createdAt: this.clock.getNow() })
-      .orIgnore()
-      .execute();
+    await insertMissing(this.manager, Block, { blockerId, blockedId, createdAt: this.clock.getNow() });
   }
 
   async unblockUser(blockerId: string, blockedId: string): Promise<void> {
@@ -44,14 +39,7 @@ export class BlocksService {
       .createQueryBuilder(Block, 'block')
       .innerJoinAndSelect('block.blocked', 'blocked')
       .where({ blockerId });
-    if (cursor) {
-      const lastRow = decodeCursor(cursor, timestampSortKeySchema);
-      builder.andWhere('(block.created_at, block.blocked_id) < (:sortKey, :id)', lastRow);
-    }
-    const blocks = await builder
-      .orderBy({ 'block.createdAt': 'DESC', 'block.blockedId': 'DESC' })
-      .limit(PAGE_SIZE + 1)
-      .getMany();
+    const blocks = await applyNewestFirstPage(builder, ['block.created_at', 'block.blocked_id'], cursor).getMany();
     const blockedUsers = blocks.map(({ blocked, createdAt }) => ({
       id: blocked.id,
       displayName: blocked.displayName,

@@ -3,6 +3,7 @@ import { createPageSchema } from '../common/pagination.js';
 import { createTextSchema, idSchema, timestampSchema } from '../common/schemas.js';
 import { facilitySchema } from '../directory/directory.schemas.js';
 import { CLAIM_STATUSES, CLAIMANT_ROLES } from './claim.entity.js';
+import type { FacilityRequest } from './facility-request-entity.js';
 import { LICENSE_CHECK_STATUSES } from './license-check.entity.js';
 
 const MAX_PHOTO_BASE64_LENGTH = 6_000_000;
@@ -58,18 +59,11 @@ export type OwnLicenseCheck = z.infer<typeof ownLicenseCheckSchema>;
 export type OwnClaimPage = z.infer<typeof ownClaimPageSchema>;
 export type ClaimState = z.infer<typeof claimStateSchema>;
 
-interface ReviewedRow<Status> {
-  id: string;
-  status: Status;
-  rejectionReason: string | null;
-  createdAt: Date;
-  reviewedAt: Date | null;
-}
-
-export function mapReview<Status>({ id, status, rejectionReason, createdAt, reviewedAt }: ReviewedRow<Status>) {
+export function mapReview<Status extends string>(request: FacilityRequest & { status: Status }) {
+  const { id, rejectionReason, createdAt, reviewedAt } = request;
   return {
     id,
-    status,
+    status: request.status,
     rejectionReason,
     createdAt: createdAt.toISOString(),
     reviewedAt: reviewedAt?.toISOString() ?? null,

@@ -3,7 +3,7 @@ import { subHours } from 'date-fns';
 import { EntityManager, In } from 'typeorm';
 import { ConflictError, NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import { buildPage, decodeCursor, PAGE_SIZE, timestampSortKeySchema, type PageQuery } from '../common/pagination.js';
+import { applyNewestFirstPage, buildPage, type PageQuery } from '../common/pagination.js';
 import { insertOnce } from '../database/insert-once.js';
 import { mapFacility } from '../directory/directory.schemas.js';
 import { DirectoryService } from '../directory/directory.service.js';
@@ -64,14 +64,9 @@ export class ClaimsService {
     const builder = this.manager
       .createQueryBuilder(Claim, 'claim')
       .innerJoinAndSelect('claim.facility', 'facility')
-      .where({ userId })
-      .orderBy({ 'claim.createdAt': 'DESC', 'claim.id': 'DESC' })
-      .limit(PAGE_SIZE + 1);
-    if (cursor) {
-      builder.andWhere('(claim.created_at, claim.id) < (:sortKey, :id)', decodeCursor(cursor, timestampSortKeySchema));
-    }
+      .where({ userId });
+    const claims = await applyNewestFirstPage(builder, ['claim.created_at', 'claim.id'], cursor).getMany();
     const today = this.clock.getToday();
-    const claims = await builder.getMany();
     const items = claims.map((claim) => ({ ...mapReview(claim), facility: mapFacility(claim.facility, today) }));
     return buildPage(items, ({ createdAt }) => createdAt);
   }

@@ -1,3 +1,4 @@
+import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import { z } from 'zod';
 import { InvalidFieldError } from './api-error.js';
 import { idSchema, isStorableText, timestampSchema } from './schemas.js';
@@ -27,6 +28,19 @@ export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<S
   } catch {
     throw new InvalidFieldError('cursor', 'invalid', 'cursor is not a nextCursor value of this list');
   }
+}
+
+/** Limits `builder` to the rows that `buildPage` needs for the page after `cursor`, newest first. */
+export function applyNewestFirstPage<Row extends ObjectLiteral>(
+  builder: SelectQueryBuilder<Row>,
+  [timestampColumn, idColumn]: [string, string],
+  cursor: string | undefined,
+): SelectQueryBuilder<Row> {
+  if (cursor) {
+    const lastRow = decodeCursor(cursor, timestampSortKeySchema);
+    builder.andWhere(`(${timestampColumn}, ${idColumn}) < (:sortKey, :id)`, lastRow);
+  }
+  return builder.orderBy({ [timestampColumn]: 'DESC', [idColumn]: 'DESC' }).limit(PAGE_SIZE + 1);
 }
 
 /** Builds a page from `rows`, which the query limits to `pageSize` + 1: the extra row shows that a next page exists. */

@@ -1,5 +1,6 @@
 import type { EntityManager, EntityTarget, FindOptionsWhere, QueryDeepPartialEntity } from 'typeorm';
 import { ConflictError } from '../common/api-error.js';
+import { insertMissing } from './insert-missing.js';
 
 /**
  * Inserts a row with a client-generated id, so that a retry is safe. A replay returns the stored row only when it
@@ -11,16 +12,8 @@ export async function insertOnce<Row extends { id: string }>(
   values: QueryDeepPartialEntity<Row> & { id: string },
   creatorCondition: FindOptionsWhere<Row>,
 ): Promise<{ row: Row; isCreated: boolean }> {
-  const result = await manager
-    .createQueryBuilder()
-    .insert()
-    .into(entity)
-    .values(values)
-    .orIgnore()
-    .returning('id')
-    .updateEntity(false)
-    .execute();
+  const insertedCount = await insertMissing(manager, entity, values);
   const row = await manager.findOneBy(entity, { ...creatorCondition, id: values.id });
   if (!row) throw new ConflictError('id_conflict', `id ${values.id} conflicts with an existing row`);
-  return { row, isCreated: (result.raw as unknown[]).length > 0 };
+  return { row, isCreated: insertedCount > 0 };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { queuedEditSchema } from '../common/queued-edit.js';
 import { calendarDateSchema, createListSchema, idSchema, timestampSchema } from '../common/schemas.js';
+import { publicUserSchema } from '../users/users.schemas.js';
 import { CHECKLIST_FIELDS } from './checklist-edit.entity.js';
 
 const checklistChangeSchema = z
@@ -20,8 +21,7 @@ export const checklistEditRequestSchema = queuedEditSchema
   })
   .meta({ id: 'ChecklistEditRequest' });
 
-const editorSchema = z
-  .object({ id: idSchema, displayName: z.string() })
+const editorSchema = publicUserSchema
   .nullable()
   .describe('Null for a deleted account.');
 

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
+import { insertMissing } from '../database/insert-missing.js';
 import { Membership } from '../members/membership.entity.js';
 import { SourcesService } from '../sources/sources.service.js';
 import type { User } from '../users/user.entity.js';
@@ -44,7 +45,7 @@ export class LibraryService {
 
   async markLawWatchRead(userId: string, itemId: string): Promise<void> {
     await requireLibraryItem(this.manager, 'lawwatch', itemId);
-    await this.manager.createQueryBuilder().insert().into(LawWatchRead).values({ userId, itemId }).orIgnore().execute();
+    await insertMissing(this.manager, LawWatchRead, { userId, itemId });
   }
 
   private async findReadableTiers(user: User, { workspaceId }: LibraryQuery): Promise<AccessTier[]> {

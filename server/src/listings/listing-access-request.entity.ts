@@ -1,7 +1,5 @@
-import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn, type Relation } from 'typeorm';
-import { TimestampColumn } from '../database/timestamp-column.js';
-import { Facility } from '../directory/facility.entity.js';
-import { User } from '../users/user.entity.js';
+import { Column, Entity, Index } from 'typeorm';
+import { FacilityRequest } from '../claims/facility-request-entity.js';
 
 export const LISTING_ACCESS_STATUSES = ['pending', 'approved', 'rejected', 'revoked'] as const;
 
@@ -10,35 +8,11 @@ export const LISTING_ACCESS_STATUSES = ['pending', 'approved', 'rejected', 'revo
 @Index(['facilityId', 'userId'], { unique: true, where: "status IN ('pending', 'approved')" })
 @Index(['userId', 'facilityId', 'createdAt'])
 @Index(['createdAt', 'id'], { where: "status = 'pending'" })
-export class ListingAccessRequest {
-  @PrimaryGeneratedColumn('uuid')
-  id!: string;
-
-  @Column('uuid')
-  facilityId!: string;
-
-  @ManyToOne(() => Facility, { nullable: false })
-  facility!: Relation<Facility>;
-
-  @Column('uuid')
-  userId!: string;
-
-  @ManyToOne(() => User, { onDelete: 'CASCADE', nullable: false })
-  user!: Relation<User>;
-
+export class ListingAccessRequest extends FacilityRequest {
   /** For the moderator: how the user is connected to the facility. */
   @Column('text')
   note!: string;
 
   @Column('enum', { enum: LISTING_ACCESS_STATUSES })
   status!: (typeof LISTING_ACCESS_STATUSES)[number];
-
-  @Column('text', { nullable: true })
-  rejectionReason!: string | null;
-
-  @TimestampColumn()
-  createdAt!: Date;
-
-  @TimestampColumn({ nullable: true })
-  reviewedAt!: Date | null;
 }

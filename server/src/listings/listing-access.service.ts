@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { EntityManager, In, Not } from 'typeorm';
+import { mapReview } from '../claims/claims.schemas.js';
 import { ConflictError, NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { acquireTransactionLock } from '../database/advisory-lock.js';
@@ -10,10 +11,6 @@ import type { ListingAccess, RequestListingAccess } from './listings.schemas.js'
 
 /** Keeps one account from flooding the review queue. */
 export const MAX_PENDING_REQUEST_COUNT = 20;
-
-function mapAccess({ id, status, rejectionReason, createdAt }: ListingAccessRequest): ListingAccess {
-  return { id, status, rejectionReason, createdAt: createdAt.toISOString() };
-}
 
 @Injectable()
 export class ListingAccessService {
@@ -28,7 +25,7 @@ export class ListingAccessService {
       // PostgreSQL orders an enum as declared, so an open request wins a tie.
       order: { createdAt: 'DESC', status: 'ASC' },
     });
-    return request && mapAccess(request);
+    return request && mapReview(request);
   }
 
   requestAccess(userId: string, facilityId: string, { id, note }: RequestListingAccess): Promise<ListingAccess> {
@@ -46,7 +43,7 @@ export class ListingAccessService {
       }
       const values = { id, facilityId, userId, note, status: 'pending' as const, createdAt: this.clock.getNow() };
       const { row } = await insertOnce(manager, ListingAccessRequest, values, { userId, facilityId });
-      return mapAccess(row);
+      return mapReview(row);
     });
   }
 }

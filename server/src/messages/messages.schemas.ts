@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema } from '../common/pagination.js';
 import { createListSchema, createTextSchema, idSchema, timestampSchema } from '../common/schemas.js';
+import { publicUserSchema } from '../users/users.schemas.js';
 import { topicSchema } from './topic.js';
 
 const sequenceNumberSchema = z.int32().min(0);
@@ -19,7 +20,7 @@ export const messageSchema = z
 export const threadSchema = z
   .object({
     id: idSchema,
-    counterpart: z.object({ id: idSchema, displayName: z.string() }),
+    counterpart: publicUserSchema,
     topic: topicSchema.nullable(),
     pendingTopic: topicSchema.nullable().describe("The topic that the caller's next message introduces."),
     lastMessage: messageSchema.nullable(),

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { EntityManager, MoreThan, Not } from 'typeorm';
 import { ConflictError, NotFoundError } from '../common/api-error.js';
-import { buildPage, decodeCursor, PAGE_SIZE, timestampSortKeySchema, type PageQuery } from '../common/pagination.js';
+import { applyNewestFirstPage, buildPage, type PageQuery } from '../common/pagination.js';
+import { insertMissing } from '../database/insert-missing.js';
 import { findRecipient } from './find-recipient.js';
 import { Message } from './message.entity.js';
 import type { ThreadPage, ThreadResponse, UnreadCount } from './messages.schemas.js';
@@ -20,17 +21,10 @@ import type { ThreadSource } from './topic.js';
 async function lockPairThread(manager: EntityManager, userId: string, otherUserId: string): Promise<Thread> {
   const [firstUserId, secondUserId] = userId < otherUserId ? [userId, otherUserId] : [otherUserId, userId];
   const pair = { firstUserId, secondUserId };
-  await manager.createQueryBuilder().insert().into(Thread).values(pair).orIgnore().updateEntity(false).execute();
+  await insertMissing(manager, Thread, pair);
   const thread = await manager.findOneOrFail(Thread, { where: pair, lock: { mode: 'for_no_key_update' } });
   const members = [firstUserId, secondUserId].map((memberId) => ({ threadId: thread.id, userId: memberId }));
-  await manager
-    .createQueryBuilder()
-    .insert()
-    .into(ThreadMember)
-    .values(members)
-    .orIgnore()
-    .updateEntity(false)
-    .execute();
+  await insertMissing(manager, ThreadMember, members);
   return thread;
 }
 
@@ -65,15 +59,8 @@ export class ThreadsService {
   /** Lists the threads that have a message, the most recently active first. */
   async listThreads(userId: string, { cursor }: PageQuery): Promise<ThreadPage> {
     const builder = this.createThreadsQuery(userId).andWhere('member.last_message_at IS NOT NULL');
-    if (cursor) {
-      const position = decodeCursor(cursor, timestampSortKeySchema);
-      builder.andWhere('(member.last_message_at, member.thread_id) < (:sortKey, :id)', position);
-    }
-    const threads = await builder
+    const threads = await applyNewestFirstPage(builder, ['member.last_message_at', 'member.thread_id'], cursor)
       .addSelect('member.last_message_at', 'lastMessageAt')
-      .orderBy('member.last_message_at', 'DESC')
-      .addOrderBy('member.thread_id', 'DESC')
-      .limit(PAGE_SIZE + 1)
       .getRawMany<ThreadResponse & { lastMessageAt: Date }>();
     return buildPage(threads, ({ lastMessageAt }) => lastMessageAt);
   }

@@ -1,31 +1,18 @@
 import type { EntityManager, EntityTarget, FindOptionsRelations, FindOptionsWhere } from 'typeorm';
 import { Claim } from '../claims/claim.entity.js';
 import { findFacilityOwner } from '../claims/facility-owner.js';
+import type { FacilityRequest } from '../claims/facility-request-entity.js';
 import { ConflictError, NotFoundError } from '../common/api-error.js';
-import type { Facility } from '../directory/facility.entity.js';
-import type { User } from '../users/user.entity.js';
-
-/** What claims, license checks and listing requests have in common. */
-export interface FacilityRequest {
-  id: string;
-  userId: string;
-  user: User;
-  facilityId: string;
-  facility: Facility;
-  status: string;
-  rejectionReason: string | null;
-  reviewedAt: Date | null;
-}
 
 export function assertNotOwnCase(isOwnCase: boolean): void {
   if (isOwnCase) throw new ConflictError('own_case', 'The moderator is a party to the case');
 }
 
 export function createAlreadyDecidedError(id: string): ConflictError {
-  return new ConflictError('already_decided', `${id} is already decided`);
+  return new ConflictError('already_decided', `The case of ${id} is already decided`);
 }
 
-/** A moderator is a party to her own request, and to every request for a facility that she owns or is claiming. */
+/** True when the moderator made the request, or owns its facility or has a pending claim on it. */
 export async function isPartyToRequest(manager: EntityManager, request: FacilityRequest, moderatorId: string) {
   const { userId, facilityId } = request;
   return (

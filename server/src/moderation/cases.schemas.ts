@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { claimantRoleSchema } from '../claims/claims.schemas.js';
+import type { FacilityRequest } from '../claims/facility-request-entity.js';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { calendarDateSchema, idSchema, timestampSchema } from '../common/schemas.js';
 import { facilitySchema } from '../directory/directory.schemas.js';
@@ -131,6 +132,6 @@ export function mapAccount(user: User): z.infer<typeof accountSchema> {
   };
 }
 
-export function mapSubmission({ id, user, createdAt }: { id: string; user: User; createdAt: Date }) {
+export function mapSubmission({ id, user, createdAt }: FacilityRequest) {
   return { id, user: mapAccount(user), createdAt: createdAt.toISOString() };
 }

@@ -2,7 +2,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { acquireOwnershipLock } from '../claims/ownership-lock.js';
 import { Clock } from '../common/clock.js';
-import { buildPage, decodeCursor, PAGE_SIZE, timestampSortKeySchema, type PageQuery } from '../common/pagination.js';
+import { applyNewestFirstPage, buildPage, type PageQuery } from '../common/pagination.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { JobsService, type JobQueue } from '../jobs/jobs.service.js';
 import { MailTransport } from '../mail/mail-transport.js';
@@ -55,13 +55,7 @@ export class DecisionsService {
 
   /** Newest first. */
   async listDecisions({ cursor }: PageQuery): Promise<DecisionPage> {
-    const builder = this.createDecisionsQuery()
-      .orderBy({ 'decision.createdAt': 'DESC', 'decision.id': 'DESC' })
-      .limit(PAGE_SIZE + 1);
-    if (cursor) {
-      const position = decodeCursor(cursor, timestampSortKeySchema);
-      builder.where('(decision.created_at, decision.id) < (:sortKey, :id)', position);
-    }
+    const builder = applyNewestFirstPage(this.createDecisionsQuery(), ['decision.created_at', 'decision.id'], cursor);
     const items = (await builder.getMany()).map((decision) => ({
       id: decision.id,
       action: decision.action,

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { ConflictError, NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
+import { insertMissing } from '../database/insert-missing.js';
 import { Report } from '../reports/report.entity.js';
 import type { User } from '../users/user.entity.js';
 import type { SubmitReportRequest } from './report-submission.schemas.js';
@@ -22,12 +23,6 @@ export class ReportSubmissionService {
     if (!content) throw new NotFoundError(targetType, targetId);
     const { authorId, text } = content;
     if (authorId === reporter.id) throw new ConflictError('own_account', `the caller is the author of ${targetId}`);
-    await this.manager
-      .createQueryBuilder()
-      .insert()
-      .into(Report)
-      .values({ ...reportKey, reason, authorId, contentCopy: text, status: 'open', createdAt: this.clock.getNow() })
-      .orIgnore()
-      .execute();
+    await insertMissing(this.manager, Report, { ...reportKey, reason, authorId, contentCopy: text, status: 'open', createdAt: this.clock.getNow() });
   }
 }

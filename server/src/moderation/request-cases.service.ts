@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { EntityManager, IsNull, type EntityTarget } from 'typeorm';
 import { Claim } from '../claims/claim.entity.js';
 import { findFacilityOwner } from '../claims/facility-owner.js';
+import type { FacilityRequest } from '../claims/facility-request-entity.js';
 import { LicenseCheck } from '../claims/license-check.entity.js';
 import { ProofPhoto } from '../claims/proof-photo.entity.js';
 import { NotFoundError } from '../common/api-error.js';
@@ -10,7 +11,7 @@ import { PAGE_SIZE } from '../common/pagination.js';
 import { mapFacility } from '../directory/directory.schemas.js';
 import { ListingAccessRequest } from '../listings/listing-access-request.entity.js';
 import { Membership } from '../members/membership.entity.js';
-import { isPartyToRequest, loadRequest, type FacilityRequest } from './case-rules.js';
+import { isPartyToRequest, loadRequest } from './case-rules.js';
 import {
   mapAccount,
   mapSubmission,

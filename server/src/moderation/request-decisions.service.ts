@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { Claim } from '../claims/claim.entity.js';
+import type { FacilityRequest } from '../claims/facility-request-entity.js';
 import { LicenseCheck } from '../claims/license-check.entity.js';
 import { Clock } from '../common/clock.js';
 import { ListingAccessRequest } from '../listings/listing-access-request.entity.js';
 import { grantOwnership, lockAvailableUser } from '../ownership/ownership-changes.js';
 import { closeIneligibleRoomPosts } from '../rooms/room-eligibility.js';
-import { loadDecidableRequest, type FacilityRequest } from './case-rules.js';
+import { loadDecidableRequest } from './case-rules.js';
 import type { ClaimConfirmation, LicenseVerification, Rejection } from './decisions.schemas.js';
 import { DecisionsService } from './decisions.service.js';
 import { saveLicenseVerification } from './license-verification.js';

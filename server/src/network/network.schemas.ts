@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { createTextSchema, idSchema, timestampSchema } from '../common/schemas.js';
 import { countySchema } from '../directory/counties.js';
+import { publicUserSchema } from '../users/users.schemas.js';
 
 const networkPostSchema = z
   .object({
@@ -9,7 +10,7 @@ const networkPostSchema = z
     text: z.string(),
     createdAt: timestampSchema,
     isOwn: z.boolean(),
-    author: z.object({ id: idSchema, displayName: z.string() }),
+    author: publicUserSchema,
     facility: z.object({ id: idSchema, name: z.string(), city: z.string(), licenseNumber: z.string() }),
   })
   .meta({ id: 'NetworkPost' });

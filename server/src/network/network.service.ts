@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import { buildPage, decodeCursor, PAGE_SIZE, timestampSortKeySchema } from '../common/pagination.js';
+import { applyNewestFirstPage, buildPage } from '../common/pagination.js';
 import { insertOnce } from '../database/insert-once.js';
 import { NetworkPost } from './network-post.entity.js';
 import type {
@@ -29,14 +29,7 @@ export class NetworkService {
   async listPosts(viewerId: string, { county, cursor }: NetworkPostsQuery): Promise<NetworkPostPage> {
     const builder = createVisiblePostsQuery(this.manager, viewerId);
     if (county) builder.andWhere('facility.county = :county', { county });
-    if (cursor) {
-      builder.andWhere('(post.created_at, post.id) < (:sortKey, :id)', decodeCursor(cursor, timestampSortKeySchema));
-    }
-    const posts = await builder
-      .orderBy('post.createdAt', 'DESC')
-      .addOrderBy('post.id', 'DESC')
-      .limit(PAGE_SIZE + 1)
-      .getMany();
+    const posts = await applyNewestFirstPage(builder, ['post.created_at', 'post.id'], cursor).getMany();
     return buildPage(
       posts.map((post) => mapPost(post, viewerId)),
       (post) => post.createdAt,

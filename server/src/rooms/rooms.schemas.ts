@@ -3,6 +3,7 @@ import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { calendarDateSchema, idSchema, timestampSchema } from '../common/schemas.js';
 import { countySchema } from '../directory/counties.js';
 import { facilitySchema } from '../directory/directory.schemas.js';
+import { publicUserSchema } from '../users/users.schemas.js';
 import { ROOM_POST_STATUSES, ROOM_TYPES } from './room-post.entity.js';
 
 const MAX_MONTHLY_RATE = 50_000;
@@ -27,7 +28,7 @@ export const roomPostSchema = z
   .object({
     id: idSchema,
     facility: facilitySchema,
-    author: z.object({ id: idSchema, displayName: z.string() }),
+    author: publicUserSchema,
     ...roomTermsShape,
     status: z.enum(ROOM_POST_STATUSES),
     isHidden: z.boolean().describe('A moderator has hidden the post. Only its author still sees it.'),

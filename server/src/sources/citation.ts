@@ -24,6 +24,11 @@ export function parseCitation(citation: string): ParsedCitation | null {
   return other ? { kind: 'other', sectionCitation: other } : null;
 }
 
+/** Returns `429.28` for `429.28(1)(k)`, and a malformed `citation` unchanged. */
+export function getSectionCitation(citation: string): string {
+  return parseCitation(citation)?.sectionCitation ?? citation;
+}
+
 export function formatCitationLabel(citation: string, publication: string | null = null): string {
   if (publication) return `${citation}, ${publication}`;
   const kind = parseCitation(citation)?.kind;

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import { buildOfficialUrl, formatCitationLabel, parseCitation } from './citation.js';
+import { buildOfficialUrl, formatCitationLabel, getSectionCitation } from './citation.js';
 import { loadCitedTexts, type CitedText } from './cited-text.js';
 import { LegalParagraph } from './legal-paragraph.entity.js';
 import { LegalSection } from './legal-section.entity.js';
@@ -52,7 +52,7 @@ export class SourcesService {
 
   async getLegalSection(citation: string): Promise<LegalSectionResponse> {
     const { manager } = this.dataSource;
-    const sectionCitation = parseCitation(citation)?.sectionCitation ?? citation;
+    const sectionCitation = getSectionCitation(citation);
     const section = await manager.findOneBy(LegalSection, { citation: sectionCitation });
     if (!section) throw new NotFoundError('Legal section', sectionCitation);
     const paragraphs = await manager.find(LegalParagraph, { where: { sectionCitation }, order: { position: 'ASC' } });

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import type { AccessTier } from '../../library/library-item.entity.js';
-import { getSectionCitation } from './rank-passages.js';
+import { getSectionCitation } from '../../sources/citation.js';
 import type { RetrievalService } from './retrieval.service.js';
 
 const HIT_CITATION_COUNT = 3;

@@ -1,4 +1,4 @@
-import { parseCitation } from '../../sources/citation.js';
+import { getSectionCitation } from '../../sources/citation.js';
 import type { ScoredDocument } from './score-documents.js';
 import { DOCUMENT_KINDS, type DocumentKind } from './search-document.entity.js';
 
@@ -25,10 +25,6 @@ export interface Passage {
   citation: string;
   /** Comparable within one answer only. */
   score: number;
-}
-
-export function getSectionCitation(citation: string): string {
-  return parseCitation(citation)?.sectionCitation ?? citation;
 }
 
 function sumBestScores(documents: ScoredDocument[]): number {

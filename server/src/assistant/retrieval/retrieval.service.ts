@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, In } from 'typeorm';
 import { LibraryItem, type AccessTier } from '../../library/library-item.entity.js';
+import { getSectionCitation } from '../../sources/citation.js';
 import { isConfident } from './confidence.js';
 import { isFollowUp, MAX_CONTEXT_QUESTION_COUNT, resolveQuestion, type ResolvedQuestion } from './follow-up.js';
 import { QuestionAnalyzer } from './question-analyzer.js';
-import { getSectionCitation, rankPassages, type Passage } from './rank-passages.js';
+import { rankPassages, type Passage } from './rank-passages.js';
 import { scoreDocuments, type ScoredDocument } from './score-documents.js';
 import { findTypedCitations, removeTypedCitations } from './typed-citations.js';
 

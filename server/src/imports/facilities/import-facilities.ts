@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Any, Not, type EntityManager } from 'typeorm';
+import { upsertInBatches } from '../../database/upsert-in-batches.js';
 import { Facility } from '../../directory/facility.entity.js';
 import { closeIneligibleRoomPosts } from '../../rooms/room-eligibility.js';
 import { ImportRefusedError, type ImportSummary } from '../import-summary.js';
+import { exceedsRemovalLimit, MAX_REMOVED_PERCENTAGE } from '../removal-limit.js';
 import type { ListedFacility } from './facility-row.js';
 import type { FacilityList } from './read-facility-list.js';
 
-const MAX_REMOVED_PERCENTAGE = 10;
-const BATCH_SIZE = 1000;
 
 export interface FacilityImport {
   list: FacilityList;
@@ -34,7 +34,7 @@ function findRemovedFacilities(importedFacilities: Facility[], { list, allowRemo
       !list.rejectedValues.has(ahcaFileNumber) &&
       !list.rejectedValues.has(name.toUpperCase()),
   );
-  if (!allowRemovals && removedFacilities.length * 100 > listedFacilities.length * MAX_REMOVED_PERCENTAGE) {
+  if (!allowRemovals && exceedsRemovalLimit(removedFacilities.length, listedFacilities.length)) {
     throw new ImportRefusedError(
       `The file would remove ${removedFacilities.length} of ${listedFacilities.length} facilities, over ${MAX_REMOVED_PERCENTAGE}%. Export the whole state, or pass --allow-removals.`,
     );
@@ -45,15 +45,6 @@ function findRemovedFacilities(importedFacilities: Facility[], { list, allowRemo
 function hasChanges(facility: ListedFacility, storedFacility: Facility): boolean {
   const keys = Object.keys(facility) as (keyof ListedFacility)[];
   return !storedFacility.isListed || keys.some((key) => !isDeepStrictEqual(facility[key], storedFacility[key]));
-}
-
-async function upsertFacilities(manager: EntityManager, facilities: ListedFacility[], listAsOf: string) {
-  for (let startIndex = 0; startIndex < facilities.length; startIndex += BATCH_SIZE) {
-    const batch = facilities
-      .slice(startIndex, startIndex + BATCH_SIZE)
-      .map((facility) => ({ ...facility, listAsOf, isListed: true, isImported: true }));
-    await manager.upsert(Facility, batch, ['ahcaFileNumber']);
-  }
 }
 
 function getIds(facilities: Facility[]) {
@@ -83,8 +74,10 @@ export async function importFacilities(manager: EntityManager, input: FacilityIm
     else unchangedFacilities.push(storedFacility);
   }
 
+  const listValues = { listAsOf: asOf, isListed: true, isImported: true };
+  const writtenRows = [...createdFacilities, ...updatedFacilities].map((facility) => ({ ...facility, ...listValues }));
   await closeIneligibleRoomPosts(manager, today);
-  await upsertFacilities(manager, [...createdFacilities, ...updatedFacilities], asOf);
+  await upsertInBatches(manager, Facility, writtenRows, ['ahcaFileNumber']);
   await manager.update(Facility, { id: getIds(unchangedFacilities), listAsOf: Not(asOf) }, { listAsOf: asOf });
   await manager.update(Facility, { id: getIds(removedFacilities) }, { isListed: false, licenseStatus: 'unknown' });
   await closeIneligibleRoomPosts(manager, today);

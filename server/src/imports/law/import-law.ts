@@ -6,12 +6,12 @@ import { LegalParagraph } from '../../sources/legal-paragraph.entity.js';
 import { LegalSection } from '../../sources/legal-section.entity.js';
 import { listContentCitations, type ContentCitation } from '../content/content-citations.js';
 import { ImportRefusedError, type ImportSummary } from '../import-summary.js';
+import { exceedsRemovalLimit } from '../removal-limit.js';
 import { findChangedCitations, isSectionUnchanged, type StoredSection } from './compare-section.js';
 import type { LawScope } from './law-scope.js';
 import type { ParsedSection } from './parse-law-file.js';
 import { readLawDirectory } from './read-law-directory.js';
 
-const MAX_REMOVED_SHARE = 0.1;
 
 export interface LawImportInput {
   directory: string;
@@ -99,7 +99,7 @@ export async function importLaw(manager: EntityManager, input: LawImportInput): 
   const { sections, problems } = await readLawDirectory(input.directory, input.scope);
   const storedSections = await loadStoredSections(manager);
   const removedSections = listRemovedSections(storedSections, sections);
-  if (!input.allowRemovals && removedSections.length > storedSections.size * MAX_REMOVED_SHARE) {
+  if (!input.allowRemovals && exceedsRemovalLimit(removedSections.length, storedSections.size)) {
     throw new ImportRefusedError(
       `${input.directory} lacks ${removedSections.length} of the ${storedSections.size} loaded sections. Pass --allow-removals to mark them as repealed.`,
     );
