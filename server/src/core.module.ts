@@ -8,7 +8,7 @@ import { buildDataSourceOptions } from './database/data-source-options.js';
 import { JobsService } from './jobs/jobs.service.js';
 import { MailTransport } from './mail/mail-transport.js';
 
-/** What an entry point hands to the server. */
+/** The dependencies that an entry point injects. */
 export interface ServerDependencies {
   config: Config;
   clock: Clock;

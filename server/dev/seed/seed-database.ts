@@ -10,13 +10,13 @@ import type { SeedContext, SeedUsers } from './seed-context.js';
 import { seedConversations } from './seed-conversations.js';
 import { seedFacilities } from './seed-facilities.js';
 import { seedListings } from './seed-listings.js';
-import { seedRooms } from './seed-rooms.js';
-import { seedReviewQueue } from './seed-review-queue.js';
 import { seedMessages } from './seed-messages.js';
 import { seedNetwork } from './seed-network.js';
+import { seedReviewQueue } from './seed-review-queue.js';
+import { seedRooms } from './seed-rooms.js';
 import { seedSavedContacts } from './seed-saved-contacts.js';
-import { seedTraining } from './seed-training.js';
 import { seedStudy } from './seed-study.js';
+import { seedTraining } from './seed-training.js';
 import { OTHER_OWNER_NAMES, seedWorkspaces } from './seed-workspaces.js';
 
 const AREA_SEEDS: ((context: SeedContext) => Promise<void>)[] = [

@@ -2,7 +2,7 @@ import { subMinutes } from 'date-fns';
 import { Message } from '../../src/messages/message.entity.js';
 import { ThreadMember } from '../../src/messages/thread-member.entity.js';
 import { Thread } from '../../src/messages/thread.entity.js';
-import type { Topic } from '../../src/messages/topic.js';
+import type { ThreadTopic } from '../../src/messages/topic.js';
 import { RoomPost } from '../../src/rooms/room-post.entity.js';
 import type { User } from '../../src/users/user.entity.js';
 import type { OwnedFacility, SeedContext } from './seed-context.js';
@@ -76,7 +76,7 @@ async function seedThread({ manager, now }: SeedContext, seed: SeedThread): Prom
   const room = isAboutRoom
     ? await manager.findOneByOrFail(RoomPost, { facilityId: facility.id, status: 'open' })
     : null;
-  const topic: Topic = {
+  const topic: ThreadTopic = {
     sourceType: room ? 'room' : 'facility',
     sourceId: (room ?? facility).id,
     facilityId: facility.id,

@@ -37,7 +37,7 @@ export class PurgeService {
     }
   }
 
-  /** Foreign keys do most of the work: the user's own rows cascade, and facility history loses its user id. */
+  /** Foreign keys cascade to the user's own rows, and set the user id in facility history to null. */
   private async purgeAccount(manager: EntityManager, { id: userId, email }: User): Promise<void> {
     const ownerships = await manager.findBy(Membership, [
       { userId, role: 'owner', status: 'active' },

@@ -100,10 +100,10 @@ export class ConversationsService {
     await manager.delete(Turn, { conversationId, status: 'failed' });
     const turns = await manager.find(Turn, { select: { status: true }, where: { conversationId } });
     if (turns.some(({ status }) => status !== 'answered' && status !== 'hidden')) {
-      throw new ConflictError('answer_pending', `conversation ${conversationId} has a pending turn`);
+      throw new ConflictError('answer_pending', `Conversation ${conversationId} has a pending turn`);
     }
     if (turns.length >= MAX_TURN_COUNT) {
-      throw new ConflictError('turn_limit_reached', `conversation ${conversationId} has ${MAX_TURN_COUNT} turns`);
+      throw new ConflictError('turn_limit_reached', `Conversation ${conversationId} has ${MAX_TURN_COUNT} turns`);
     }
     const isMember = workspaceId && (await manager.existsBy(Membership, { workspaceId, userId, status: 'active' }));
     const values = { id, conversationId, question, position: turns.length, workspaceId: isMember ? workspaceId : null };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emailSchema, languageSchema } from '../common/schemas.js';
 import { displayNameSchema, profileSchema } from '../users/users.schemas.js';
 
-export const signInCodeSchema = z.string().regex(/^\d{6}$/);
+const signInCodeSchema = z.string().regex(/^\d{6}$/);
 
 export const codeRequestSchema = z.object({ email: emailSchema, language: languageSchema }).meta({ id: 'CodeRequest' });
 

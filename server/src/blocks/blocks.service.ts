@@ -15,14 +15,6 @@ export class BlocksService {
     private readonly clock: Clock,
   ) {}
 
-  /** True when either user has blocked the other. The caller's response must not say which, or that it is a block. */
-  hasBlockBetween(manager: EntityManager, firstUserId: string, secondUserId: string): Promise<boolean> {
-    return manager.existsBy(Block, [
-      { blockerId: firstUserId, blockedId: secondUserId },
-      { blockerId: secondUserId, blockedId: firstUserId },
-    ]);
-  }
-
   async blockUser(blockerId: string, blockedId: string): Promise<void> {
     if (blockerId === blockedId) throw new ConflictError('own_account', 'userId is the id of the caller');
     if (!(await this.manager.existsBy(User, { id: blockedId }))) throw new NotFoundError('User', blockedId);

@@ -25,8 +25,8 @@ export const evaluateAssistantCommand = new Command('evaluate-assistant')
   .option('--show-misses', 'print each question with a wrong result')
   .action(async (path: string, { tiers, showMisses }: EvaluationOptions) => {
     const cases = await readEvaluationCases(path);
-    await runWithMigratedDatabase(async (dataSource) => {
-      const retrieval = new RetrievalService(dataSource);
+    await runWithMigratedDatabase(async ({ manager }) => {
+      const retrieval = new RetrievalService(manager);
       const outcomes: EvaluationOutcome[] = [];
       const startTime = performance.now();
       for (const evaluationCase of cases) outcomes.push(await evaluateCase(retrieval, evaluationCase, tiers));

@@ -63,14 +63,12 @@ export const PROBLEM_CODES = [
   'recipient_is_self',
   // Blocks and reports
   'own_account',
-  // Library and sources
   // Training
   'module_not_published',
   'assignee_not_member',
   'already_assigned',
   'assignment_complete',
   'due_date_out_of_range',
-  // Study
   // Assistant
   'answer_pending',
   'turn_limit_reached',

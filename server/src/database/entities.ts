@@ -9,9 +9,9 @@ import { Session } from '../auth/session.entity.js';
 import { SignInCode } from '../auth/sign-in-code.entity.js';
 import { Block } from '../blocks/block.entity.js';
 import { Claim } from '../claims/claim.entity.js';
-import { DirectoryRevision } from '../directory/directory-revision.entity.js';
 import { LicenseCheck } from '../claims/license-check.entity.js';
 import { ProofPhoto } from '../claims/proof-photo.entity.js';
+import { DirectoryRevision } from '../directory/directory-revision.entity.js';
 import { Facility } from '../directory/facility.entity.js';
 import { SavedContact } from '../directory/saved-contact.entity.js';
 import { ChecklistEdit } from '../library/checklist-edit.entity.js';
@@ -21,10 +21,10 @@ import { ListingAccessRequest } from '../listings/listing-access-request.entity.
 import { Listing } from '../listings/listing.entity.js';
 import { Membership } from '../members/membership.entity.js';
 import { Workspace } from '../members/workspace.entity.js';
-import { Decision } from '../moderation/decision.entity.js';
 import { Message } from '../messages/message.entity.js';
 import { ThreadMember } from '../messages/thread-member.entity.js';
 import { Thread } from '../messages/thread.entity.js';
+import { Decision } from '../moderation/decision.entity.js';
 import { NetworkPost } from '../network/network-post.entity.js';
 import { Report } from '../reports/report.entity.js';
 import { RoomPost } from '../rooms/room-post.entity.js';
@@ -33,9 +33,9 @@ import { LegalSection } from '../sources/legal-section.entity.js';
 import { LatestAttempt } from '../study/latest-attempt.entity.js';
 import { Question } from '../study/question.entity.js';
 import { Recording } from '../study/recording.entity.js';
+import { StudyAttempt } from '../study/study-attempt.entity.js';
 import { Assignment } from '../training/assignment.entity.js';
 import { LessonCompletion } from '../training/lesson-completion.entity.js';
-import { StudyAttempt } from '../study/study-attempt.entity.js';
 import { TrainingModule } from '../training/training-module.entity.js';
 import { Purchase } from '../users/purchase.entity.js';
 import { User } from '../users/user.entity.js';
@@ -56,14 +56,14 @@ export const ENTITIES = [
   LegalSection,
   LessonCompletion,
   LibraryItem,
+  LicenseCheck,
   Listing,
   ListingAccessRequest,
-  LicenseCheck,
   Membership,
-  ProofPhoto,
   Message,
   ModelConsent,
   NetworkPost,
+  ProofPhoto,
   Purchase,
   Question,
   Recording,
@@ -75,9 +75,9 @@ export const ENTITIES = [
   SearchWord,
   Session,
   SignInCode,
+  StudyAttempt,
   Thread,
   ThreadMember,
-  StudyAttempt,
   TrainingModule,
   Turn,
   User,

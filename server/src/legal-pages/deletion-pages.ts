@@ -1,6 +1,6 @@
 import { PURGE_DELAY_DAYS } from '../account/purge.service.js';
 import type { Language } from '../common/schemas.js';
-import type { Page } from './render-page.js';
+import type { WebPage } from './render-page.js';
 
 const TEXT = {
   en: {
@@ -37,7 +37,11 @@ const TEXT = {
   },
 };
 
-export function buildEmailPage(language: Language, email?: string, error?: 'invalid_email' | 'too_many_codes'): Page {
+export function buildEmailPage(
+  language: Language,
+  email?: string,
+  error?: 'invalid_email' | 'too_many_codes',
+): WebPage {
   const text = TEXT[language];
   return {
     title: text.title,
@@ -53,7 +57,7 @@ export function buildEmailPage(language: Language, email?: string, error?: 'inva
   };
 }
 
-export function buildCodePage(language: Language, email: string, error?: 'wrong_code'): Page {
+export function buildCodePage(language: Language, email: string, error?: 'wrong_code'): WebPage {
   const text = TEXT[language];
   return {
     title: text.title,
@@ -69,6 +73,9 @@ export function buildCodePage(language: Language, email: string, error?: 'wrong_
   };
 }
 
-export function buildOutcomePage(language: Language, outcome: 'requested' | 'no_account' | 'transfer_required'): Page {
+export function buildOutcomePage(
+  language: Language,
+  outcome: 'requested' | 'no_account' | 'transfer_required',
+): WebPage {
   return { title: TEXT[language].title, sections: [{ paragraphs: [TEXT[language][outcome]] }] };
 }

@@ -1,9 +1,9 @@
 import { PURGE_DELAY_DAYS } from '../account/purge.service.js';
 import type { Language } from '../common/schemas.js';
 import type { Operator } from './legal-pages.schemas.js';
-import type { Page } from './render-page.js';
+import type { WebPage } from './render-page.js';
 
-export function buildPrivacyPage({ name, supportEmail }: Operator, language: Language): Page {
+export function buildPrivacyPage({ name, supportEmail }: Operator, language: Language): WebPage {
   return {
     en: {
       title: 'Privacy notice',

@@ -1,7 +1,7 @@
 import Handlebars from 'handlebars';
 import type { Language } from '../common/schemas.js';
 
-export interface Page {
+export interface WebPage {
   title: string;
   sections: { heading?: string; paragraphs: string[] }[];
   links?: { label: string; url: string }[];
@@ -66,7 +66,7 @@ const renderTemplate = Handlebars.compile(`<!doctype html>
 </body>
 </html>`);
 
-export function renderPage(page: Page, language: Language): string {
+export function renderPage(page: WebPage, language: Language): string {
   return renderTemplate({
     ...page,
     language,

@@ -1,8 +1,8 @@
 import type { Language } from '../common/schemas.js';
 import type { Operator } from './legal-pages.schemas.js';
-import type { Page } from './render-page.js';
+import type { WebPage } from './render-page.js';
 
-export function buildSupportPage({ name, supportEmail }: Operator, language: Language): Page {
+export function buildSupportPage({ name, supportEmail }: Operator, language: Language): WebPage {
   return {
     en: {
       title: 'Support',

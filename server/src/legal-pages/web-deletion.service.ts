@@ -6,7 +6,7 @@ import { emailSchema, type Language } from '../common/schemas.js';
 import { User } from '../users/user.entity.js';
 import { buildCodePage, buildEmailPage, buildOutcomePage } from './deletion-pages.js';
 import type { DeletionForm } from './legal-pages.schemas.js';
-import type { Page } from './render-page.js';
+import type { WebPage } from './render-page.js';
 
 /** Deletion for someone without the app, confirmed by an e-mailed code. */
 @Injectable()
@@ -16,7 +16,7 @@ export class WebDeletionService {
     private readonly deletionService: DeletionService,
   ) {}
 
-  async submitEmail(form: DeletionForm, language: Language): Promise<Page> {
+  async submitEmail(form: DeletionForm, language: Language): Promise<WebPage> {
     const email = emailSchema.safeParse(form.email).data;
     if (!email) return buildEmailPage(language, form.email, 'invalid_email');
     try {
@@ -29,7 +29,7 @@ export class WebDeletionService {
     }
   }
 
-  async submitCode(form: DeletionForm, language: Language): Promise<Page> {
+  async submitCode(form: DeletionForm, language: Language): Promise<WebPage> {
     const email = emailSchema.safeParse(form.email).data;
     if (!email) return buildEmailPage(language, form.email, 'invalid_email');
     try {

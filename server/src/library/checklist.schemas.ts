@@ -21,9 +21,7 @@ export const checklistEditRequestSchema = queuedEditSchema
   })
   .meta({ id: 'ChecklistEditRequest' });
 
-const editorSchema = publicUserSchema
-  .nullable()
-  .describe('Null for a deleted account.');
+const editorSchema = publicUserSchema.nullable().describe('Null for a deleted account.');
 
 export const checklistProgressSchema = z
   .object({

@@ -16,7 +16,7 @@ import type {
 } from './checklist.schemas.js';
 import { deriveProgress, getChecklistStatus, type ChecklistStatus } from './derive-progress.js';
 import type { LibraryItem } from './library-item.entity.js';
-import { createLibraryItemsQuery, requireLibraryItem } from './library-items.js';
+import { createLibraryItemsQuery, loadLibraryItem } from './library-items.js';
 import { listReadableTiers } from './readable-tiers.js';
 
 const HISTORY_LENGTH = 30;
@@ -63,7 +63,7 @@ export class ChecklistService {
   }
 
   async getChecklistHistory(workspaceId: string, itemId: string): Promise<ChecklistHistory> {
-    await requireLibraryItem(this.manager, 'checklist', itemId);
+    await loadLibraryItem(this.manager, 'checklist', itemId);
     const events = await this.loadItemEvents(workspaceId, itemId, HISTORY_LENGTH);
     return { items: events.slice(0, HISTORY_LENGTH) };
   }
@@ -75,7 +75,7 @@ export class ChecklistService {
     itemId: string,
     request: ChecklistEditRequest,
   ): Promise<ChecklistProgress> {
-    const item = await requireLibraryItem(this.manager, 'checklist', itemId);
+    const item = await loadLibraryItem(this.manager, 'checklist', itemId);
     if (!listReadableTiers(user, role).includes(item.tier)) throw new ForbiddenError(`Tier ${item.tier} is locked`);
     const { field, value } = request.change;
     const scope = { workspaceId, itemId, userId: user.id };

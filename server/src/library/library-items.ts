@@ -14,7 +14,7 @@ export function createLibraryItemsQuery(manager: EntityManager) {
     .addOrderBy('item.id');
 }
 
-export async function requireLibraryItem(
+export async function loadLibraryItem(
   manager: EntityManager,
   section: LibraryItem['section'],
   id: string,

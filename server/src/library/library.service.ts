@@ -6,7 +6,7 @@ import { SourcesService } from '../sources/sources.service.js';
 import type { User } from '../users/user.entity.js';
 import { LawWatchRead } from './law-watch-read.entity.js';
 import type { AccessTier } from './library-item.entity.js';
-import { createLibraryItemsQuery, requireLibraryItem } from './library-items.js';
+import { createLibraryItemsQuery, loadLibraryItem } from './library-items.js';
 import type { Library, LibraryQuery, LibraryVersion } from './library.schemas.js';
 import { listReadableTiers } from './readable-tiers.js';
 
@@ -44,7 +44,7 @@ export class LibraryService {
   }
 
   async markLawWatchRead(userId: string, itemId: string): Promise<void> {
-    await requireLibraryItem(this.manager, 'lawwatch', itemId);
+    await loadLibraryItem(this.manager, 'lawwatch', itemId);
     await insertMissing(this.manager, LawWatchRead, { userId, itemId });
   }
 

@@ -10,7 +10,7 @@ import { lockWorkspaceAs } from './workspace-lock.js';
 export class MembersService {
   constructor(private readonly manager: EntityManager) {}
 
-  /** Not paged: InvitesService caps the size of a workspace. */
+  /** Not paged: InvitesService limits the size of a workspace. */
   async listMembers({ workspaceId, role: actorRole }: Membership): Promise<MemberList> {
     const invitableRoles = INVITABLE_ROLES[actorRole];
     const memberships = await this.manager.find(Membership, {

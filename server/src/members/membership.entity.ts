@@ -5,7 +5,7 @@ import { User } from '../users/user.entity.js';
 import { Workspace } from './workspace.entity.js';
 
 export const MEMBER_ROLES = ['owner', 'manager', 'staff'] as const;
-export const MEMBERSHIP_STATUSES = ['invited', 'active', 'revoked'] as const;
+const MEMBERSHIP_STATUSES = ['invited', 'active', 'revoked'] as const;
 export type MemberRole = (typeof MEMBER_ROLES)[number];
 
 @Entity('memberships')
@@ -37,7 +37,7 @@ export class Membership {
   @Column('enum', { enum: MEMBERSHIP_STATUSES })
   status!: (typeof MEMBERSHIP_STATUSES)[number];
 
-  /** Null for an owner who came in through a claim. */
+  /** Null for an owner whose membership a claim created. */
   @Index()
   @Column('text', { nullable: true })
   invitedEmail!: string | null;

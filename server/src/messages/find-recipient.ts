@@ -5,12 +5,12 @@ import { Membership } from '../members/membership.entity.js';
 import { createVisiblePostsQuery } from '../network/visible-posts.js';
 import { buildConfirmedClaimSql } from '../rooms/room-eligibility.js';
 import { createVisibleRoomPostsQuery } from '../rooms/visible-room-posts.js';
-import type { ThreadSource, Topic } from './topic.js';
+import type { ThreadSource, ThreadTopic } from './topic.js';
 
 interface Recipient {
   userId: string;
   facility: Pick<Facility, 'id' | 'name'>;
-  room: Topic['room'];
+  room: ThreadTopic['room'];
 }
 
 type RecipientFinder = (manager: EntityManager, viewerId: string, sourceId: string) => Promise<Recipient | null>;

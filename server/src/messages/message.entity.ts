@@ -2,7 +2,7 @@ import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn, Unique, type 
 import { TimestampColumn } from '../database/timestamp-column.js';
 import { User } from '../users/user.entity.js';
 import { Thread } from './thread.entity.js';
-import type { Topic } from './topic.js';
+import type { ThreadTopic } from './topic.js';
 
 @Entity('messages')
 @Unique(['threadId', 'sequenceNumber'])
@@ -32,7 +32,7 @@ export class Message {
 
   /** Set when this message starts the thread or changes its topic. */
   @Column('jsonb', { nullable: true })
-  topic!: Topic | null;
+  topic!: ThreadTopic | null;
 
   /** Set by a moderator. */
   @Column('boolean', { default: false })

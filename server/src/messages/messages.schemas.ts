@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createPageSchema } from '../common/pagination.js';
 import { createListSchema, createTextSchema, idSchema, timestampSchema } from '../common/schemas.js';
 import { publicUserSchema } from '../users/users.schemas.js';
-import { topicSchema } from './topic.js';
+import { threadTopicSchema } from './topic.js';
 
 const sequenceNumberSchema = z.int32().min(0);
 
@@ -12,7 +12,7 @@ export const messageSchema = z
     sequenceNumber: z.int(),
     isOwn: z.boolean(),
     text: z.string().nullable().describe('Null when a moderator hid the message or the caller reported it.'),
-    topic: topicSchema.nullable(),
+    topic: threadTopicSchema.nullable(),
     sentAt: timestampSchema,
   })
   .meta({ id: 'Message' });
@@ -21,8 +21,8 @@ export const threadSchema = z
   .object({
     id: idSchema,
     counterpart: publicUserSchema,
-    topic: topicSchema.nullable(),
-    pendingTopic: topicSchema.nullable().describe("The topic that the caller's next message introduces."),
+    topic: threadTopicSchema.nullable(),
+    pendingTopic: threadTopicSchema.nullable().describe("The topic that the caller's next message introduces."),
     lastMessage: messageSchema.nullable(),
     unreadCount: z.int().describe('Stops at 100.'),
   })

@@ -2,7 +2,7 @@ import { Column, Entity, Index, ManyToOne, PrimaryColumn, type Relation } from '
 import { TimestampColumn } from '../database/timestamp-column.js';
 import { User } from '../users/user.entity.js';
 import { Thread } from './thread.entity.js';
-import type { Topic } from './topic.js';
+import type { ThreadTopic } from './topic.js';
 
 /** One user's state in a thread. */
 @Entity('thread_members')
@@ -39,5 +39,5 @@ export class ThreadMember {
 
   /** The topic that this user's next message introduces. */
   @Column('jsonb', { nullable: true })
-  pendingTopic!: Topic | null;
+  pendingTopic!: ThreadTopic | null;
 }

@@ -1,6 +1,6 @@
 import { Check, Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn, Unique, type Relation } from 'typeorm';
 import { User } from '../users/user.entity.js';
-import type { Topic } from './topic.js';
+import type { ThreadTopic } from './topic.js';
 
 /** The one conversation of a pair of users. Every write to its messages or read state locks this row first. */
 @Entity('threads')
@@ -29,5 +29,5 @@ export class Thread {
 
   /** The topic of the latest message that has one. */
   @Column('jsonb', { nullable: true })
-  topic!: Topic | null;
+  topic!: ThreadTopic | null;
 }

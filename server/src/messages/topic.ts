@@ -7,7 +7,7 @@ export const threadSourceSchema = z
   .meta({ id: 'ThreadSource' });
 
 /** What a conversation is about. It is a copy, so that a later edit of the room post does not change the history. */
-export const topicSchema = z
+export const threadTopicSchema = z
   .object({
     ...threadSourceSchema.shape,
     facilityId: idSchema,
@@ -17,4 +17,4 @@ export const topicSchema = z
   .meta({ id: 'ThreadTopic' });
 
 export type ThreadSource = z.infer<typeof threadSourceSchema>;
-export type Topic = z.infer<typeof topicSchema>;
+export type ThreadTopic = z.infer<typeof threadTopicSchema>;

@@ -9,7 +9,7 @@ import type { User } from '../users/user.entity.js';
 import { reportActionSchema, requestKindSchema } from './decisions.schemas.js';
 import { reportReasonSchema, reportTargetTypeSchema } from './report-submission.schemas.js';
 
-export const caseKindSchema = z.enum([...requestKindSchema.options, 'report']).meta({ id: 'CaseKind' });
+const caseKindSchema = z.enum([...requestKindSchema.options, 'report']).meta({ id: 'CaseKind' });
 
 export const caseQuerySchema = pageQuerySchema.extend({ kind: caseKindSchema });
 

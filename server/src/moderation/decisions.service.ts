@@ -45,7 +45,7 @@ export class DecisionsService {
       const { logEntry, otherMails = [] } = await decide(manager);
       const values = { ...logEntry, moderatorId, createdAt: this.clock.getNow() };
       const { id: decisionId, subjectId, action } = await manager.save(manager.create(Decision, values));
-      // The subject of a dismissed report never learns of it.
+      // The subject of a dismissed report is not notified.
       if (subjectId && action !== 'report_dismissed') {
         await this.mailQueue.enqueue(manager, { decisionId, userId: subjectId, template: action });
       }

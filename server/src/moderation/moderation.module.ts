@@ -5,17 +5,20 @@ import { CasesController } from './cases.controller.js';
 import { DecisionsController } from './decisions.controller.js';
 import { DecisionsService } from './decisions.service.js';
 import { ReportCasesService } from './report-cases.service.js';
+import { ReportSubmissionController } from './report-submission.controller.js';
+import { ReportSubmissionService } from './report-submission.service.js';
 import { RequestCasesService } from './request-cases.service.js';
 import { RequestDecisionsService } from './request-decisions.service.js';
 import { ReviewQueueService } from './review-queue.service.js';
 
 @Module({
   imports: [AuthModule],
-  controllers: [CasesController, DecisionsController],
+  controllers: [CasesController, DecisionsController, ReportSubmissionController],
   providers: [
     AccountsService,
     DecisionsService,
     ReportCasesService,
+    ReportSubmissionService,
     RequestCasesService,
     RequestDecisionsService,
     ReviewQueueService,

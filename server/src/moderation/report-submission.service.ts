@@ -22,7 +22,15 @@ export class ReportSubmissionService {
     const content = await REPORT_TARGETS[targetType].readContent(this.manager, targetId, reporter);
     if (!content) throw new NotFoundError(targetType, targetId);
     const { authorId, text } = content;
-    if (authorId === reporter.id) throw new ConflictError('own_account', `the caller is the author of ${targetId}`);
-    await insertMissing(this.manager, Report, { ...reportKey, reason, authorId, contentCopy: text, status: 'open', createdAt: this.clock.getNow() });
+    if (authorId === reporter.id)
+      throw new ConflictError('own_account', `The caller is the author of targetId ${targetId}`);
+    await insertMissing(this.manager, Report, {
+      ...reportKey,
+      reason,
+      authorId,
+      contentCopy: text,
+      status: 'open',
+      createdAt: this.clock.getNow(),
+    });
   }
 }

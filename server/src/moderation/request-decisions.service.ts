@@ -17,7 +17,7 @@ const REJECTIONS_BY_KIND = {
   listing_request: { entity: ListingAccessRequest, action: 'listing_rejected', foreignKey: 'listingRequestId' },
 } as const;
 
-function getParties({ userId, facilityId }: FacilityRequest) {
+function buildLogKeys({ userId, facilityId }: FacilityRequest) {
   return { subjectId: userId, facilityId };
 }
 
@@ -41,7 +41,7 @@ export class RequestDecisionsService {
       await closeIneligibleRoomPosts(manager, today, claim.facilityId);
       const action = formerOwnerId ? 'owner_replaced' : 'claim_confirmed';
       return {
-        logEntry: { ...getParties(claim), action, claimId, verifiedLicenseExpires },
+        logEntry: { ...buildLogKeys(claim), action, claimId, verifiedLicenseExpires },
         otherMails: formerOwnerId ? [{ userId: formerOwnerId, template: 'ownership_ended' }] : [],
       };
     });
@@ -56,7 +56,9 @@ export class RequestDecisionsService {
       await saveLicenseVerification(manager, check.facility, verification, today);
       await closeIneligibleRoomPosts(manager, today, check.facilityId);
       await manager.update(LicenseCheck, { id: check.id }, { status: 'verified', reviewedAt: this.clock.getNow() });
-      return { logEntry: { ...getParties(check), action: 'license_verified', licenseCheckId, verifiedLicenseExpires } };
+      return {
+        logEntry: { ...buildLogKeys(check), action: 'license_verified', licenseCheckId, verifiedLicenseExpires },
+      };
     });
   }
 
@@ -66,7 +68,7 @@ export class RequestDecisionsService {
       await lockAvailableUser(manager, request.userId);
       const changes = { status: 'approved' as const, reviewedAt: this.clock.getNow() };
       await manager.update(ListingAccessRequest, { id: request.id }, changes);
-      return { logEntry: { ...getParties(request), action: 'listing_approved', listingRequestId } };
+      return { logEntry: { ...buildLogKeys(request), action: 'listing_approved', listingRequestId } };
     });
   }
 
@@ -76,7 +78,7 @@ export class RequestDecisionsService {
       const request = await loadDecidableRequest<FacilityRequest>(manager, entity, requestId, moderatorId);
       const changes = { status: 'rejected', rejectionReason: reason, reviewedAt: this.clock.getNow() };
       await manager.update<FacilityRequest>(entity, { id: requestId }, changes);
-      return { logEntry: { ...getParties(request), action, [foreignKey]: requestId } };
+      return { logEntry: { ...buildLogKeys(request), action, [foreignKey]: requestId } };
     });
   }
 }

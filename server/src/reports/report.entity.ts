@@ -3,7 +3,7 @@ import { TimestampColumn } from '../database/timestamp-column.js';
 import { User } from '../users/user.entity.js';
 
 export const REPORT_TARGET_TYPES = ['post', 'room', 'message', 'user', 'assistant_answer', 'question'] as const;
-export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
+const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
 export const REPORT_REASONS = [
   'resident_information',
   'unavailable',

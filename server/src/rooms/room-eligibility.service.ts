@@ -10,14 +10,14 @@ import type { IneligibilityReason, RoomEligibility } from './rooms.schemas.js';
 
 const MAX_DAYS_AHEAD = 365;
 
-interface RefusalRow {
+interface IneligibilityRow {
   code: 'claim_required' | 'license_inactive' | 'license_expired' | null;
 }
 
-const NO_CLAIM: RefusalRow = { code: 'claim_required' };
+const NO_CLAIM: IneligibilityRow = { code: 'claim_required' };
 
 /** Refines the rule's code into the reason that decides the owner's next step. */
-function getReason({ code }: RefusalRow, facility: FacilityResponse): IneligibilityReason | null {
+function getIneligibilityReason({ code }: IneligibilityRow, facility: FacilityResponse): IneligibilityReason | null {
   switch (code) {
     case 'claim_required':
       return 'claim_pending';
@@ -42,10 +42,10 @@ export class RoomEligibilityService {
     const { entities: claims, raw: rows } = await this.createClaimsQuery(this.manager)
       .where({ userId, status: In(['pending', 'confirmed']) })
       .orderBy({ 'facility.name': 'ASC', 'claim.id': 'ASC' })
-      .getRawAndEntities<RefusalRow>();
+      .getRawAndEntities<IneligibilityRow>();
     const items = claims.map((claim, index) => {
       const facility = mapFacility(claim.facility, today);
-      return { facility, reason: getReason(rows[index] ?? NO_CLAIM, facility) };
+      return { facility, reason: getIneligibilityReason(rows[index] ?? NO_CLAIM, facility) };
     });
     return { items, today, maxAvailableFrom: this.getMaxAvailableFrom() };
   }
@@ -56,8 +56,8 @@ export class RoomEligibilityService {
       (await this.createClaimsQuery(manager)
         .where({ userId, facilityId, status: 'confirmed' })
         .setLock('for_no_key_update', undefined, ['claim'])
-        .getRawOne<RefusalRow>()) ?? NO_CLAIM;
-    if (code) throw new ConflictError(code, `the caller may not post rooms for facility ${facilityId}`);
+        .getRawOne<IneligibilityRow>()) ?? NO_CLAIM;
+    if (code) throw new ConflictError(code, `The caller may not post rooms for facilityId ${facilityId}`);
   }
 
   assertAvailableFrom(availableFrom: string): void {

@@ -31,7 +31,7 @@ export class RoomPostsService {
       if ((await manager.countBy(RoomPost, { authorId, facilityId, status: 'open' })) > MAX_OPEN_POSTS_PER_FACILITY) {
         throw new ConflictError(
           'too_many_room_posts',
-          `a facility has at most ${MAX_OPEN_POSTS_PER_FACILITY} open posts`,
+          `facilityId ${facilityId} has ${MAX_OPEN_POSTS_PER_FACILITY} open posts`,
         );
       }
       return this.boardService.getOwnPost(authorId, id, manager);
@@ -44,7 +44,7 @@ export class RoomPostsService {
     const { status } = await this.boardService.getOwnPost(authorId, id);
     const values = { ...terms, updatedAt: this.clock.getNow() };
     const isUpdated = status === 'open' && (await this.manager.update(RoomPost, { id, status }, values)).affected === 1;
-    if (!isUpdated) throw new ConflictError('room_post_closed', `room post ${id} is closed`);
+    if (!isUpdated) throw new ConflictError('room_post_closed', `RoomPost ${id} is closed`);
     return this.boardService.getOwnPost(authorId, id);
   }
 

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { EntityManager } from 'typeorm';
 import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { buildOfficialUrl, formatCitationLabel, getSectionCitation } from './citation.js';
@@ -32,14 +32,14 @@ function buildCitation(citation: string, citedText: CitedText | undefined, today
 @Injectable()
 export class SourcesService {
   constructor(
-    private readonly dataSource: DataSource,
+    private readonly manager: EntityManager,
     private readonly clock: Clock,
   ) {}
 
   /** Returns the citations of each item, in the order of `items`. Runs one query. */
   async resolveCitations(items: CitingItem[]): Promise<Citation[][]> {
     const allCitations = items.flatMap(({ citations }) => citations);
-    const citedTexts = await loadCitedTexts(this.dataSource.manager, allCitations);
+    const citedTexts = await loadCitedTexts(this.manager, allCitations);
     const today = this.clock.getToday();
     return items.map(({ citations, reviewedOn }) =>
       citations.map((citation) => {
@@ -51,11 +51,13 @@ export class SourcesService {
   }
 
   async getLegalSection(citation: string): Promise<LegalSectionResponse> {
-    const { manager } = this.dataSource;
     const sectionCitation = getSectionCitation(citation);
-    const section = await manager.findOneBy(LegalSection, { citation: sectionCitation });
+    const section = await this.manager.findOneBy(LegalSection, { citation: sectionCitation });
     if (!section) throw new NotFoundError('Legal section', sectionCitation);
-    const paragraphs = await manager.find(LegalParagraph, { where: { sectionCitation }, order: { position: 'ASC' } });
+    const paragraphs = await this.manager.find(LegalParagraph, {
+      where: { sectionCitation },
+      order: { position: 'ASC' },
+    });
     const citedParagraphs = new Set(citation === sectionCitation ? [] : filterCitedParagraphs(paragraphs, citation));
     return {
       ...section,

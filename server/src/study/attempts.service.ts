@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, In } from 'typeorm';
+import { EntityManager, In } from 'typeorm';
 import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { correctEditTime } from '../common/queued-edit.js';
@@ -26,7 +26,7 @@ const RECORD_ATTEMPTS_SQL = `
 @Injectable()
 export class AttemptsService {
   constructor(
-    private readonly dataSource: DataSource,
+    private readonly manager: EntityManager,
     private readonly clock: Clock,
   ) {}
 
@@ -35,12 +35,11 @@ export class AttemptsService {
    * accepted: progress does not count it, so the attempt reveals nothing.
    */
   async recordAttempts(userId: string, request: RecordAttemptsRequest): Promise<void> {
-    const { manager } = this.dataSource;
     const questionIds = request.answers.map(({ questionId }) => questionId);
-    const questions = await manager.find(Question, { select: { id: true }, where: { id: In(questionIds) } });
+    const questions = await this.manager.find(Question, { select: { id: true }, where: { id: In(questionIds) } });
     const unknownId = questionIds.find((questionId) => !questions.some(({ id }) => id === questionId));
     if (unknownId) throw new NotFoundError('Question', unknownId);
-    await manager.query(RECORD_ATTEMPTS_SQL, [
+    await this.manager.query(RECORD_ATTEMPTS_SQL, [
       userId,
       request.editId,
       correctEditTime(request, this.clock.getNow()),

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, IsNull, type SelectQueryBuilder } from 'typeorm';
+import { EntityManager, IsNull, type SelectQueryBuilder } from 'typeorm';
 import { ForbiddenError } from '../common/api-error.js';
 import { buildNotReportedSql } from '../reports/report-visibility.js';
 import { SourcesService } from '../sources/sources.service.js';
@@ -22,13 +22,13 @@ const MISSED_THEN_UNSEEN_SQL =
 @Injectable()
 export class QuestionsService {
   constructor(
-    private readonly dataSource: DataSource,
+    private readonly manager: EntityManager,
     private readonly sourcesService: SourcesService,
   ) {}
 
   /** A free question replaces a sample that is hidden or retired, so that a guest still gets three. */
   async listSampleQuestions(): Promise<StudyQuestionList> {
-    const questions = await this.dataSource.manager.find(Question, {
+    const questions = await this.manager.find(Question, {
       where: { isFree: true, isHidden: false, retiredAt: IsNull() },
       order: { isSample: 'DESC', topic: 'ASC', id: 'ASC' },
       take: SAMPLE_QUESTION_COUNT,
@@ -38,7 +38,7 @@ export class QuestionsService {
 
   /** Returns missed questions, then unseen ones in random order, then those answered longest ago. */
   async selectSessionQuestions(user: User, { scope, questionCount }: SessionQuery): Promise<StudyQuestionList> {
-    const query = this.createQuestionQuery(user).andWhere(IS_OPEN_SQL);
+    const query = this.createQuestionsQuery(user).andWhere(IS_OPEN_SQL);
     if (scope === 'missed') query.andWhere('NOT latest.is_correct');
     else if (scope !== 'all') query.andWhere('question.topic = :scope', { scope });
     const questions = await query
@@ -53,7 +53,7 @@ export class QuestionsService {
   /** Takes one random question from each topic per round, which spreads the exam evenly over the topics. */
   async selectExamQuestions(user: User): Promise<StudyQuestionList> {
     if (!user.examPrepAccess) throw new ForbiddenError('The practice exam requires examPrepAccess');
-    const questions = await this.createQuestionQuery(user)
+    const questions = await this.createQuestionsQuery(user)
       .orderBy('row_number() OVER (PARTITION BY question.topic ORDER BY random())')
       .addOrderBy('random()')
       .limit(EXAM_QUESTION_COUNT)
@@ -62,7 +62,7 @@ export class QuestionsService {
   }
 
   async getProgress(user: User): Promise<StudyProgress> {
-    const rows = await this.createQuestionQuery(user)
+    const rows = await this.createQuestionsQuery(user)
       .select('question.topic', 'topic')
       .addSelect(`CAST(count(*) FILTER (WHERE ${IS_OPEN_SQL}) AS int)`, 'questionCount')
       .addSelect(`CAST(count(*) FILTER (WHERE NOT ${IS_OPEN_SQL}) AS int)`, 'lockedCount')
@@ -75,8 +75,8 @@ export class QuestionsService {
   }
 
   /** Selects the current questions that `user` has not reported, locked ones included, with the latest attempt. */
-  private createQuestionQuery(user: User): SelectQueryBuilder<Question> {
-    return this.dataSource.manager
+  private createQuestionsQuery(user: User): SelectQueryBuilder<Question> {
+    return this.manager
       .createQueryBuilder(Question, 'question')
       .leftJoin(LatestAttempt, 'latest', 'latest.question_id = question.id AND latest.user_id = :viewerId')
       .where({ isHidden: false, retiredAt: IsNull() })

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, IsNull } from 'typeorm';
+import { EntityManager, IsNull } from 'typeorm';
 import { ForbiddenError, NotFoundError } from '../common/api-error.js';
 import { SourcesService } from '../sources/sources.service.js';
 import type { User } from '../users/user.entity.js';
@@ -14,13 +14,13 @@ function isRecordingLocked(recording: Recording, user: User): boolean {
 @Injectable()
 export class RecordingsService {
   constructor(
-    private readonly dataSource: DataSource,
+    private readonly manager: EntityManager,
     private readonly sourcesService: SourcesService,
   ) {}
 
   /** Lists the free recordings first, then the rest by topic. */
   async listRecordings(user: User): Promise<RecordingList> {
-    const recordings = await this.dataSource.manager.find(Recording, {
+    const recordings = await this.manager.find(Recording, {
       where: { retiredAt: IsNull() },
       order: { isFree: 'DESC', topic: 'ASC', id: 'ASC' },
     });
@@ -36,14 +36,14 @@ export class RecordingsService {
   /** PostgreSQL reads `octet_length` from the value's header, and only the chunks that `substring` covers. */
   async openAudioFile(user: User, recordingId: string): Promise<AudioFile> {
     await this.getOpenRecording(user, recordingId);
-    const [{ byteCount }] = await this.dataSource.query<[{ byteCount: number }]>(
+    const [{ byteCount }] = await this.manager.query<[{ byteCount: number }]>(
       'SELECT octet_length(audio) AS "byteCount" FROM recordings WHERE id = $1',
       [recordingId],
     );
     return {
       byteCount,
       readBytes: async (offset, length) => {
-        const [{ bytes }] = await this.dataSource.query<[{ bytes: Buffer }]>(
+        const [{ bytes }] = await this.manager.query<[{ bytes: Buffer }]>(
           'SELECT substring(audio FROM $2 FOR $3) AS bytes FROM recordings WHERE id = $1',
           [recordingId, offset + 1, length],
         );
@@ -53,7 +53,7 @@ export class RecordingsService {
   }
 
   private async getOpenRecording(user: User, recordingId: string): Promise<Recording> {
-    const recording = await this.dataSource.manager.findOneBy(Recording, { id: recordingId, retiredAt: IsNull() });
+    const recording = await this.manager.findOneBy(Recording, { id: recordingId, retiredAt: IsNull() });
     if (!recording) throw new NotFoundError('Recording', recordingId);
     if (isRecordingLocked(recording, user))
       throw new ForbiddenError(`Recording ${recordingId} requires examPrepAccess`);

@@ -21,19 +21,22 @@ export interface AssignmentScope {
   filter?: AssignmentFilter;
 }
 
-export function selectAssignments(manager: EntityManager): SelectQueryBuilder<Assignment> {
+export function createAssignmentsQuery(manager: EntityManager): SelectQueryBuilder<Assignment> {
   return manager.createQueryBuilder(Assignment, 'assignment').leftJoinAndSelect('assignment.user', 'assignee');
 }
 
 /** A former member's complete assignments stay in the facility's record. Their unfinished ones do not. */
-export function selectWorkspaceAssignments(manager: EntityManager, { workspaceIds, today, filter }: AssignmentScope) {
-  return selectAssignments(manager)
+export function createWorkspaceAssignmentsQuery(
+  manager: EntityManager,
+  { workspaceIds, today, filter }: AssignmentScope,
+) {
+  return createAssignmentsQuery(manager)
     .where('assignment.workspace_id = ANY(:workspaceIds)', { workspaceIds, today })
     .andWhere(`(${FILTER_SQL.complete} OR (${IS_ACTIVE_ASSIGNEE_SQL}))`)
     .andWhere(filter ? FILTER_SQL[filter] : 'TRUE');
 }
 
-/** Adds the module and the lesson times to rows from `selectAssignments`. Runs two queries. */
+/** Adds the module and the lesson times to rows from `createAssignmentsQuery`. Runs two queries. */
 export async function loadAssignmentProgress(
   manager: EntityManager,
   assignments: Assignment[],
@@ -59,7 +62,7 @@ export async function listWorkspaceAssignments(
   manager: EntityManager,
   scope: AssignmentScope,
 ): Promise<AssignmentResponse[]> {
-  const assignments = await selectWorkspaceAssignments(manager, scope)
+  const assignments = await createWorkspaceAssignmentsQuery(manager, scope)
     .orderBy({ 'assignment.dueDate': 'ASC', 'assignment.moduleId': 'ASC', 'assignee.displayName': 'ASC' })
     .getMany();
   return loadAssignmentProgress(manager, assignments, scope.today);
@@ -69,7 +72,7 @@ export async function countWorkspaceAssignments(
   manager: EntityManager,
   scope: AssignmentScope,
 ): Promise<AssignmentCounts> {
-  const counts = await selectWorkspaceAssignments(manager, scope)
+  const counts = await createWorkspaceAssignmentsQuery(manager, scope)
     .select(`(count(*) FILTER (WHERE ${FILTER_SQL.complete}))::int`, 'completeCount')
     .addSelect(`(count(*) FILTER (WHERE ${FILTER_SQL.on_schedule}))::int`, 'onScheduleCount')
     .addSelect(`(count(*) FILTER (WHERE ${FILTER_SQL.overdue}))::int`, 'overdueCount')

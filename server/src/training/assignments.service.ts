@@ -7,7 +7,7 @@ import { JobsService, type JobQueue } from '../jobs/jobs.service.js';
 import { MailTransport } from '../mail/mail-transport.js';
 import { Membership } from '../members/membership.entity.js';
 import { lockWorkspaceAs } from '../members/workspace-lock.js';
-import { IS_ACTIVE_ASSIGNEE_SQL, selectAssignments } from './assignment-queries.js';
+import { IS_ACTIVE_ASSIGNEE_SQL, createAssignmentsQuery } from './assignment-queries.js';
 import { Assignment } from './assignment.entity.js';
 import { buildAssignmentMail } from './assignment.mail.js';
 import { TrainingModule } from './training-module.entity.js';
@@ -106,7 +106,7 @@ export class AssignmentsService {
   }
 
   private async sendAssignment(assignmentId: string): Promise<void> {
-    const assignment = await selectAssignments(this.manager)
+    const assignment = await createAssignmentsQuery(this.manager)
       .innerJoinAndSelect('assignment.module', 'module')
       .innerJoinAndSelect('assignment.workspace', 'workspace')
       .innerJoinAndSelect('workspace.facility', 'facility')

@@ -4,7 +4,7 @@ import { Any, EntityManager } from 'typeorm';
 import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { correctEditTime, type QueuedEdit } from '../common/queued-edit.js';
-import { IS_ACTIVE_ASSIGNEE_SQL, loadAssignmentProgress, selectAssignments } from './assignment-queries.js';
+import { IS_ACTIVE_ASSIGNEE_SQL, loadAssignmentProgress, createAssignmentsQuery } from './assignment-queries.js';
 import { Assignment } from './assignment.entity.js';
 import { completeFinishedAssignments } from './complete-assignments.js';
 import { LessonCompletion } from './lesson-completion.entity.js';
@@ -31,7 +31,7 @@ export class OwnTrainingService {
 
   /** Includes the assigned modules' text, draft or retired since, so that the phone can store it in one request. */
   async getOwnTraining(userId: string): Promise<OwnTraining> {
-    const rows = await selectAssignments(this.manager)
+    const rows = await createAssignmentsQuery(this.manager)
       .where({ userId })
       .andWhere(IS_ACTIVE_ASSIGNEE_SQL)
       .orderBy({ 'assignment.dueDate': 'ASC', 'assignment.moduleId': 'ASC', 'assignment.id': 'ASC' })

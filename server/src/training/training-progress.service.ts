@@ -5,7 +5,11 @@ import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { buildPage, decodeCursor, PAGE_SIZE } from '../common/pagination.js';
 import { calendarDateSchema, contentIdSchema } from '../common/schemas.js';
-import { countWorkspaceAssignments, loadAssignmentProgress, selectWorkspaceAssignments } from './assignment-queries.js';
+import {
+  countWorkspaceAssignments,
+  loadAssignmentProgress,
+  createWorkspaceAssignmentsQuery,
+} from './assignment-queries.js';
 import type { AssignmentCounts, AssignmentPage, AssignmentQuery, AssignmentResponse } from './training.schemas.js';
 
 /** `dueDate` and `moduleId`, separated by a space. */
@@ -24,7 +28,7 @@ export class TrainingProgressService {
   /** Latest due date first. Assignments that share a due date and a module are adjacent. */
   async listAssignments(workspaceId: string, { filter, cursor }: AssignmentQuery): Promise<AssignmentPage> {
     const today = this.clock.getToday();
-    const query = selectWorkspaceAssignments(this.manager, { workspaceIds: [workspaceId], today, filter })
+    const query = createWorkspaceAssignmentsQuery(this.manager, { workspaceIds: [workspaceId], today, filter })
       .orderBy({ 'assignment.dueDate': 'DESC', 'assignment.moduleId': 'DESC', 'assignment.id': 'DESC' })
       .limit(PAGE_SIZE + 1);
     if (cursor) {
@@ -39,7 +43,7 @@ export class TrainingProgressService {
 
   async getAssignment(workspaceId: string, assignmentId: string): Promise<AssignmentResponse> {
     const today = this.clock.getToday();
-    const rows = await selectWorkspaceAssignments(this.manager, { workspaceIds: [workspaceId], today })
+    const rows = await createWorkspaceAssignmentsQuery(this.manager, { workspaceIds: [workspaceId], today })
       .andWhere({ id: assignmentId })
       .getMany();
     const [assignment] = await loadAssignmentProgress(this.manager, rows, today);

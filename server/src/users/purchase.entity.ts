@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
-export const PURCHASE_STATUSES = ['paid', 'cancelled', 'refunded'] as const;
+const PURCHASE_STATUSES = ['paid', 'cancelled', 'refunded'] as const;
 export type PurchaseStatus = (typeof PURCHASE_STATUSES)[number];
 
 /** An exam-prep order. An e-mail address has access while one of its orders is paid. */

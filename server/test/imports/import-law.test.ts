@@ -57,7 +57,7 @@ describe('importLaw', () => {
   it("rebuilds the assistant's index from the new text", async () => {
     await importStatute();
     await importStatute(STATUTE_TEXT.replace('A gate closes', 'A trellis gate swings'));
-    const retrieval = new RetrievalService(getManager().dataSource);
+    const retrieval = new RetrievalService(getManager());
 
     const result = await retrieval.findPassages({
       question: 'Must a trellis swing?',

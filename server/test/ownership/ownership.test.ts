@@ -35,7 +35,7 @@ async function waitForLockWaiter(): Promise<void> {
 }
 
 describe('confirming a claim', () => {
-  it('makes the claimant the owner of a workspace and mails her in her language', async () => {
+  it("makes the claimant the owner of a workspace and sends the e-mail in the claimant's language", async () => {
     const user = await createUser({ language: 'es' });
     const claim = await createClaim(user, await createFacility());
 
@@ -143,7 +143,7 @@ describe('transferring ownership', () => {
     expect(await listMemberships(successor)).toMatchObject([{ role: 'owner', workspaceId: claimed.workspace.id }]);
   });
 
-  it('refuses a revoked member, a member of another workspace and the owner herself', async () => {
+  it('refuses a revoked member, a member of another workspace and the current owner', async () => {
     const claimed = await createClaimedFacility();
     const revokedMember = await createMember(claimed.workspace, 'manager');
     await revokeMembership(claimed.workspace, revokedMember);

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, In } from 'typeorm';
+import { EntityManager, In } from 'typeorm';
 import { LibraryItem, type AccessTier } from '../../library/library-item.entity.js';
 import { getSectionCitation } from '../../sources/citation.js';
 import { isConfident } from './confidence.js';
@@ -33,10 +33,10 @@ export interface RetrievalResult {
 export class RetrievalService {
   private analyzer?: QuestionAnalyzer;
 
-  constructor(private readonly dataSource: DataSource) {}
+  constructor(private readonly manager: EntityManager) {}
 
   async findPassages({ question, previousQuestions, readableTiers }: RetrievalRequest): Promise<RetrievalResult> {
-    const typedCitations = await findTypedCitations(this.dataSource.manager, question);
+    const typedCitations = await findTypedCitations(this.manager, question);
     const resolvedQuestion = await this.analyzeInContext(question, typedCitations.length > 0 ? [] : previousQuestions);
     if (resolvedQuestion.isOutOfScope) return { passages: [], guidance: [] };
     const documents = await this.findDocuments(resolvedQuestion, readableTiers);
@@ -45,7 +45,7 @@ export class RetrievalService {
   }
 
   private async analyzeInContext(question: string, previousQuestions: string[]): Promise<ResolvedQuestion> {
-    const analyzer = (this.analyzer ??= await QuestionAnalyzer.create(this.dataSource.manager));
+    const analyzer = (this.analyzer ??= await QuestionAnalyzer.create(this.manager));
     const analyzeQuestion = (text: string) => analyzer.analyzeQuestion(removeTypedCitations(text));
     const analyzedQuestion = await analyzeQuestion(question);
     const contextQuestions = isFollowUp(analyzedQuestion) ? previousQuestions.slice(-MAX_CONTEXT_QUESTION_COUNT) : [];
@@ -54,16 +54,15 @@ export class RetrievalService {
 
   /** Returns the matching documents, best first, or none when they explain too little of the question. */
   private async findDocuments(question: ResolvedQuestion, readableTiers: AccessTier[]): Promise<ScoredDocument[]> {
-    const { manager } = this.dataSource;
     const { concepts, contextConcepts } = question;
     // Only what the question itself names is required and judged, so that context cannot answer a new topic.
     const topicConcepts = concepts.every(({ isWeak }) => isWeak) ? contextConcepts : concepts;
-    const documents = await scoreDocuments(manager, {
+    const documents = await scoreDocuments(this.manager, {
       concepts: [...concepts, ...contextConcepts],
       subjectConcepts: topicConcepts.filter(({ isWeak }) => !isWeak),
       readableTiers,
     });
-    return (await isConfident(manager, { ...question, concepts: topicConcepts }, documents)) ? documents : [];
+    return (await isConfident(this.manager, { ...question, concepts: topicConcepts }, documents)) ? documents : [];
   }
 
   /** Returns the library items that match about as well as the best document and cite a section of `passages`. */
@@ -75,7 +74,7 @@ export class RetrievalService {
       .filter(({ citations }) => citations.some((citation) => sections.has(getSectionCitation(citation))))
       .slice(0, MAX_GUIDANCE_COUNT);
     const ids = libraryDocuments.map(({ libraryItemId }) => libraryItemId);
-    const items = await this.dataSource.manager.findBy(LibraryItem, { id: In(ids) });
+    const items = await this.manager.findBy(LibraryItem, { id: In(ids) });
     return libraryDocuments.flatMap(({ libraryItemId, citations }) =>
       items
         .filter(({ id }) => id === libraryItemId)

@@ -184,12 +184,12 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
       "facility_id" uuid NOT NULL,
       "user_id" uuid NOT NULL,
-      "claimant_role" "public"."claims_claimant_role_enum" NOT NULL,
-      "license_number" text NOT NULL,
-      "status" "public"."claims_status_enum" NOT NULL,
       "rejection_reason" text,
       "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
       "reviewed_at" TIMESTAMP(3) WITH TIME ZONE,
+      "claimant_role" "public"."claims_claimant_role_enum" NOT NULL,
+      "license_number" text NOT NULL,
+      "status" "public"."claims_status_enum" NOT NULL,
       CONSTRAINT "PK_96c91970c0dcb2f69fdccd0a698" PRIMARY KEY ("id")
     )`);
     await queryRunner.query(`CREATE INDEX "IDX_6b6d7ad7d8c3982b44194fd542" ON "claims"  ("user_id")`);
@@ -202,10 +202,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(
       `CREATE UNIQUE INDEX "IDX_f42095e8e6bf9fed79fcda7c22" ON "claims"  ("facility_id") WHERE status = 'confirmed'`,
     );
-    await queryRunner.query(`CREATE TABLE "directory_revisions" (
-      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-      CONSTRAINT "PK_258aef7303959f84df76dfd9c63" PRIMARY KEY ("id")
-    )`);
     await queryRunner.query(
       `CREATE TYPE "public"."license_checks_status_enum" AS ENUM('pending', 'verified', 'rejected')`,
     );
@@ -213,11 +209,11 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
       "facility_id" uuid NOT NULL,
       "user_id" uuid NOT NULL,
-      "note" text NOT NULL,
-      "status" "public"."license_checks_status_enum" NOT NULL,
       "rejection_reason" text,
       "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
       "reviewed_at" TIMESTAMP(3) WITH TIME ZONE,
+      "note" text NOT NULL,
+      "status" "public"."license_checks_status_enum" NOT NULL,
       CONSTRAINT "PK_98721c175bb92a56ee1622fe393" PRIMARY KEY ("id")
     )`);
     await queryRunner.query(`CREATE INDEX "IDX_27f70c912b3de5d82c79286b29" ON "license_checks"  ("user_id")`);
@@ -231,6 +227,10 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "claim_id" uuid NOT NULL,
       "jpeg" bytea NOT NULL,
       CONSTRAINT "PK_62aecd85ae9a9a5b5cd055dabea" PRIMARY KEY ("claim_id")
+    )`);
+    await queryRunner.query(`CREATE TABLE "directory_revisions" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      CONSTRAINT "PK_258aef7303959f84df76dfd9c63" PRIMARY KEY ("id")
     )`);
     await queryRunner.query(`CREATE TABLE "saved_contacts" (
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
@@ -295,11 +295,11 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
       "facility_id" uuid NOT NULL,
       "user_id" uuid NOT NULL,
-      "note" text NOT NULL,
-      "status" "public"."listing_access_requests_status_enum" NOT NULL,
       "rejection_reason" text,
       "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
       "reviewed_at" TIMESTAMP(3) WITH TIME ZONE,
+      "note" text NOT NULL,
+      "status" "public"."listing_access_requests_status_enum" NOT NULL,
       CONSTRAINT "PK_8617f227b339acf5dd8eb80810f" PRIMARY KEY ("id")
     )`);
     await queryRunner.query(
@@ -350,6 +350,49 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     );
     await queryRunner.query(
       `CREATE UNIQUE INDEX "IDX_41c05ab184052e20a218c45b23" ON "memberships"  ("workspace_id") WHERE role = 'owner' AND status = 'active'`,
+    );
+    await queryRunner.query(`CREATE TABLE "threads" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "first_user_id" uuid NOT NULL,
+      "second_user_id" uuid NOT NULL,
+      "last_sequence_number" integer NOT NULL DEFAULT '0',
+      "topic" jsonb,
+      CONSTRAINT "UQ_17cecb91ecc6cf99b31dcc888d7" UNIQUE ("first_user_id", "second_user_id"),
+      CONSTRAINT "CHK_9609b9f0c7775d5ecf44962236" CHECK (first_user_id < second_user_id),
+      CONSTRAINT "PK_d8a74804c34fc3900502cd27275" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_38e1c99a3d9fcdf2808c93b2ff" ON "threads"  ("second_user_id")`);
+    await queryRunner.query(`CREATE TABLE "messages" (
+      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+      "thread_id" uuid NOT NULL,
+      "sequence_number" integer NOT NULL,
+      "sender_id" uuid NOT NULL,
+      "text" text NOT NULL,
+      "topic" jsonb,
+      "is_hidden" boolean NOT NULL DEFAULT false,
+      "sent_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "UQ_c3193a9ba05ce6df6f839410ee0" UNIQUE ("thread_id", "sequence_number"),
+      CONSTRAINT "PK_18325f38ae6de43878487eff986" PRIMARY KEY ("id")
+    )`);
+    await queryRunner.query(`CREATE INDEX "IDX_22133395bd13b970ccd0c34ab2" ON "messages"  ("sender_id")`);
+    await queryRunner.query(`CREATE TABLE "thread_members" (
+      "thread_id" uuid NOT NULL,
+      "user_id" uuid NOT NULL,
+      "last_message_at" TIMESTAMP(3) WITH TIME ZONE,
+      "last_read_sequence_number" integer NOT NULL DEFAULT '0',
+      "unread_since" TIMESTAMP(3) WITH TIME ZONE,
+      "is_email_queued" boolean NOT NULL DEFAULT false,
+      "pending_topic" jsonb,
+      CONSTRAINT "PK_e2774580e55a56b19269179856a" PRIMARY KEY ("thread_id", "user_id")
+    )`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_64a23c458a6f7966431daacf65" ON "thread_members"  ("unread_since") WHERE unread_since IS NOT NULL AND NOT is_email_queued`,
+    );
+    await queryRunner.query(
+      `CREATE INDEX "IDX_83b5ec1b5d82ab3686950e6128" ON "thread_members"  ("user_id") WHERE unread_since IS NOT NULL`,
+    );
+    await queryRunner.query(
+      `CREATE INDEX "IDX_ecba782a6677281bed8f19cfc4" ON "thread_members"  ("user_id", "last_message_at", "thread_id")`,
     );
     await queryRunner.query(
       `CREATE TYPE "public"."reports_target_type_enum" AS ENUM('post', 'room', 'message', 'user', 'assistant_answer', 'question')`,
@@ -403,49 +446,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`CREATE INDEX "IDX_d4b4284c8ad45ed1e63bac9396" ON "decisions"  ("license_check_id")`);
     await queryRunner.query(`CREATE INDEX "IDX_3ab39b64c2bb561810688a7ae1" ON "decisions"  ("listing_request_id")`);
     await queryRunner.query(`CREATE INDEX "IDX_3e22916b929d9591a8d0df90b4" ON "decisions"  ("created_at", "id")`);
-    await queryRunner.query(`CREATE TABLE "threads" (
-      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-      "first_user_id" uuid NOT NULL,
-      "second_user_id" uuid NOT NULL,
-      "last_sequence_number" integer NOT NULL DEFAULT '0',
-      "topic" jsonb,
-      CONSTRAINT "UQ_17cecb91ecc6cf99b31dcc888d7" UNIQUE ("first_user_id", "second_user_id"),
-      CONSTRAINT "CHK_9609b9f0c7775d5ecf44962236" CHECK (first_user_id < second_user_id),
-      CONSTRAINT "PK_d8a74804c34fc3900502cd27275" PRIMARY KEY ("id")
-    )`);
-    await queryRunner.query(`CREATE INDEX "IDX_38e1c99a3d9fcdf2808c93b2ff" ON "threads"  ("second_user_id")`);
-    await queryRunner.query(`CREATE TABLE "messages" (
-      "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-      "thread_id" uuid NOT NULL,
-      "sequence_number" integer NOT NULL,
-      "sender_id" uuid NOT NULL,
-      "text" text NOT NULL,
-      "topic" jsonb,
-      "is_hidden" boolean NOT NULL DEFAULT false,
-      "sent_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-      CONSTRAINT "UQ_c3193a9ba05ce6df6f839410ee0" UNIQUE ("thread_id", "sequence_number"),
-      CONSTRAINT "PK_18325f38ae6de43878487eff986" PRIMARY KEY ("id")
-    )`);
-    await queryRunner.query(`CREATE INDEX "IDX_22133395bd13b970ccd0c34ab2" ON "messages"  ("sender_id")`);
-    await queryRunner.query(`CREATE TABLE "thread_members" (
-      "thread_id" uuid NOT NULL,
-      "user_id" uuid NOT NULL,
-      "last_message_at" TIMESTAMP(3) WITH TIME ZONE,
-      "last_read_sequence_number" integer NOT NULL DEFAULT '0',
-      "unread_since" TIMESTAMP(3) WITH TIME ZONE,
-      "is_email_queued" boolean NOT NULL DEFAULT false,
-      "pending_topic" jsonb,
-      CONSTRAINT "PK_e2774580e55a56b19269179856a" PRIMARY KEY ("thread_id", "user_id")
-    )`);
-    await queryRunner.query(
-      `CREATE INDEX "IDX_64a23c458a6f7966431daacf65" ON "thread_members"  ("unread_since") WHERE unread_since IS NOT NULL AND NOT is_email_queued`,
-    );
-    await queryRunner.query(
-      `CREATE INDEX "IDX_83b5ec1b5d82ab3686950e6128" ON "thread_members"  ("user_id") WHERE unread_since IS NOT NULL`,
-    );
-    await queryRunner.query(
-      `CREATE INDEX "IDX_ecba782a6677281bed8f19cfc4" ON "thread_members"  ("user_id", "last_message_at", "thread_id")`,
-    );
     await queryRunner.query(`CREATE TABLE "network_posts" (
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
       "author_id" uuid NOT NULL,
@@ -547,6 +547,15 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "audio" bytea NOT NULL,
       CONSTRAINT "PK_8c3247d5ee4551d59bb2115a484" PRIMARY KEY ("id")
     )`);
+    await queryRunner.query(`CREATE TABLE "study_attempts" (
+      "user_id" uuid NOT NULL,
+      "edit_id" uuid NOT NULL,
+      "question_id" text NOT NULL,
+      "choice_index" smallint NOT NULL,
+      "is_correct" boolean NOT NULL,
+      "answered_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+      CONSTRAINT "PK_6871496004d82346d927e61b7fa" PRIMARY KEY ("user_id", "edit_id", "question_id")
+    )`);
     await queryRunner.query(`CREATE TYPE "public"."training_modules_status_enum" AS ENUM('draft', 'published')`);
     await queryRunner.query(`CREATE TABLE "training_modules" (
       "id" text NOT NULL,
@@ -588,15 +597,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "lesson_title" jsonb NOT NULL,
       "completed_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
       CONSTRAINT "PK_a5b15af76b99bf6f570e85e4a68" PRIMARY KEY ("assignment_id", "lesson_id")
-    )`);
-    await queryRunner.query(`CREATE TABLE "study_attempts" (
-      "user_id" uuid NOT NULL,
-      "edit_id" uuid NOT NULL,
-      "question_id" text NOT NULL,
-      "choice_index" smallint NOT NULL,
-      "is_correct" boolean NOT NULL,
-      "answered_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
-      CONSTRAINT "PK_6871496004d82346d927e61b7fa" PRIMARY KEY ("user_id", "edit_id", "question_id")
     )`);
     await queryRunner.query(`CREATE TYPE "public"."purchases_status_enum" AS ENUM('paid', 'cancelled', 'refunded')`);
     await queryRunner.query(`CREATE TABLE "purchases" (
@@ -684,6 +684,24 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       `ALTER TABLE "memberships" ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
+      `ALTER TABLE "threads" ADD CONSTRAINT "FK_5dc9fecca4e2b8d31642000d03f" FOREIGN KEY ("first_user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "threads" ADD CONSTRAINT "FK_38e1c99a3d9fcdf2808c93b2ff2" FOREIGN KEY ("second_user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "messages" ADD CONSTRAINT "FK_bb3af7f695d50083e6523290d41" FOREIGN KEY ("thread_id") REFERENCES "threads"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "messages" ADD CONSTRAINT "FK_22133395bd13b970ccd0c34ab22" FOREIGN KEY ("sender_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "thread_members" ADD CONSTRAINT "FK_33943cc5429c74f55f06b42eea2" FOREIGN KEY ("thread_id") REFERENCES "threads"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "thread_members" ADD CONSTRAINT "FK_c8b35f932d7abdf92351b041b55" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
       `ALTER TABLE "reports" ADD CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead" FOREIGN KEY ("reporter_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
@@ -708,24 +726,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       `ALTER TABLE "decisions" ADD CONSTRAINT "FK_3ab39b64c2bb561810688a7ae1d" FOREIGN KEY ("listing_request_id") REFERENCES "listing_access_requests"("id") ON DELETE SET NULL ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
-      `ALTER TABLE "threads" ADD CONSTRAINT "FK_5dc9fecca4e2b8d31642000d03f" FOREIGN KEY ("first_user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
-    );
-    await queryRunner.query(
-      `ALTER TABLE "threads" ADD CONSTRAINT "FK_38e1c99a3d9fcdf2808c93b2ff2" FOREIGN KEY ("second_user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
-    );
-    await queryRunner.query(
-      `ALTER TABLE "messages" ADD CONSTRAINT "FK_bb3af7f695d50083e6523290d41" FOREIGN KEY ("thread_id") REFERENCES "threads"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
-    );
-    await queryRunner.query(
-      `ALTER TABLE "messages" ADD CONSTRAINT "FK_22133395bd13b970ccd0c34ab22" FOREIGN KEY ("sender_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
-    );
-    await queryRunner.query(
-      `ALTER TABLE "thread_members" ADD CONSTRAINT "FK_33943cc5429c74f55f06b42eea2" FOREIGN KEY ("thread_id") REFERENCES "threads"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
-    );
-    await queryRunner.query(
-      `ALTER TABLE "thread_members" ADD CONSTRAINT "FK_c8b35f932d7abdf92351b041b55" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
-    );
-    await queryRunner.query(
       `ALTER TABLE "network_posts" ADD CONSTRAINT "FK_2fb2207064f7eef1f7158bbef62" FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
@@ -747,6 +747,12 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       `ALTER TABLE "latest_attempts" ADD CONSTRAINT "FK_b4380a06d69acda89a8a72cb707" FOREIGN KEY ("question_id") REFERENCES "questions"("id") ON DELETE RESTRICT ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
+      `ALTER TABLE "study_attempts" ADD CONSTRAINT "FK_68928575b5fa028652b2726bb09" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
+      `ALTER TABLE "study_attempts" ADD CONSTRAINT "FK_988495020a0eb8cecdff7fa8206" FOREIGN KEY ("question_id") REFERENCES "questions"("id") ON DELETE RESTRICT ON UPDATE NO ACTION`,
+    );
+    await queryRunner.query(
       `ALTER TABLE "assignments" ADD CONSTRAINT "FK_8ab17ce9ce965517f7200d83c98" FOREIGN KEY ("workspace_id") REFERENCES "workspaces"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
@@ -758,21 +764,15 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(
       `ALTER TABLE "lesson_completions" ADD CONSTRAINT "FK_fadb234fcb6b4dd10b3dfea8dc5" FOREIGN KEY ("assignment_id") REFERENCES "assignments"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
-    await queryRunner.query(
-      `ALTER TABLE "study_attempts" ADD CONSTRAINT "FK_68928575b5fa028652b2726bb09" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
-    );
-    await queryRunner.query(
-      `ALTER TABLE "study_attempts" ADD CONSTRAINT "FK_988495020a0eb8cecdff7fa8206" FOREIGN KEY ("question_id") REFERENCES "questions"("id") ON DELETE RESTRICT ON UPDATE NO ACTION`,
-    );
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query(`ALTER TABLE "study_attempts" DROP CONSTRAINT "FK_988495020a0eb8cecdff7fa8206"`);
-    await queryRunner.query(`ALTER TABLE "study_attempts" DROP CONSTRAINT "FK_68928575b5fa028652b2726bb09"`);
     await queryRunner.query(`ALTER TABLE "lesson_completions" DROP CONSTRAINT "FK_fadb234fcb6b4dd10b3dfea8dc5"`);
     await queryRunner.query(`ALTER TABLE "assignments" DROP CONSTRAINT "FK_3e96b2dc80534b727b58b87b85f"`);
     await queryRunner.query(`ALTER TABLE "assignments" DROP CONSTRAINT "FK_a27b75778c882eb47f906832a09"`);
     await queryRunner.query(`ALTER TABLE "assignments" DROP CONSTRAINT "FK_8ab17ce9ce965517f7200d83c98"`);
+    await queryRunner.query(`ALTER TABLE "study_attempts" DROP CONSTRAINT "FK_988495020a0eb8cecdff7fa8206"`);
+    await queryRunner.query(`ALTER TABLE "study_attempts" DROP CONSTRAINT "FK_68928575b5fa028652b2726bb09"`);
     await queryRunner.query(`ALTER TABLE "latest_attempts" DROP CONSTRAINT "FK_b4380a06d69acda89a8a72cb707"`);
     await queryRunner.query(`ALTER TABLE "latest_attempts" DROP CONSTRAINT "FK_36e9cd878b83fe2f353649569b1"`);
     await queryRunner.query(`ALTER TABLE "legal_paragraphs" DROP CONSTRAINT "FK_8bc5e7cf7fcbef6b28598c9ffa0"`);
@@ -780,12 +780,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "room_posts" DROP CONSTRAINT "FK_3abfd40996946f66e4e4f8cb706"`);
     await queryRunner.query(`ALTER TABLE "network_posts" DROP CONSTRAINT "FK_37d999f675a489b7e1a870c2097"`);
     await queryRunner.query(`ALTER TABLE "network_posts" DROP CONSTRAINT "FK_2fb2207064f7eef1f7158bbef62"`);
-    await queryRunner.query(`ALTER TABLE "thread_members" DROP CONSTRAINT "FK_c8b35f932d7abdf92351b041b55"`);
-    await queryRunner.query(`ALTER TABLE "thread_members" DROP CONSTRAINT "FK_33943cc5429c74f55f06b42eea2"`);
-    await queryRunner.query(`ALTER TABLE "messages" DROP CONSTRAINT "FK_22133395bd13b970ccd0c34ab22"`);
-    await queryRunner.query(`ALTER TABLE "messages" DROP CONSTRAINT "FK_bb3af7f695d50083e6523290d41"`);
-    await queryRunner.query(`ALTER TABLE "threads" DROP CONSTRAINT "FK_38e1c99a3d9fcdf2808c93b2ff2"`);
-    await queryRunner.query(`ALTER TABLE "threads" DROP CONSTRAINT "FK_5dc9fecca4e2b8d31642000d03f"`);
     await queryRunner.query(`ALTER TABLE "decisions" DROP CONSTRAINT "FK_3ab39b64c2bb561810688a7ae1d"`);
     await queryRunner.query(`ALTER TABLE "decisions" DROP CONSTRAINT "FK_d4b4284c8ad45ed1e63bac9396b"`);
     await queryRunner.query(`ALTER TABLE "decisions" DROP CONSTRAINT "FK_ab99e983cc60fb9c241dd4311bc"`);
@@ -794,6 +788,12 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "decisions" DROP CONSTRAINT "FK_2e8e9792c6a79e0ddf5b3a050d8"`);
     await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_af66c04d96c3fd3ba7612fdf5e9"`);
     await queryRunner.query(`ALTER TABLE "reports" DROP CONSTRAINT "FK_9459b9bf907a3807ef7143d2ead"`);
+    await queryRunner.query(`ALTER TABLE "thread_members" DROP CONSTRAINT "FK_c8b35f932d7abdf92351b041b55"`);
+    await queryRunner.query(`ALTER TABLE "thread_members" DROP CONSTRAINT "FK_33943cc5429c74f55f06b42eea2"`);
+    await queryRunner.query(`ALTER TABLE "messages" DROP CONSTRAINT "FK_22133395bd13b970ccd0c34ab22"`);
+    await queryRunner.query(`ALTER TABLE "messages" DROP CONSTRAINT "FK_bb3af7f695d50083e6523290d41"`);
+    await queryRunner.query(`ALTER TABLE "threads" DROP CONSTRAINT "FK_38e1c99a3d9fcdf2808c93b2ff2"`);
+    await queryRunner.query(`ALTER TABLE "threads" DROP CONSTRAINT "FK_5dc9fecca4e2b8d31642000d03f"`);
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"`);
     await queryRunner.query(`ALTER TABLE "memberships" DROP CONSTRAINT "FK_9b76ecf1dda18a6adec17fe71c4"`);
     await queryRunner.query(`ALTER TABLE "listings" DROP CONSTRAINT "FK_69d66ba91f18b3d506b13496038"`);
@@ -822,7 +822,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "conversations" DROP CONSTRAINT "FK_3a9ae579e61e81cc0e989afeb4a"`);
     await queryRunner.query(`DROP TABLE "purchases"`);
     await queryRunner.query(`DROP TYPE "public"."purchases_status_enum"`);
-    await queryRunner.query(`DROP TABLE "study_attempts"`);
     await queryRunner.query(`DROP TABLE "lesson_completions"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_30c77cf363aacfe88063050b7d"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_7c874310f7ddec817c2f5068d5"`);
@@ -831,6 +830,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TABLE "assignments"`);
     await queryRunner.query(`DROP TABLE "training_modules"`);
     await queryRunner.query(`DROP TYPE "public"."training_modules_status_enum"`);
+    await queryRunner.query(`DROP TABLE "study_attempts"`);
     await queryRunner.query(`DROP TABLE "recordings"`);
     await queryRunner.query(`DROP TYPE "public"."recordings_topic_enum"`);
     await queryRunner.query(`DROP TABLE "latest_attempts"`);
@@ -848,14 +848,6 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP INDEX "public"."IDX_37d999f675a489b7e1a870c209"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_2fb2207064f7eef1f7158bbef6"`);
     await queryRunner.query(`DROP TABLE "network_posts"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_ecba782a6677281bed8f19cfc4"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_83b5ec1b5d82ab3686950e6128"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_64a23c458a6f7966431daacf65"`);
-    await queryRunner.query(`DROP TABLE "thread_members"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_22133395bd13b970ccd0c34ab2"`);
-    await queryRunner.query(`DROP TABLE "messages"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_38e1c99a3d9fcdf2808c93b2ff"`);
-    await queryRunner.query(`DROP TABLE "threads"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_3e22916b929d9591a8d0df90b4"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_3ab39b64c2bb561810688a7ae1"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_d4b4284c8ad45ed1e63bac9396"`);
@@ -872,6 +864,14 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TYPE "public"."reports_status_enum"`);
     await queryRunner.query(`DROP TYPE "public"."reports_reason_enum"`);
     await queryRunner.query(`DROP TYPE "public"."reports_target_type_enum"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_ecba782a6677281bed8f19cfc4"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_83b5ec1b5d82ab3686950e6128"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_64a23c458a6f7966431daacf65"`);
+    await queryRunner.query(`DROP TABLE "thread_members"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_22133395bd13b970ccd0c34ab2"`);
+    await queryRunner.query(`DROP TABLE "messages"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_38e1c99a3d9fcdf2808c93b2ff"`);
+    await queryRunner.query(`DROP TABLE "threads"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_41c05ab184052e20a218c45b23"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_a41ecb9a996cb126eff0c3183b"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_c90a4c13476dc3267e6dd17461"`);
@@ -898,13 +898,13 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TYPE "public"."library_items_tier_enum"`);
     await queryRunner.query(`DROP TYPE "public"."library_items_section_enum"`);
     await queryRunner.query(`DROP TABLE "saved_contacts"`);
+    await queryRunner.query(`DROP TABLE "directory_revisions"`);
     await queryRunner.query(`DROP TABLE "proof_photos"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_706b6012ecb3ef90b29d29abd9"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_64ca08919855f1fe4959c63906"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_27f70c912b3de5d82c79286b29"`);
     await queryRunner.query(`DROP TABLE "license_checks"`);
     await queryRunner.query(`DROP TYPE "public"."license_checks_status_enum"`);
-    await queryRunner.query(`DROP TABLE "directory_revisions"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_f42095e8e6bf9fed79fcda7c22"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_482adad8143a60ae8329fbea79"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_76d6e1408beb5fae26a1b34c98"`);

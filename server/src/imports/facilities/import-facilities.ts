@@ -8,7 +8,6 @@ import { exceedsRemovalLimit, MAX_REMOVED_PERCENTAGE } from '../removal-limit.js
 import type { ListedFacility } from './facility-row.js';
 import type { FacilityList } from './read-facility-list.js';
 
-
 export interface FacilityImport {
   list: FacilityList;
   asOf: string;

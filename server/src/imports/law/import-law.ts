@@ -12,7 +12,6 @@ import type { LawScope } from './law-scope.js';
 import type { ParsedSection } from './parse-law-file.js';
 import { readLawDirectory } from './read-law-directory.js';
 
-
 export interface LawImportInput {
   directory: string;
   scope: LawScope;

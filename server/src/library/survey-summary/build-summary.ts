@@ -46,7 +46,7 @@ export interface SurveySummary {
 
 const STATUSES: ChecklistStatus[] = ['done', 'to_do', 'overdue', 'not_applicable'];
 
-function createWording(language: Language) {
+function createLocalizer(language: Language) {
   const locale = `${language}-US`;
   const dateFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' });
   const timeFormat = new Intl.DateTimeFormat(locale, {
@@ -62,82 +62,82 @@ function createWording(language: Language) {
   };
 }
 
-type Wording = ReturnType<typeof createWording>;
+type Localizer = ReturnType<typeof createLocalizer>;
 
 function countLines(lines: ChecklistLine[], status: ChecklistStatus): number {
   return lines.filter((line) => line.status === status).length;
 }
 
-function buildChecklistRow({ item, progress, status }: ChecklistLine, wording: Wording): SummaryRow {
+function buildChecklistRow({ item, progress, status }: ChecklistLine, localizer: Localizer): SummaryRow {
   const { dueOn, editor, editedAt } = progress;
-  const row: SummaryRow = { title: item.title, status, statusLabel: wording.statuses[status] };
+  const row: SummaryRow = { title: item.title, status, statusLabel: localizer.statuses[status] };
   const isOpen = status === 'to_do' || status === 'overdue';
-  if (dueOn && isOpen) row.statusDetail = wording.formatDueDate(wording.formatDate(dueOn));
+  if (dueOn && isOpen) row.statusDetail = localizer.formatDueDate(localizer.formatDate(dueOn));
   if (dueOn && status === 'done' && item.recurrence) {
-    row.statusDetail = wording.formatNextDueDate(wording.formatDate(dueOn));
+    row.statusDetail = localizer.formatNextDueDate(localizer.formatDate(dueOn));
   }
   if (editedAt && !isOpen) {
-    row.personName = editor?.displayName ?? wording.formerMember;
-    row.personDetail = wording.formatTime(editedAt);
+    row.personName = editor?.displayName ?? localizer.formerMember;
+    row.personDetail = localizer.formatTime(editedAt);
   }
   return row;
 }
 
-function buildChecklistTables(lines: ChecklistLine[], wording: Wording): SummaryTable[] {
+function buildChecklistTables(lines: ChecklistLine[], localizer: Localizer): SummaryTable[] {
   const groupIds = new Set(lines.map(({ item }) => item.checklistGroup?.id));
   return [...groupIds].map((groupId) => {
     const groupLines = lines.filter(({ item }) => item.checklistGroup?.id === groupId);
     const applicableCount = groupLines.length - countLines(groupLines, 'not_applicable');
     return {
       title: groupLines[0]?.item.checklistGroup?.title ?? '',
-      detail: wording.formatDoneCount(countLines(groupLines, 'done'), applicableCount),
-      columnTitles: wording.checklistColumns,
-      rows: groupLines.map((line) => buildChecklistRow(line, wording)),
+      detail: localizer.formatDoneCount(countLines(groupLines, 'done'), applicableCount),
+      columnTitles: localizer.checklistColumns,
+      rows: groupLines.map((line) => buildChecklistRow(line, localizer)),
     };
   });
 }
 
-function buildTrainingRow(assignment: AssignmentResponse, wording: Wording): SummaryRow {
+function buildTrainingRow(assignment: AssignmentResponse, localizer: Localizer): SummaryRow {
   const { moduleTitle, assignee, status, isOverdue, dueDate, completedAt, lessons } = assignment;
   const openStatus = isOverdue ? 'overdue' : 'to_do';
   return {
-    title: moduleTitle[wording.language],
+    title: moduleTitle[localizer.language],
     status: completedAt ? 'done' : openStatus,
-    statusLabel: wording.trainingStatuses[isOverdue ? 'overdue' : status],
-    statusDetail: wording.formatDueDate(wording.formatDate(dueDate)),
-    personName: assignee?.displayName ?? wording.formerMember,
+    statusLabel: localizer.trainingStatuses[isOverdue ? 'overdue' : status],
+    statusDetail: localizer.formatDueDate(localizer.formatDate(dueDate)),
+    personName: assignee?.displayName ?? localizer.formerMember,
     personDetail: completedAt
-      ? wording.formatTime(completedAt)
-      : wording.formatLessonCount(lessons.filter((lesson) => lesson.completedAt).length, lessons.length),
+      ? localizer.formatTime(completedAt)
+      : localizer.formatLessonCount(lessons.filter((lesson) => lesson.completedAt).length, lessons.length),
   };
 }
 
-function buildTrainingTable(assignments: AssignmentResponse[], wording: Wording): SummaryTable {
+function buildTrainingTable(assignments: AssignmentResponse[], localizer: Localizer): SummaryTable {
   const completeCount = assignments.filter(({ completedAt }) => completedAt).length;
   const isEmpty = assignments.length === 0;
   return {
-    title: wording.training,
-    detail: isEmpty ? '' : wording.formatDoneCount(completeCount, assignments.length),
-    columnTitles: isEmpty ? [] : wording.trainingColumns,
-    rows: assignments.map((assignment) => buildTrainingRow(assignment, wording)),
-    note: isEmpty ? wording.noTraining : wording.trainingNotice,
+    title: localizer.training,
+    detail: isEmpty ? '' : localizer.formatDoneCount(completeCount, assignments.length),
+    columnTitles: isEmpty ? [] : localizer.trainingColumns,
+    rows: assignments.map((assignment) => buildTrainingRow(assignment, localizer)),
+    note: isEmpty ? localizer.noTraining : localizer.trainingNotice,
   };
 }
 
 export function buildSummary({ facility, authorName, lines, assignments, language, now }: SummaryInput): SurveySummary {
-  const wording = createWording(language);
+  const localizer = createLocalizer(language);
   return {
     language,
-    title: wording.title,
+    title: localizer.title,
     facilityName: facility.name,
     detailLines: [
       `${facility.street}, ${facility.city}, FL ${facility.zip}`,
-      wording.formatLicense(facility.licenseNumber),
-      wording.formatPreparedBy(authorName, wording.formatTime(now)),
+      localizer.formatLicense(facility.licenseNumber),
+      localizer.formatPreparedBy(authorName, localizer.formatTime(now)),
     ],
-    notice: wording.notice,
-    totals: STATUSES.map((status) => ({ status, label: wording.statuses[status], count: countLines(lines, status) })),
-    tables: [...buildChecklistTables(lines, wording), buildTrainingTable(assignments, wording)],
-    footer: `${facility.name} · ${wording.footer}`,
+    notice: localizer.notice,
+    totals: STATUSES.map((status) => ({ status, label: localizer.statuses[status], count: countLines(lines, status) })),
+    tables: [...buildChecklistTables(lines, localizer), buildTrainingTable(assignments, localizer)],
+    footer: `${facility.name} · ${localizer.footer}`,
   };
 }

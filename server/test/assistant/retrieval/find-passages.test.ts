@@ -1,5 +1,4 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { DataSource } from 'typeorm';
 import { rebuildSearchIndex } from '../../../src/assistant/retrieval/rebuild-search-index.js';
 import { RetrievalService, type RetrievalRequest } from '../../../src/assistant/retrieval/retrieval.service.js';
 import { LibraryItem } from '../../../src/library/library-item.entity.js';
@@ -9,14 +8,14 @@ import {
   createQuestion,
   createTrainingModule,
 } from '../../factories/content.js';
-import { getApp, getManager, useTestServer } from '../../support/test-server.js';
+import { getManager, useTestServer } from '../../support/test-server.js';
 
 useTestServer();
 
 const NO_SOURCE = { passages: [], guidance: [] };
 
 function findInCurrentIndex(question: string, overrides: Partial<RetrievalRequest> = {}) {
-  const retrieval = new RetrievalService(getApp().get(DataSource));
+  const retrieval = new RetrievalService(getManager());
   return retrieval.findPassages({ question, previousQuestions: [], readableTiers: ['free'], ...overrides });
 }
 

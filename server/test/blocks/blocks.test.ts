@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { BlocksService } from '../../src/blocks/blocks.service.js';
-import { createUser } from '../factories/users.js';
-import { createClient, getApp, getManager, useTestServer } from '../support/test-server.js';
+import type { BlockedUserPage } from '../../src/blocks/blocks.schemas.js';
+import { createUser, type TestUser } from '../factories/users.js';
+import { createClient, useTestServer } from '../support/test-server.js';
 
 useTestServer();
 
@@ -13,8 +13,9 @@ async function createBlock() {
   return { blocker, blocked };
 }
 
-function hasBlockBetween(firstUserId: string, secondUserId: string): Promise<boolean> {
-  return getApp().get(BlocksService).hasBlockBetween(getManager(), firstUserId, secondUserId);
+async function listBlockedIds(blocker: TestUser): Promise<string[]> {
+  const response = await createClient(blocker).get('/blocks').expect(200);
+  return (response.body as BlockedUserPage).items.map(({ id }) => id);
 }
 
 describe('blocks', () => {
@@ -40,7 +41,7 @@ describe('blocks', () => {
 
     await createClient(blocked).delete(`/blocks/${blocker.id}`).expect(204);
 
-    expect(await hasBlockBetween(blocked.id, blocker.id)).toBe(true);
+    expect(await listBlockedIds(blocker)).toEqual([blocked.id]);
   });
 
   it('ends when the blocker unblocks', async () => {
@@ -48,7 +49,7 @@ describe('blocks', () => {
 
     await createClient(blocker).delete(`/blocks/${blocked.id}`).expect(204);
 
-    expect(await hasBlockBetween(blocker.id, blocked.id)).toBe(false);
+    expect(await listBlockedIds(blocker)).toEqual([]);
   });
 
   it("refuses a block of the caller's own account", async () => {

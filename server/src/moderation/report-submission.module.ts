@@ -1,6 +1,0 @@
-import { Module } from '@nestjs/common';
-import { ReportSubmissionController } from './report-submission.controller.js';
-import { ReportSubmissionService } from './report-submission.service.js';
-
-@Module({ controllers: [ReportSubmissionController], providers: [ReportSubmissionService] })
-export class ReportSubmissionModule {}
