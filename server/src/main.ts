@@ -4,6 +4,7 @@ import { Clock } from './common/clock.js';
 import { describeError } from './common/describe-error.js';
 import { ConfigError, loadEnvironment, parseConfig } from './config/config.js';
 import { createServer } from './create-server.js';
+import { assertMigrated } from './database/assert-migrated.js';
 import { createSmtpTransport } from './mail/smtp-transport.js';
 
 const logger = new ConsoleLogger({ json: true });
@@ -12,9 +13,7 @@ async function bootstrap(): Promise<void> {
   const config = parseConfig(loadEnvironment());
   const dependencies = { config, clock: new Clock(), mailTransport: createSmtpTransport(config) };
   const app = await createServer(dependencies, logger);
-  if (await app.get(DataSource).showMigrations()) {
-    throw new ConfigError('The database at DATABASE_URL has pending migrations. Run `npm run migrate` first.');
-  }
+  await assertMigrated(app.get(DataSource));
   // pg-boss does not await the statement that records a job's outcome. When it fails, the job expires and is retried.
   process.on('unhandledRejection', (error) => logger.error({ event: 'unhandled_rejection', ...describeError(error) }));
   // Without useProcessExit, Nest ends by signalling itself, which process 1 of a container ignores.

@@ -6,7 +6,7 @@ import { ChecklistService } from '../library/checklist.service.js';
 import { createLibraryItemsQuery } from '../library/library-items.js';
 import { listReadableTiers } from '../library/readable-tiers.js';
 import { Membership } from '../members/membership.entity.js';
-import { buildIneligibilityReasonSql } from '../rooms/room-eligibility.js';
+import { IS_OPEN_POST_SQL } from '../rooms/room-eligibility.js';
 import { RoomPost } from '../rooms/room-post.entity.js';
 import { listWorkspaceAssignments } from '../training/assignment-queries.js';
 import type { User } from '../users/user.entity.js';
@@ -103,9 +103,9 @@ export class AttentionService {
   private async listOldRoomPosts(user: User, memberships: Membership[], today: string): Promise<AttentionItem[]> {
     const posts = await this.manager
       .createQueryBuilder(RoomPost, 'post')
-      .innerJoin('post.facility', 'post_facility')
-      .where({ authorId: user.id, status: 'open', isHidden: false })
-      .andWhere(`${buildIneligibilityReasonSql('post_facility', 'post.author_id')} IS NULL`, { today })
+      .innerJoin('post.facility', 'facility')
+      .where({ authorId: user.id, isHidden: false })
+      .andWhere(IS_OPEN_POST_SQL, { today })
       .orderBy({ 'post.updatedAt': 'ASC', 'post.id': 'ASC' })
       .getMany();
     return posts.flatMap(({ id, facilityId, updatedAt }) => {

@@ -2,8 +2,9 @@ import { resolve } from 'node:path';
 import { Command, InvalidArgumentError } from 'commander';
 import type { DataSource, EntityManager } from 'typeorm';
 import { calendarDateSchema } from '../common/schemas.js';
-import { ConfigError, loadEnvironment, parseDatabaseUrl } from '../config/config.js';
+import { loadEnvironment, parseDatabaseUrl } from '../config/config.js';
 import { acquireTransactionLock } from '../database/advisory-lock.js';
+import { assertMigrated } from '../database/assert-migrated.js';
 import { runWithDataSource } from '../database/data-source-options.js';
 import type { ImportSummary } from '../imports/import-summary.js';
 
@@ -24,9 +25,7 @@ export function parseDateArgument(date: string): string {
 
 export function runWithMigratedDatabase<Result>(action: (dataSource: DataSource) => Promise<Result>): Promise<Result> {
   return runWithDataSource(parseDatabaseUrl(loadEnvironment()), async (dataSource) => {
-    if (await dataSource.showMigrations()) {
-      throw new ConfigError('The database at DATABASE_URL has pending migrations. Run `npm run migrate` first.');
-    }
+    await assertMigrated(dataSource);
     return action(dataSource);
   });
 }

@@ -1,7 +1,8 @@
 import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import { z } from 'zod';
 import { InvalidFieldError } from './api-error.js';
-import { idSchema, isStorableText, timestampSchema } from './schemas.js';
+import { idSchema, timestampSchema } from './schemas.js';
+import { isStorableText } from './storable-text.js';
 
 export const PAGE_SIZE = 30;
 

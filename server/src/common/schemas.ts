@@ -1,10 +1,5 @@
 import { z } from 'zod';
 
-/** PostgreSQL refuses NUL in text and unpaired surrogates in jsonb. */
-export function isStorableText(text: string): boolean {
-  return !/[\0\p{Surrogate}]/u.test(text);
-}
-
 export const idSchema = z.uuid().toLowerCase();
 
 /** The id of a content item, such as `generator-fuel`. */

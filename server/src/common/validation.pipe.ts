@@ -2,7 +2,7 @@ import { StandardSchemaValidationPipe, type ArgumentMetadata, type PipeTransform
 import type { z } from 'zod';
 import { ApiError, InvalidFieldError, type FieldError } from './api-error.js';
 import type { ProblemCode } from './problem-codes.js';
-import { isStorableText } from './schemas.js';
+import { findUnstorablePath } from './storable-text.js';
 
 const MAX_FIELD_ERROR_COUNT = 20;
 const CODES_BY_ISSUE: Partial<Record<z.core.$ZodIssue['code'], ProblemCode>> = {
@@ -20,15 +20,6 @@ function createValidationError(issues: readonly z.core.$ZodIssue[]): ApiError {
   return new ApiError(422, 'validation_failed', detail, reportedIssues.map(convertToFieldError));
 }
 
-function assertStorableText(value: unknown, path: string[]): void {
-  if (typeof value === 'string' && !isStorableText(value)) {
-    const field = path.join('.');
-    throw new InvalidFieldError(field, 'invalid', `${field} contains a NUL character or an unpaired surrogate`);
-  }
-  if (typeof value !== 'object' || value === null) return;
-  for (const [key, child] of Object.entries(value)) assertStorableText(child, [...path, key]);
-}
-
 /** Parses every body, query and path parameter with its zod schema. */
 export class ValidationPipe implements PipeTransform {
   private readonly schemaPipe = new StandardSchemaValidationPipe({
@@ -38,7 +29,10 @@ export class ValidationPipe implements PipeTransform {
   async transform(value: unknown, metadata: ArgumentMetadata): Promise<unknown> {
     if (metadata.type === 'custom') return value;
     const parsedValue: unknown = await this.schemaPipe.transform(value, metadata);
-    assertStorableText(parsedValue, metadata.data ? [metadata.data] : []);
+    const field = findUnstorablePath(parsedValue, metadata.data ? [metadata.data] : [])?.join('.');
+    if (field !== undefined) {
+      throw new InvalidFieldError(field, 'invalid', `${field} contains a NUL character or an unpaired surrogate`);
+    }
     return parsedValue;
   }
 }

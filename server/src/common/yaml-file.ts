@@ -1,14 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { parse } from 'yaml';
 import type { z } from 'zod';
-import { isStorableText } from './schemas.js';
+import { findUnstorablePath } from './storable-text.js';
 
 export type YamlResult<Data> = { data: Data; errors?: never } | { errors: string[] };
-
-function containsUnstorableText(value: unknown): boolean {
-  if (typeof value === 'string') return !isStorableText(value);
-  return typeof value === 'object' && value !== null && Object.values(value).some(containsUnstorableText);
-}
 
 export async function readYamlFile<Data>(path: string, schema: z.ZodType<Data>): Promise<YamlResult<Data>> {
   let document: unknown;
@@ -21,6 +16,6 @@ export async function readYamlFile<Data>(path: string, schema: z.ZodType<Data>):
   if (!result.success) {
     return { errors: result.error.issues.map((issue) => `${issue.path.join('.') || 'document'}: ${issue.message}`) };
   }
-  if (containsUnstorableText(result.data)) return { errors: ['contains a NUL character or an unpaired surrogate'] };
+  if (findUnstorablePath(result.data)) return { errors: ['contains a NUL character or an unpaired surrogate'] };
   return { data: result.data };
 }

@@ -4,16 +4,19 @@ import { z } from 'zod';
 import { buildVisibleUserSql } from '../blocks/user-visibility.js';
 import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import { buildPage, decodeCursor, PAGE_SIZE, timestampSortKeySchema, type PageQuery } from '../common/pagination.js';
+import {
+  applyNewestFirstPage,
+  buildPage,
+  decodeCursor,
+  PAGE_SIZE,
+  timestampSortKeySchema,
+  type PageQuery,
+} from '../common/pagination.js';
 import { mapFacility } from '../directory/directory.schemas.js';
 import { buildNotReportedSql } from '../reports/report-visibility.js';
-import { buildIneligibilityReasonSql } from './room-eligibility.js';
+import { IS_OPEN_POST_SQL } from './room-eligibility.js';
 import { ROOM_POST_STATUSES, RoomPost } from './room-post.entity.js';
 import type { RoomBoardQuery, RoomPostPage, RoomPostResponse } from './rooms.schemas.js';
-
-// Without the subquery, the planner expects IS NULL to be rare, and sorts every open post instead of using the index.
-const IS_OPEN_SQL = `(post.status = 'open'
-  AND (SELECT ${buildIneligibilityReasonSql('facility', 'post.author_id')} IS NULL))`;
 
 const ownPostSortKeySchema = z
   .string()
@@ -32,14 +35,11 @@ export class RoomBoardService {
   async listOpenPosts(viewerId: string, { county, roomType, maxRate, cursor }: RoomBoardQuery): Promise<RoomPostPage> {
     const builder = this.createPostsQuery(this.manager)
       .where({ isHidden: false, ...(roomType && { roomType }), ...(maxRate && { monthlyRate: Between(1, maxRate) }) })
-      .andWhere(IS_OPEN_SQL)
+      .andWhere(IS_OPEN_POST_SQL)
       .andWhere(buildVisibleUserSql('author'), { viewerId })
-      .andWhere(buildNotReportedSql('room', 'post.id'))
-      .orderBy({ 'post.updatedAt': 'DESC', 'post.id': 'DESC' });
+      .andWhere(buildNotReportedSql('room', 'post.id'));
     if (county) builder.andWhere('facility.county = :county', { county });
-    if (cursor) {
-      builder.andWhere('(post.updated_at, post.id) < (:sortKey, :id)', decodeCursor(cursor, timestampSortKeySchema));
-    }
+    applyNewestFirstPage(builder, ['post.updated_at', 'post.id'], cursor);
     return buildPage(await this.readPosts(builder), ({ updatedAt }) => updatedAt);
   }
 
@@ -51,7 +51,7 @@ export class RoomBoardService {
     if (cursor) {
       const { sortKey, id } = decodeCursor(cursor, ownPostSortKeySchema);
       const lastRow = { isOpen: sortKey[0] === 'open', updatedAt: sortKey[1], id };
-      builder.andWhere(`(${IS_OPEN_SQL}, post.updated_at, post.id) < (:isOpen, :updatedAt, :id)`, lastRow);
+      builder.andWhere(`(${IS_OPEN_POST_SQL}, post.updated_at, post.id) < (:isOpen, :updatedAt, :id)`, lastRow);
     }
     return buildPage(await this.readPosts(builder), ({ status, updatedAt }) => `${status} ${updatedAt}`);
   }
@@ -68,7 +68,7 @@ export class RoomBoardService {
       .innerJoinAndSelect('post.facility', 'facility')
       .innerJoin('post.author', 'author')
       .addSelect(['author.id', 'author.displayName'])
-      .addSelect(IS_OPEN_SQL, 'is_open')
+      .addSelect(IS_OPEN_POST_SQL, 'is_open')
       .setParameter('today', this.clock.getToday())
       .limit(PAGE_SIZE + 1);
   }

@@ -24,6 +24,13 @@ export function buildIneligibilityReasonSql(facilityAlias: string, userIdSql: st
 }
 
 /**
+ * SQL that is true when the joined room post `post` of `facility` reads as open. Reads the parameter `:today`. Without
+ * the subquery, the planner expects IS NULL to be rare, and sorts every open post instead of using the index.
+ */
+export const IS_OPEN_POST_SQL = `(post.status = 'open'
+  AND (SELECT ${buildIneligibilityReasonSql('facility', 'post.author_id')} IS NULL))`;
+
+/**
  * Stores the closure of every open post whose eligibility has ended. Call it before any write to a license, so that a
  * renewal does not reopen a post, and after any write that ends eligibility.
  */

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createUser } from '../factories/users.js';
 import { createClaimedFacility, createMember } from '../factories/workspaces.js';
-import { createClient, inbox, useTestServer, waitForJobs } from '../support/test-server.js';
+import { clock, createClient, inbox, useTestServer, waitForJobs } from '../support/test-server.js';
 
 useTestServer({ getEnvironment: () => ({ OPERATOR_NAME: 'Palm & <Pine> LLC' }) });
 
@@ -54,6 +54,19 @@ describe('the deletion page', () => {
     await createMember(workspace, 'manager');
 
     expect((await deleteThroughPage(owner.email)).text).toContain('transfer ownership');
+  });
+
+  it('requests deletion for a suspended account, which cannot sign in', async () => {
+    const user = await createUser({ suspendedAt: clock.getNow() });
+
+    expect((await deleteThroughPage(user.email)).text).toContain('Your account will be erased');
+  });
+
+  it('refers a suspended owner with members to support', async () => {
+    const { owner, workspace } = await createClaimedFacility({}, await createUser({ suspendedAt: clock.getNow() }));
+    await createMember(workspace, 'manager');
+
+    expect((await deleteThroughPage(owner.email)).text).toContain('contact us through the Support link');
   });
 
   it('shows a typed address as text', async () => {

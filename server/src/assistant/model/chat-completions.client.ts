@@ -1,7 +1,7 @@
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { z } from 'zod';
 import { describeError } from '../../common/describe-error.js';
-import { isStorableText } from '../../common/schemas.js';
+import { isStorableText } from '../../common/storable-text.js';
 import { CONFIG, type Config } from '../../config/config.js';
 
 const MAX_RESPONSE_BYTES = 64 * 1024;

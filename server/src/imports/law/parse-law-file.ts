@@ -1,4 +1,4 @@
-import { isStorableText } from '../../common/schemas.js';
+import { isStorableText } from '../../common/storable-text.js';
 import { parseCitation } from '../../sources/citation.js';
 import type { LegalSection } from '../../sources/legal-section.entity.js';
 import { joinParagraphs } from '../../sources/paragraph-text.js';
