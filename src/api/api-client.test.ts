@@ -1,8 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { startStubApi } from '@test/stub-api';
 
-import { checkServerReachability, createApiClient } from './api-client';
+import { checkServerReachability, createApiClient, REQUEST_TIMEOUT_MS } from './api-client';
 import { getApiFailure } from './api-failure';
 import { getProfile } from './generated/sdk.gen';
 
@@ -13,6 +15,7 @@ async function requestProfile(apiUrl: string) {
 }
 
 beforeEach(() => onlineManager.setOnline(true));
+afterEach(() => jest.restoreAllMocks());
 
 it('sends the token as a bearer header', async () => {
   const api = await startStubApi({ 'GET /profile': {} });
@@ -48,6 +51,22 @@ it('goes offline when the server is unreachable', async () => {
   await requestProfile(api.url);
 
   expect(onlineManager.isOnline()).toBe(false);
+});
+
+it('reports a network error at the deadline as a timeout, which is how Android signals one', async () => {
+  const api = await startStubApi({ 'GET /health': {} });
+  function rejectAtDeadline(config: InternalAxiosRequestConfig) {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + REQUEST_TIMEOUT_MS);
+    return Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
+  }
+
+  const failure = await getProfile({ client: createApiClient(api.url), adapter: rejectAtDeadline }).catch(
+    getApiFailure,
+  );
+
+  expect(failure).toMatchObject({ code: 'timeout' });
+  expect(onlineManager.isOnline()).toBe(true);
+  await waitFor(() => expect(api.requests).toMatchObject([{ route: 'GET /health' }]));
 });
 
 it('goes online when the health check answers', async () => {

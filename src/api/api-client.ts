@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { isAxiosError, isCancel } from 'axios';
+import { AxiosError, isAxiosError, isCancel, type AxiosInstance } from 'axios';
 
 import { getApiFailure } from './api-failure';
 import { createClient, type Client } from './generated/client';
@@ -24,6 +24,21 @@ export async function checkServerReachability(apiUrl: string): Promise<void> {
   }
 }
 
+/** React Native on Android reports an expired `timeout` as a network error, so the elapsed time identifies it. */
+function addTimeoutDetection(instance: AxiosInstance): void {
+  const deadlines = new WeakMap<object, number>();
+  instance.interceptors.request.use((config) => {
+    if (config.timeout) deadlines.set(config, Date.now() + config.timeout);
+    return config;
+  });
+  instance.interceptors.response.use(undefined, (error: unknown) => {
+    if (isAxiosError(error) && error.config && !error.response && !isCancel(error as unknown)) {
+      if (Date.now() >= (deadlines.get(error.config) ?? Infinity)) error.code = AxiosError.ETIMEDOUT;
+    }
+    throw error;
+  });
+}
+
 /** Each account has its own client, so a late request or response can never use or end another account's session. */
 export function createApiClient(apiUrl: string, credentials?: AccountCredentials): Client {
   const client = createClient({
@@ -32,6 +47,7 @@ export function createApiClient(apiUrl: string, credentials?: AccountCredentials
     timeout: REQUEST_TIMEOUT_MS,
     throwOnError: true,
   });
+  addTimeoutDetection(client.instance);
   client.instance.interceptors.response.use(undefined, (error: unknown) => {
     if (isAxiosError(error) && !isCancel(error as unknown)) {
       const { code, status } = getApiFailure(error);

@@ -17,11 +17,13 @@ export function useConnectivityMonitor(): void {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
+      // The system cuts off requests in the background, which sets the app offline.
+      if (state === 'active' && !onlineManager.isOnline()) void checkServerReachability(apiUrl);
     });
     return () => {
       subscription.remove();
     };
-  }, []);
+  }, [apiUrl]);
 
   useEffect(() => {
     onlineManager.setEventListener((setOnline) =>
