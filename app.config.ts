@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.sabal.mobile';
 
@@ -28,6 +28,17 @@ const withoutPushRegistration: ConfigPlugin = (baseConfig) =>
       'false',
     );
     return manifestConfig;
+  });
+
+// Android caps AsyncStorage at 6 MB. An update of the offline directory briefly stores two copies of it.
+const withLargerStorage: ConfigPlugin = (baseConfig) =>
+  withGradleProperties(baseConfig, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '64',
+    );
+    return gradleConfig;
   });
 
 const config: ExpoConfig = {
@@ -106,4 +117,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutPushRegistration(config);
+export default withLargerStorage(withoutPushRegistration(config));

@@ -7,8 +7,9 @@ import { z } from 'zod';
 import { App } from '@/app';
 import { nativeDevice } from '@/device/native-device';
 
+// Release builds refuse cleartext HTTP, and the app would only appear to be offline.
 const apiUrl = z
-  .url({ error: 'EXPO_PUBLIC_API_URL must be the address of the server' })
+  .url({ protocol: /^https$/, error: 'EXPO_PUBLIC_API_URL must be the HTTPS address of the server' })
   .parse(process.env.EXPO_PUBLIC_API_URL);
 const device = { ...nativeDevice, crashReporter: crashlyticsReporter };
 
