@@ -2,10 +2,11 @@ import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual<object>('react-native-worklets/lib/module/mock'));
 
-// The package's mock omits `useReducedMotion`.
+// The package's mock omits its reduced-motion exports.
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual<object>('react-native-reanimated/mock'),
   useReducedMotion: () => false,
+  ReducedMotionConfig: () => null,
 }));
 
 jest.mock('@gorhom/bottom-sheet', () => ({

@@ -1,9 +1,10 @@
-import { vars } from 'nativewind';
-import type { ReactNode } from 'react';
+import { colorScheme as nativeColorScheme, vars } from 'nativewind';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions, View } from 'react-native';
-import { ReducedMotionConfig, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
+import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 
 import { COLOR_NAMES, COLORS_BY_SCHEME, type Colors, type ColorScheme } from '@/constants/theme';
+import { useSystemReducedMotion } from '@/hooks/common/use-system-reduced-motion';
 import { usePreferences } from '@/stores/preferences';
 
 import { createRequiredContext } from './required-context';
@@ -33,7 +34,7 @@ export function buildColorVariables(colors: Colors) {
 export function AppearanceProvider({ children }: { children: ReactNode }) {
   const { appearance, textScale, isMotionReduced: isReducedInApp } = usePreferences();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const isReducedBySystem = useReducedMotion();
+  const isReducedBySystem = useSystemReducedMotion();
   const { width, fontScale: systemFontScale } = useWindowDimensions();
 
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
@@ -41,9 +42,12 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   const isMotionReduced = isReducedInApp || isReducedBySystem;
   const isLargeText = width / (textScale * systemFontScale) < MIN_ROW_WIDTH;
 
+  // System views, such as Android's date dialog and iOS's share sheet, then match the app.
+  useEffect(() => nativeColorScheme.set(appearance), [appearance]);
+
   return (
     <AppearanceContext value={{ colorScheme, colors, textScale, systemFontScale, isLargeText, isMotionReduced }}>
-      {isReducedInApp && <ReducedMotionConfig mode={ReduceMotion.Always} />}
+      {isMotionReduced && <ReducedMotionConfig mode={ReduceMotion.Always} />}
       <View className="flex-1 bg-background" style={buildColorVariables(colors)}>
         {children}
       </View>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -9,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WelcomeScene } from '@/components/artwork/welcome-scene';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+
+import { LightStatusBar } from './light-status-bar';
 
 /** Keeps the submit button under the last input above the keyboard. */
 const KEYBOARD_CLEARANCE = 140;
@@ -27,7 +28,7 @@ export function AuthPanel({ title, message, children }: AuthPanelProps) {
   const { height } = useWindowDimensions();
   return (
     <View className="flex-1 bg-surface">
-      <StatusBar style="light" />
+      <LightStatusBar />
       <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled" bounces={false}>
         <View className="bg-night" style={{ height: insets.top + height * 0.33 }}>
           <WelcomeScene />

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo } from '@/components/artwork/logo';
 import { WelcomeScene } from '@/components/artwork/welcome-scene';
+import { LightStatusBar } from '@/components/auth/light-status-bar';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/providers/language-provider';
@@ -19,7 +19,7 @@ export function WelcomeScreen() {
 
   return (
     <ScrollView className="bg-night" contentContainerClassName="grow" bounces={false}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <View className="min-h-64 grow">
         <View className="absolute inset-0">
           <WelcomeScene />
