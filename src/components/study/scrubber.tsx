@@ -41,7 +41,8 @@ export function Scrubber({ positionSeconds, durationSeconds, onSeek }: ScrubberP
     <View>
       <View
         accessible
-        role="slider"
+        // iOS gives VoiceOver the adjustable trait only for this name, not for `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={t('study.recordings.position')}
         aria-valuemin={0}
         aria-valuemax={durationSeconds}

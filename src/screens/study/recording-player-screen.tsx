@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CitationChips } from '@/components/sources/citation-chips';
@@ -17,6 +18,9 @@ export function RecordingPlayerScreen({ route }: RouteProps<'RecordingPlayer'>) 
   const { t } = useTranslation();
   const query = useRecording(route.params.recordingId);
   const [retryCount, setRetryCount] = useState(0);
+  const navigation = useNavigation();
+  // From iOS 26, a swipe anywhere goes back, which would take over a drag of the scrubber.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   const skeleton = (
     <Skeleton>
       <SkeletonBlock className="h-[236px] rounded-hero" />
