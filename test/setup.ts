@@ -12,6 +12,7 @@ jest.mock('react-native-reanimated', () => ({
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
+  ...jest.requireActual<object>('./fakes/bottom-sheet'),
 }));
 
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -42,6 +42,9 @@ export const browserDevice: Device = {
       }
       return Promise.resolve(true);
     },
+    // In the browser, React Navigation reads the address bar instead.
+    takePendingUrl: () => null,
+    subscribeToUrls: () => () => undefined,
     openSettings() {
       recordDeviceCall('openSettings');
       return Promise.resolve();

@@ -1,4 +1,4 @@
-import { openSettings, openURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL, openSettings, openURL } from 'expo-linking';
 
 import { isAllowedUrl } from './is-allowed-url';
 import type { Linking } from './linking';
@@ -18,4 +18,22 @@ export const linkingAdapter: Linking = {
   },
 
   openSettings: () => openSettings(),
+
+  // React Native's `getInitialURL` keeps returning the launch link, so each later account would open it again.
+  takePendingUrl() {
+    const url = getLinkingURL();
+    clearInitialURL();
+    return url;
+  },
+
+  subscribeToUrls(listener) {
+    const subscription = addEventListener('url', ({ url }) => {
+      // The module also retains a link that arrives while the app runs.
+      clearInitialURL();
+      listener(url);
+    });
+    return () => {
+      subscription.remove();
+    };
+  },
 };

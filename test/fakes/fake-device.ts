@@ -22,6 +22,7 @@ export interface FakeDeviceState {
   notificationPermission: PermissionStatus;
   cameraPermission: PermissionStatus;
   scheduledNotifications: LocalNotification[];
+  pendingUrl: string | null;
   openedUrls: string[];
   sharedTexts: string[];
   sharedFiles: SharedFile[];
@@ -84,6 +85,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}): FakeDevice {
     notificationPermission: 'granted',
     cameraPermission: 'granted',
     scheduledNotifications: [],
+    pendingUrl: null,
     openedUrls: [],
     sharedTexts: [],
     sharedFiles: [],
@@ -162,6 +164,12 @@ export function createFakeDevice(overrides: Partial<Device> = {}): FakeDevice {
         return Promise.resolve(isAllowed);
       },
       openSettings: () => Promise.resolve(),
+      takePendingUrl() {
+        const { pendingUrl } = state;
+        state.pendingUrl = null;
+        return pendingUrl;
+      },
+      subscribeToUrls: () => () => undefined,
     },
     haptics: { playSelection: () => undefined, playSuccess: () => undefined, playError: () => undefined },
     network: {

@@ -31,7 +31,7 @@ export function DatePickerSheet({ title, onClose, onChange, ...pickerProps }: Da
 
   if (presentation === 'dialog') return <DateTimePicker {...commonProps} onChange={onChange} onDismiss={onClose} />;
   return (
-    <Sheet isOpen title={title} onClose={onClose}>
+    <Sheet isOpen isDraggable={false} title={title} onClose={onClose}>
       <DateTimePicker {...commonProps} onChange={setDraftValue} />
       <Button label={t('common.done')} onPress={confirmValue} />
     </Sheet>

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/constants/theme';
 import { useAppearance } from '@/providers/appearance-provider';
+import { registerOpenSheet } from '@/stores/open-sheets';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -19,6 +20,12 @@ export interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+}
+
+interface SheetContentProps {
+  children: ReactNode;
+  /** Turn it off for content that handles vertical drags itself, such as a picker wheel. */
+  isDraggable?: boolean;
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
@@ -35,7 +42,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-/** Keeps VoiceOver inside the sheet. */
+/** Keeps VoiceOver inside the sheet. For TalkBack, the navigator hides its screens. */
 function SheetContainer({ children }: PropsWithChildren) {
   return (
     <View accessibilityViewIsModal className="pointer-events-box-none absolute inset-0">
@@ -44,7 +51,7 @@ function SheetContainer({ children }: PropsWithChildren) {
   );
 }
 
-function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'> & { children: ReactNode }) {
+function OpenSheet({ onClose, title, children, isDraggable = true }: Omit<SheetProps, 'isOpen'> & SheetContentProps) {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
@@ -52,8 +59,13 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'> & { 
 
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
+    // Without `dismiss`, a sheet that unmounts before its first layout still opens, and a touch can stop its closing.
+    return () => modal?.dismiss();
   }, []);
+
+  useEffect(() => registerOpenSheet(), []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -77,6 +89,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'> & { 
       accessibilityRole="none"
       accessibilityLabel=""
       stackBehavior="push"
+      enableContentPanningGesture={isDraggable}
       topInset={insets.top + 24}
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
@@ -103,6 +116,6 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'> & { 
 }
 
 /** A bottom sheet as tall as its content. Text input belongs on a screen, not in a sheet. */
-export function Sheet({ isOpen, ...props }: SheetProps & { children: ReactNode }) {
+export function Sheet({ isOpen, ...props }: SheetProps & SheetContentProps) {
   return isOpen ? <OpenSheet {...props} /> : null;
 }
