@@ -22,6 +22,8 @@ const apiPort = process.env.PORT ?? '3000';
 const appPort = process.env.APP_PORT ?? '8081';
 const dataDirectory = process.env.DEV_DATA_DIRECTORY;
 
+const host = isLan ? findLanAddress() : '127.0.0.1';
+
 const { result } = concurrently(
   [
     {
@@ -37,7 +39,10 @@ const { result } = concurrently(
       name: 'app',
       command: `expo start dev --dev-client --port ${appPort} ${isLan ? '--lan' : '--localhost'}`,
       env: {
-        EXPO_PUBLIC_API_URL: `http://${isLan ? findLanAddress() : '127.0.0.1'}:${apiPort}`,
+        EXPO_PUBLIC_API_URL: `http://${host}:${apiPort}`,
+        REACT_NATIVE_PACKAGER_HOSTNAME: isLan ? host : undefined,
+        // A lazy bundle's URL is relative to dev/, so it cannot address a module in ../src.
+        EXPO_NO_METRO_LAZY: '1',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
       },
@@ -47,4 +52,10 @@ const { result } = concurrently(
 );
 
 console.log(`Browser preview: http://localhost:${appPort}`);
+// Expo prints its QR code only to a terminal of its own.
+console.log(
+  isLan
+    ? `Phone: in the development build, choose "Enter URL manually" and enter http://${host}:${appPort}`
+    : 'Phone: run `npm run dev -- --lan`',
+);
 await result.catch(() => process.exit(1));
