@@ -21,6 +21,9 @@ describe('findSensitiveData', () => {
     ['Nació el 3 de marzo de 1941', 'birthDate', 'Nació el 3 de marzo de 1941'],
     ['See MRN: 4471902 today', 'identifier', 'MRN: 4471902'],
     ['Doña Inés tiene depresión', 'healthDetail', 'depresión'],
+    ['he has pnemonia again', 'healthDetail', 'pnemonia'],
+    ['zelmira tiene artrosis', 'healthDetail', 'artrosis'],
+    ['bed 2 bp 190/104', 'healthDetail', 'bp 190/104'],
     ['Our resident Mrs. Ames moved out', 'residentName', 'resident Mrs. Ames'],
   ])('finds in %j the %s %j', (text, kind, expectedText) => {
     expect(findSensitiveData(text)).toEqual([{ kind, text: expectedText, index: text.indexOf(expectedText) }]);
