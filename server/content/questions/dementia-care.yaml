@@ -173,7 +173,7 @@ questions:
     reviewedOn: 2027-01-10
 
   - id: dementia-continuing-education-topic
-    stem: You are planning an aide's dementia continuing education for this year. What rule applies to the topics?
+    stem: Your facility advertises and provides specialized dementia care. You are planning an aide's dementia continuing education for this year. What rule applies to the topics?
     choices:
       - All must be approved by an AHCA surveyor in advance
       - At least one must be chosen by the residents' families
@@ -295,7 +295,7 @@ questions:
     reviewedOn: 2027-01-10
 
   - id: dementia-memory-care-license-threshold
-    stem: Under the memory care license law, what is the smallest number of memory care residents that requires the license?
+    stem: Once the memory care license requirement applies, what is the smallest number of memory care residents that requires the license?
     choices:
       - One
       - Three

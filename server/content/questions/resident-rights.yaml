@@ -483,7 +483,7 @@ questions:
     stem: A resident wants to keep his own armchair in his room. When may the facility say no?
     choices:
       - When the contract does not list the chair
-      - When the room is already furnished with a chair
+      - When it prefers that all rooms have the same furniture
       - When the chair does not match the decor
       - When it can show that keeping the chair would be unsafe
     answerIndex: 3
