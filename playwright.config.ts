@@ -31,6 +31,7 @@ export default defineConfig({
   projects: [
     { name: 'tests', testDir: 'e2e/tests' },
     { name: 'screens', testDir: 'e2e/screens', timeout: 400_000 },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 400_000 },
   ],
   webServer: Array.from({ length: WORKER_COUNT }, (_, workerIndex) => ({
     command: 'exec node server/dist/dev/e2e-main.js',
