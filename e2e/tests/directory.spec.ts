@@ -88,3 +88,15 @@ test('publishes a listing with a phone and website as people type them', async (
     'https://mirasol.example',
   ]);
 });
+
+test('a pending save does not mark the facility that replaces it in the results', async ({ page }) => {
+  await launchAs(page, 'consultant', { path: '/directory' });
+  await setFaults({ path: '/saved-contacts', method: 'PUT', delayMs: 60_000 });
+  await searchDirectory(page, 'marlin court');
+  await expect(getVisibleText(page, /^1 facility$/)).toBeVisible();
+  await pressButton(page, 'Save contact: Marlin Court');
+
+  await searchDirectory(page, '90412');
+
+  await expect(page.getByRole('button', { name: 'Save contact: Casa Mirasol' })).toBeVisible();
+});

@@ -10,6 +10,9 @@ import { Button } from './button';
 import { getVisibleData, QueryFallback, RefreshFailureBanner, type QueryState } from './query-content';
 import { Spinner } from './spinner';
 
+/** In points beyond the screen; the default is 250. A recycled row is ready sooner, and new results render fewer. */
+const RECYCLED_DRAW_DISTANCE = 100;
+
 interface ListQueryState<Item> extends QueryState<{ items: Item[] }> {
   hasNextPage?: boolean;
   isFetching?: boolean;
@@ -25,11 +28,14 @@ interface QueryListProps<Item> {
   /** Scrolls with the list, and stays through its loading, empty and failure states. */
   header?: ReactNode;
   footer?: ReactNode;
-  emptyState: ReactElement;
+  /** Omitted for a list that always has items. */
+  emptyState?: ReactElement;
   skeleton?: ReactNode;
   estimatedItemSize?: number;
   /** Leaves no gap between items, for rows that join into one card. */
   isContiguous?: boolean;
+  /** Gives a mounted row another item, which is much faster than a new row. No state of a row may outlive its item. */
+  isRecycled?: boolean;
 }
 
 /** A virtualized list with pull to refresh, paging, and the loading, empty and failure states. */
@@ -43,6 +49,7 @@ export function QueryList<Item>({
   skeleton,
   estimatedItemSize = 120,
   isContiguous = false,
+  isRecycled = false,
 }: QueryListProps<Item>) {
   const { t } = useTranslation();
   const padding = useContentPadding();
@@ -60,7 +67,8 @@ export function QueryList<Item>({
       renderItem={({ item }) => <View className={isContiguous ? undefined : 'pb-3'}>{renderItem(item)}</View>}
       extraData={renderItem}
       estimatedItemSize={estimatedItemSize}
-      recycleItems={false}
+      recycleItems={isRecycled}
+      drawDistance={isRecycled ? RECYCLED_DRAW_DISTANCE : undefined}
       onEndReached={fetchNextPage}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -97,6 +97,7 @@ export function DirectoryScreen() {
         query={result.query}
         getKey={({ id }) => id}
         renderItem={renderFacility}
+        isRecycled
         emptyState={emptyState}
         header={
           <>
