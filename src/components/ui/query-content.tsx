@@ -35,14 +35,9 @@ export function RefreshFailureBanner({ query }: { query: QueryState<unknown> }) 
   );
 }
 
-export function QueryFallback({
-  query,
-  skeleton = <CardsSkeleton />,
-}: {
-  query: QueryState<unknown>;
-  skeleton?: ReactNode;
-}) {
-  return query.error ? <FailureState error={query.error} onRetry={() => query.refetch()} /> : skeleton;
+export function QueryFallback({ query, skeleton }: { query: QueryState<unknown>; skeleton?: ReactNode }) {
+  if (query.error) return <FailureState error={query.error} onRetry={() => query.refetch()} />;
+  return skeleton ?? <CardsSkeleton />;
 }
 
 interface QueryContentProps<Data> {

@@ -20,6 +20,7 @@ export function useChat(threadId: string) {
   const messages = mergeMessages([...sentMessages, ...loadedMessages]);
   const pendingTopic = thread.data?.pendingTopic;
   const lastTopic = messages.filter(({ topic }) => topic).at(-1)?.topic;
+  const isTopicSent = pendingTopic?.sourceId === lastTopic?.sourceId;
   const notFoundError = [thread.error, history.error, newMessages.error].find(
     (error) => getApiFailure(error).code === 'not_found',
   );
@@ -29,7 +30,7 @@ export function useChat(threadId: string) {
     history,
     newMessages,
     messages,
-    pendingTopic: pendingTopic?.sourceId === lastTopic?.sourceId ? null : pendingTopic,
+    pendingTopic: isTopicSent ? null : pendingTopic,
     outbox,
     /** Set once the thread has ended for this user, as it does after a block. */
     notFoundError,
