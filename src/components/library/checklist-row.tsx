@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { ChecklistChange, LibraryItem } from '@/api/generated/types.gen';
 import { Badge } from '@/components/ui/badge';
-import { Divider } from '@/components/ui/card';
+import { CardSlice, Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { SelectionMark } from '@/components/ui/selection-mark';
 import { Text } from '@/components/ui/text';
@@ -13,7 +13,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { useQueuedEdits } from '@/hooks/common/use-edit-queue';
 import type { DeriveChecklistState } from '@/hooks/library/use-checklist';
 import type { ChecklistState } from '@/lib/checklist-state';
-import { joinClassNames } from '@/lib/class-names';
 import { useAppearance } from '@/providers/appearance-provider';
 
 import { ChecklistCaption } from './checklist-caption';
@@ -28,7 +27,7 @@ interface ChecklistRowProps {
   onEdit: (item: LibraryItem, change: ChecklistChange) => void;
 }
 
-/** A slice of its group's card, so that the list can be virtualized. Memoized: a tick renders one row. */
+/** Memoized: a tick renders one row. */
 const RowContent = memo(function RowContent({
   item,
   isFirst,
@@ -42,7 +41,7 @@ const RowContent = memo(function RowContent({
   const isLocked = item.content === null;
   const isDone = state.status === 'done';
   return (
-    <View className={joinClassNames('bg-surface', isFirst && 'rounded-t-card', isLast && 'mb-2 rounded-b-card')}>
+    <CardSlice isFirst={isFirst} isLast={isLast}>
       <View className="flex-row">
         {isLocked || state.status === 'not_applicable' ? (
           <View className={MARK_CLASS_NAME}>
@@ -82,7 +81,7 @@ const RowContent = memo(function RowContent({
         </Touchable>
       </View>
       <View className="px-4">{!isLast && <Divider />}</View>
-    </View>
+    </CardSlice>
   );
 });
 

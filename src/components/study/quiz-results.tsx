@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { StudyQuestion } from '@/api/generated/types.gen';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { RowGroup } from '@/components/ui/card';
+import { CardSlice, Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ProgressCard } from '@/components/ui/progress-card';
+import { QueryList } from '@/components/ui/query-list';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { countCorrectAnswers, isAnsweredCorrectly, type Quiz, type QuizKind } from '@/lib/quiz';
@@ -60,6 +60,17 @@ export function QuizResults({ kind, quiz }: QuizResultsProps) {
   const correctCount = total - missedQuestions.length;
   const percent = getPercent(correctCount, total) ?? 0;
   const canFilter = correctCount > 0 && correctCount < total;
+  const shownQuestions = canFilter && filter === 'missed' ? missedQuestions : quiz.questions;
+
+  function renderQuestion(question: StudyQuestion) {
+    const isLast = question === shownQuestions.at(-1);
+    return (
+      <CardSlice isFirst={question === shownQuestions[0]} isLast={isLast} className="px-4">
+        <ReviewRow kind={kind} quiz={quiz} question={question} />
+        {!isLast && <Divider />}
+      </CardSlice>
+    );
+  }
 
   return (
     <Screen
@@ -67,38 +78,41 @@ export function QuizResults({ kind, quiz }: QuizResultsProps) {
       backIcon="close"
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
-      <ScrollContent>
-        <ProgressCard
-          fraction={percent / 100}
-          title={t('study.results.score', { correctCount, total })}
-          message={t(percent >= PASS_PERCENT ? 'study.results.passing' : 'study.results.failing', {
-            percent: PASS_PERCENT,
-          })}
-        />
-        {kind === 'exam' && (
+      <QueryList
+        query={{ data: { items: shownQuestions }, error: null, refetch: () => undefined }}
+        getKey={({ id }) => id}
+        renderItem={renderQuestion}
+        isContiguous
+        header={
           <>
-            <Banner tone="neutral" message={t('study.exam.disclaimer')} />
-            <TopicResults quiz={quiz} />
-          </>
-        )}
-        <Section title={t('study.results.review')}>
-          {canFilter && (
-            <SegmentedControl
-              options={[
-                { value: 'missed', label: t('study.results.missed', { total: missedQuestions.length }) },
-                { value: 'all', label: t('study.results.all', { total }) },
-              ]}
-              value={filter}
-              onChange={setFilter}
+            <ProgressCard
+              fraction={percent / 100}
+              title={t('study.results.score', { correctCount, total })}
+              message={t(percent >= PASS_PERCENT ? 'study.results.passing' : 'study.results.failing', {
+                percent: PASS_PERCENT,
+              })}
             />
-          )}
-          <RowGroup>
-            {(canFilter && filter === 'missed' ? missedQuestions : quiz.questions).map((question) => (
-              <ReviewRow key={question.id} kind={kind} quiz={quiz} question={question} />
-            ))}
-          </RowGroup>
-        </Section>
-      </ScrollContent>
+            {kind === 'exam' && (
+              <>
+                <Banner tone="neutral" message={t('study.exam.disclaimer')} />
+                <TopicResults quiz={quiz} />
+              </>
+            )}
+            <Section title={t('study.results.review')}>
+              {canFilter && (
+                <SegmentedControl
+                  options={[
+                    { value: 'missed', label: t('study.results.missed', { total: missedQuestions.length }) },
+                    { value: 'all', label: t('study.results.all', { total }) },
+                  ]}
+                  value={filter}
+                  onChange={setFilter}
+                />
+              )}
+            </Section>
+          </>
+        }
+      />
     </Screen>
   );
 }

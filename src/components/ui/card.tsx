@@ -48,3 +48,24 @@ export function RowGroup({ children }: { children: ReactNode }) {
     </View>
   );
 }
+
+/** One row of a card whose rows are the items of a contiguous QueryList. */
+export function CardSlice({
+  isFirst,
+  isLast,
+  className,
+  children,
+}: {
+  isFirst: boolean;
+  isLast: boolean;
+  className?: string;
+  children: ReactNode;
+}) {
+  return (
+    <View
+      className={joinClassNames('bg-surface', isFirst && 'rounded-t-card', isLast && 'mb-2 rounded-b-card', className)}
+    >
+      {children}
+    </View>
+  );
+}

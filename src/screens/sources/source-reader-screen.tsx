@@ -5,15 +5,16 @@ import { View } from 'react-native';
 import type { LegalParagraph, LegalSection } from '@/api/generated/types.gen';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { QueryContent } from '@/components/ui/query-content';
+import { CardSlice } from '@/components/ui/card';
+import { getVisibleData } from '@/components/ui/query-content';
+import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
 import { CardsSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useDateFormat } from '@/hooks/common/use-date-format';
 import { useOpenUrl } from '@/hooks/common/use-open-url';
 import { useLegalSection } from '@/hooks/sources/use-legal-section';
+import { joinClassNames } from '@/lib/class-names';
 import { filterExcerptParagraphs } from '@/lib/legal-excerpt';
 import type { RouteProps } from '@/navigation/route-params';
 
@@ -30,12 +31,9 @@ function ParagraphText({ paragraph: { label, text, depth, isCited } }: { paragra
   );
 }
 
-function SectionText({ section }: { section: LegalSection }) {
+function SectionHeading({ section }: { section: LegalSection }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
-  const [isWholeSectionShown, setIsWholeSectionShown] = useState(false);
-  const paragraphs = isWholeSectionShown ? section.paragraphs : filterExcerptParagraphs(section.paragraphs);
-  const isComplete = paragraphs.length === section.paragraphs.length;
   return (
     <>
       <View className="gap-1">
@@ -46,21 +44,7 @@ function SectionText({ section }: { section: LegalSection }) {
           {t('sources.asOf', { date: formatDate(section.asOf, 'long') })}
         </Text>
       </View>
-      {section.isRepealed ? (
-        <Banner tone="warning" icon="warning" message={t('sources.repealed')} />
-      ) : (
-        <Card>
-          {paragraphs.map((paragraph) => (
-            <ParagraphText key={paragraph.position} paragraph={paragraph} />
-          ))}
-        </Card>
-      )}
-      {!isComplete && (
-        <Button variant="surface" label={t('sources.showSection')} onPress={() => setIsWholeSectionShown(true)} />
-      )}
-      <Text variant="caption" color="muted">
-        {[...(isComplete ? section.notes : []), t('sources.notice')].join('\n\n')}
-      </Text>
+      {section.isRepealed && <Banner tone="warning" icon="warning" message={t('sources.repealed')} />}
     </>
   );
 }
@@ -68,22 +52,61 @@ function SectionText({ section }: { section: LegalSection }) {
 export function SourceReaderScreen({ route }: RouteProps<'SourceReader'>) {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
+  const [isWholeSectionShown, setIsWholeSectionShown] = useState(false);
   const query = useLegalSection(route.params.citation);
-  const officialUrl = query.data?.officialUrl;
+  const section = getVisibleData(query);
+  const officialUrl = section?.officialUrl;
+  const allParagraphs = section?.paragraphs ?? [];
+  const paragraphs = isWholeSectionShown ? allParagraphs : filterExcerptParagraphs(allParagraphs);
+  const isComplete = paragraphs.length === allParagraphs.length;
+
+  function renderParagraph(paragraph: LegalParagraph) {
+    const isFirst = paragraph === paragraphs[0];
+    const isLast = paragraph === paragraphs.at(-1);
+    return (
+      <CardSlice
+        isFirst={isFirst}
+        isLast={isLast}
+        className={joinClassNames('px-4', isFirst && 'pt-4', isLast && 'pb-4')}
+      >
+        <ParagraphText paragraph={paragraph} />
+      </CardSlice>
+    );
+  }
+
   return (
     <Screen
-      title={query.data?.label ?? route.params.citation}
+      title={section?.label ?? route.params.citation}
       footer={
         officialUrl && (
           <Button icon="externalLink" label={t('sources.openOfficial')} onPress={() => openUrl(officialUrl)} />
         )
       }
     >
-      <ScrollContent>
-        <QueryContent query={query} skeleton={<CardsSkeleton cardCount={1} lineCount={10} />}>
-          {(section) => <SectionText section={section} />}
-        </QueryContent>
-      </ScrollContent>
+      <QueryList
+        query={{ data: section && { items: paragraphs }, error: query.error, refetch: query.refetch }}
+        getKey={({ position }) => String(position)}
+        renderItem={renderParagraph}
+        isContiguous
+        skeleton={<CardsSkeleton cardCount={1} lineCount={10} />}
+        header={section && <SectionHeading section={section} />}
+        footer={
+          section && (
+            <>
+              {!isComplete && (
+                <Button
+                  variant="surface"
+                  label={t('sources.showSection')}
+                  onPress={() => setIsWholeSectionShown(true)}
+                />
+              )}
+              <Text variant="caption" color="muted">
+                {[...(isComplete ? section.notes : []), t('sources.notice')].join('\n\n')}
+              </Text>
+            </>
+          )
+        }
+      />
     </Screen>
   );
 }
