@@ -1,5 +1,6 @@
 import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 
+/** After adding a `material` name, run `npm run generate:icons`; the type check fails until then. */
 export const ICONS = {
   add: { ios: 'plus', material: 'add' },
   alarm: { ios: 'alarm', material: 'alarm' },

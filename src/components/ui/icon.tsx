@@ -1,9 +1,9 @@
-import { SymbolView } from 'expo-symbols';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
-import { ICONS, type IconName } from '@/constants/icons';
+import type { IconName } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
-import { useAppearance } from '@/providers/appearance-provider';
+
+import { IconGlyph } from './icon-glyph';
 
 interface IconProps {
   name: IconName;
@@ -13,20 +13,9 @@ interface IconProps {
 
 /** Decorative: the control or text beside it carries the label. */
 export function Icon({ name, size = 22, color = 'text' }: IconProps) {
-  const { colors, systemFontScale } = useAppearance();
-  const { ios, material } = ICONS[name];
-  // Android draws the symbol as text, which the system font scale would enlarge past its box. An SF Symbol fills its
-  // box, while a Material Symbol has built-in padding.
-  const glyphSize = Platform.OS === 'ios' ? size * 0.86 : size / systemFontScale;
-  const boxStyle = { width: size, height: size };
   return (
-    <View aria-hidden className="items-center justify-center" style={boxStyle}>
-      <SymbolView
-        name={{ ios, android: material, web: material }}
-        size={glyphSize}
-        tintColor={colors[color]}
-        style={Platform.OS === 'ios' ? undefined : [boxStyle, { alignItems: 'center', justifyContent: 'center' }]}
-      />
+    <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
+      <IconGlyph name={name} size={size} color={color} />
     </View>
   );
 }
