@@ -11,7 +11,7 @@ describe('getExcerpt', () => {
     expect(getExcerpt('garden '.repeat(60))).toMatch(/^(garden )+garden…$/);
   });
 
-  it('folds text with many short lines', () => {
+  it('truncates text with many short lines', () => {
     expect(getExcerpt('1\n2\n3\n4\n5\n6\n7\n8\n9')).toBe('1\n2\n3\n4\n5…');
   });
 
