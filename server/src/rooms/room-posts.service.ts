@@ -20,6 +20,7 @@ export class RoomPostsService {
     private readonly eligibilityService: RoomEligibilityService,
   ) {}
 
+  /** A replay stores its terms, because the author may have edited the form after a response was lost. */
   createPost(authorId: string, request: CreateRoomPostRequest): Promise<RoomPostResponse> {
     const { id, facilityId } = request;
     this.eligibilityService.assertAvailableFrom(request.availableFrom);
@@ -27,7 +28,8 @@ export class RoomPostsService {
       await this.eligibilityService.assertEligible(manager, authorId, facilityId);
       const now = this.clock.getNow();
       const values = { ...request, authorId, status: 'open' as const, createdAt: now, updatedAt: now };
-      await insertOnce(manager, RoomPost, values, { authorId });
+      const { isCreated } = await insertOnce(manager, RoomPost, values, { authorId });
+      if (!isCreated) await manager.update(RoomPost, { id, status: 'open' }, request);
       if ((await manager.countBy(RoomPost, { authorId, facilityId, status: 'open' })) > MAX_OPEN_POSTS_PER_FACILITY) {
         throw new ConflictError(
           'too_many_room_posts',

@@ -28,6 +28,16 @@ describe('room posts', () => {
     expect(await listBoardIds(claimed.owner)).toEqual([id]);
   });
 
+  it('stores the rate that was edited before a retry', async () => {
+    const claimed = await createClaimedFacility();
+    const id = randomUUID();
+    await sendRoomPost(claimed, { id, monthlyRate: 4200 });
+
+    const response = await sendRoomPost(claimed, { id, monthlyRate: 4500 });
+
+    expect(response.body.monthlyRate).toBe(4500);
+  });
+
   it('accepts the upper limit of every field', async () => {
     const limits = { count: 50, monthlyRate: 50_000, availableFrom: '2028-01-15', notes: 'n'.repeat(500) };
 

@@ -1,7 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-/** Returns the id for a row that this screen creates. It stays the same across retries, so a retry makes no duplicate. */
+/**
+ * Returns the id of the one row that a screen creates, the same on every retry. Use it where a replay updates the row,
+ * and useRequestId elsewhere.
+ */
 export function useClientId(): string {
   const [id] = useState(randomUUID);
   return id;

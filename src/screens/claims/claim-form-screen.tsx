@@ -18,14 +18,14 @@ import { TextField } from '@/components/ui/text-field';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
 import { useClaimState } from '@/hooks/claims/use-claim-state';
 import { useSubmitClaim } from '@/hooks/claims/use-submit-claim';
-import { useClientId } from '@/hooks/common/use-client-id';
+import { useRequestId } from '@/hooks/common/use-request-id';
 import { useIsOnline } from '@/hooks/common/use-is-online';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import type { RouteProps } from '@/navigation/route-params';
 
 function ClaimForm({ facility, owner }: ClaimState) {
   const { t } = useTranslation();
-  const id = useClientId();
+  const addRequestId = useRequestId();
   const isOnline = useIsOnline();
   const submitClaim = useSubmitClaim();
   const formSchema = z.object({
@@ -36,7 +36,7 @@ function ClaimForm({ facility, owner }: ClaimState) {
   const form = useSchemaForm(formSchema, { claimantRole: 'owner', licenseNumber: '', photo: undefined });
 
   const submitForm = form.createSubmitHandler(({ photo, ...values }) => {
-    const body = { ...values, id, facilityId: facility.id, photo: photo.base64 };
+    const body = addRequestId({ ...values, facilityId: facility.id, photo: photo.base64 });
     submitClaim.mutate({ body }, { onError: form.showFieldErrors });
   });
 

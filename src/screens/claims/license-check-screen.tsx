@@ -17,7 +17,7 @@ import { TextField } from '@/components/ui/text-field';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
 import { useClaimState } from '@/hooks/claims/use-claim-state';
 import { useRequestLicenseCheck } from '@/hooks/claims/use-request-license-check';
-import { useClientId } from '@/hooks/common/use-client-id';
+import { useRequestId } from '@/hooks/common/use-request-id';
 import { useIsOnline } from '@/hooks/common/use-is-online';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import type { RouteProps } from '@/navigation/route-params';
@@ -26,14 +26,14 @@ const formSchema = z.object({ note: z.string().trim().max(LicenseCheckRequestSch
 
 function LicenseCheckForm({ facility, licenseCheck }: ClaimState) {
   const { t } = useTranslation();
-  const id = useClientId();
+  const addRequestId = useRequestId();
   const isOnline = useIsOnline();
   const requestCheck = useRequestLicenseCheck();
   const form = useSchemaForm(formSchema, { note: '' });
   const canRequest = licenseCheck?.status !== 'pending';
 
   const submitForm = form.createSubmitHandler(({ note }) => {
-    requestCheck.mutate({ body: { id, facilityId: facility.id, note } }, { onError: form.showFieldErrors });
+    requestCheck.mutate({ body: addRequestId({ facilityId: facility.id, note }) }, { onError: form.showFieldErrors });
   });
 
   return (

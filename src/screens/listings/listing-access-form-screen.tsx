@@ -8,7 +8,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
-import { useClientId } from '@/hooks/common/use-client-id';
+import { useRequestId } from '@/hooks/common/use-request-id';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useFacility } from '@/hooks/directory/use-facility';
 import { useRequestListingAccess } from '@/hooks/listings/use-request-listing-access';
@@ -23,13 +23,13 @@ export function ListingAccessFormScreen({ route }: RouteProps<'ListingAccessForm
   const { t } = useTranslation();
   const { facilityId } = route.params;
   const facility = useFacility(facilityId).data;
-  const id = useClientId();
+  const addRequestId = useRequestId();
   const requestAccess = useRequestListingAccess();
   const form = useSchemaForm(FORM_SCHEMA, { note: '' });
 
   const submitForm = form.createSubmitHandler(({ note }) => {
     requestAccess.mutate(
-      { path: { facilityId }, body: { id, note } },
+      { path: { facilityId }, body: addRequestId({ note }) },
       { onSuccess: () => showToast(t('listings.requestSent')), onError: form.showFieldErrors },
     );
   });

@@ -13,7 +13,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { SelectField } from '@/components/ui/select-field';
 import { TextField } from '@/components/ui/text-field';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
-import { useClientId } from '@/hooks/common/use-client-id';
+import { useRequestId } from '@/hooks/common/use-request-id';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useFacilityName } from '@/hooks/members/use-facility-name';
 import { useInviteMember } from '@/hooks/members/use-invite-mutations';
@@ -33,14 +33,14 @@ const ROLE_ICONS = { staff: 'training', manager: 'checklist' } as const;
 export function InviteMemberScreen({ route }: RouteProps<'InviteMember'>) {
   const { t } = useTranslation();
   const { workspaceId } = route.params;
-  const id = useClientId();
+  const addRequestId = useRequestId();
   const roles = useMembers(workspaceId).data?.invitableRoles ?? ['staff'];
   const form = useSchemaForm(formSchema, { email: '', role: 'staff', language: useLanguage() });
   const inviteMember = useInviteMember();
 
   const submitForm = form.createSubmitHandler((values) => {
     inviteMember.mutate(
-      { path: { workspaceId }, body: { id, ...values } },
+      { path: { workspaceId }, body: addRequestId(values) },
       { onSuccess: () => showToast(t('members.sent', { email: values.email })), onError: form.showFieldErrors },
     );
   });

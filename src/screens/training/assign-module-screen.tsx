@@ -15,7 +15,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
-import { useClientId } from '@/hooks/common/use-client-id';
+import { useRequestId } from '@/hooks/common/use-request-id';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useFacilityName } from '@/hooks/members/use-facility-name';
 import { useMembers } from '@/hooks/members/use-members';
@@ -42,7 +42,7 @@ export function AssignModuleScreen({ route }: RouteProps<'AssignModule'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { workspaceId, moduleId = '', userId } = route.params;
-  const id = useClientId();
+  const addRequestId = useRequestId();
   const members = useMembers(workspaceId);
   const assignModule = useAssignModule();
   const { control, formState, createSubmitHandler, showFieldErrors } = useSchemaForm(formSchema, {
@@ -57,7 +57,7 @@ export function AssignModuleScreen({ route }: RouteProps<'AssignModule'>) {
   const candidates = members.data?.members.filter(({ role }) => role !== 'owner') ?? [];
 
   const submitForm = createSubmitHandler((values) => {
-    const request = { path: { workspaceId }, body: { id, ...values } };
+    const request = { path: { workspaceId }, body: addRequestId(values) };
     assignModule.mutate(request, { onSuccess: showResult, onError: showFieldErrors });
   });
 
