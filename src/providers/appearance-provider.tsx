@@ -4,10 +4,10 @@ import { useColorScheme, useWindowDimensions, View } from 'react-native';
 import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 
 import { COLOR_NAMES, COLORS_BY_SCHEME, type Colors, type ColorScheme } from '@/constants/theme';
-import { useSystemReducedMotion } from '@/hooks/common/use-system-reduced-motion';
 import { usePreferences } from '@/stores/preferences';
 
 import { createRequiredContext } from './required-context';
+import { useSystemReducedMotion } from './use-system-reduced-motion';
 
 interface Appearance {
   colorScheme: ColorScheme;

@@ -9,7 +9,7 @@ export function IconGlyph({ name, size, color }: IconGlyphProps) {
   return (
     <Text
       color={color}
-      allowFontScaling={false}
+      maxScale={1}
       style={{ fontFamily: 'MaterialSymbols', fontSize: size, lineHeight: size, letterSpacing: 0 }}
     >
       {String.fromCodePoint(MATERIAL_CODE_POINTS[ICONS[name].material])}
