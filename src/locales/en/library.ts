@@ -1,6 +1,5 @@
 export const library = {
   title: 'Library',
-  facilityTitle: '{{name}} library',
   sections: {
     survey: 'Survey prep',
     checklist: 'Checklists',

@@ -2,7 +2,6 @@ import type { library as english } from '../en/library';
 
 export const library: typeof english = {
   title: 'Biblioteca',
-  facilityTitle: 'Biblioteca de {{name}}',
   sections: {
     survey: 'Inspección',
     checklist: 'Listas',

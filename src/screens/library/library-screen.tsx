@@ -34,7 +34,8 @@ export function LibraryScreen({ route }: RouteProps<'Library'>) {
   );
   return (
     <Screen
-      title={membership ? t('library.facilityTitle', { name: membership.facility.name }) : t('library.title')}
+      title={t('library.title')}
+      subtitle={membership?.facility.name}
       action={membership && <SurveySummaryButton workspaceId={membership.workspaceId} />}
       offlineDetail={
         syncedAtMs ? t('library.syncedAt', { time: formatDate(new Date(syncedAtMs), 'dateTime') }) : undefined
