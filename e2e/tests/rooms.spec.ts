@@ -24,6 +24,13 @@ test('acceptance 2: without a confirmed claim, New room post is disabled with th
   await expect(page.getByRole('button', { name: 'New room post' })).toBeDisabled();
 });
 
+test('a manager is told that only the owner posts rooms', async ({ page }) => {
+  await launchAs(page, 'manager', { path: '/rooms' });
+
+  await expect(getVisibleText(page, 'Only the owner of Casa Mirasol can post its rooms.')).toBeVisible();
+  await expect(getVisibleText(page, 'Find my facility')).toHaveCount(0);
+});
+
 test('acceptance 3: a license that expired yesterday blocks posting and closes the open post', async ({ page }) => {
   await launchAs(page, 'expiredOwner', { path: '/rooms' });
 

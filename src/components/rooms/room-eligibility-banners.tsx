@@ -5,6 +5,7 @@ import type { Facility, RoomIneligibilityReason } from '@/api/generated/types.ge
 import { Banner } from '@/components/ui/banner';
 import { useIsOnline } from '@/hooks/common/use-is-online';
 import { useOpenTab } from '@/hooks/common/use-open-tab';
+import { useSelectedManagedMembership } from '@/hooks/members/use-managed-memberships';
 import { listEligibleFacilities, useRoomEligibility } from '@/hooks/rooms/use-room-eligibility';
 
 const NEXT_STEPS = {
@@ -35,10 +36,30 @@ function ReasonBanner({ facility, reason }: { facility: Facility; reason: RoomIn
   );
 }
 
+/** A manager is not sent to claim the facility, since a confirmed claim would replace its owner. */
+function NoClaimBanner() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const membership = useSelectedManagedMembership();
+
+  if (!membership) {
+    const onPress = () => openTab('Directory');
+    return <Banner message={t('rooms.claimRequired')} action={{ label: t('workspaces.findFacility'), onPress }} />;
+  }
+  const { id: facilityId, name } = membership.facility;
+  if (membership.role === 'manager') return <Banner message={t('rooms.ownerRequired', { name })} />;
+  return (
+    <Banner
+      message={t('rooms.ownClaimRequired', { name })}
+      action={{ label: t('claims.claimFacility'), onPress: () => navigation.navigate('ClaimForm', { facilityId }) }}
+    />
+  );
+}
+
 /** Says why the user cannot post, with the next step. With `isExhaustive`, also when another facility is eligible. */
 export function RoomEligibilityBanners({ isExhaustive = false }: { isExhaustive?: boolean }) {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
   const isOnline = useIsOnline();
   const { data: eligibility, isError, refetch } = useRoomEligibility();
 
@@ -48,10 +69,7 @@ export function RoomEligibilityBanners({ isExhaustive = false }: { isExhaustive?
       <Banner tone="warning" icon="warning" message={t('rooms.eligibilityFailed')} action={retry} />
     ) : null;
   }
-  if (eligibility.items.length === 0) {
-    const onPress = () => openTab('Directory');
-    return <Banner message={t('rooms.claimRequired')} action={{ label: t('workspaces.findFacility'), onPress }} />;
-  }
+  if (eligibility.items.length === 0) return <NoClaimBanner />;
   if (!isExhaustive && listEligibleFacilities(eligibility).length > 0) return null;
   return eligibility.items.map(
     ({ facility, reason }) => reason && <ReasonBanner key={facility.id} facility={facility} reason={reason} />,

@@ -46,6 +46,8 @@ export const rooms = {
   deleteMessage: "It leaves the board and your room posts. This can't be undone.",
   postDeleted: 'Post deleted',
   claimRequired: 'To post rooms, claim your facility first.',
+  ownClaimRequired: 'To post rooms for {{name}}, file your own claim first.',
+  ownerRequired: 'Only the owner of {{name}} can post its rooms.',
   eligibilityFailed: "We couldn't check whether you can post rooms.",
   reasons: {
     claim_pending: "Your claim for {{name}} is in review. You can post its rooms once it's confirmed.",

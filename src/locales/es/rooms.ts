@@ -46,6 +46,8 @@ export const rooms = {
   deleteMessage: 'Se quitará de los cuartos publicados y de sus anuncios. No se puede deshacer.',
   postDeleted: 'Anuncio eliminado',
   claimRequired: 'Para anunciar cuartos, primero reclame su centro.',
+  ownClaimRequired: 'Para publicar cuartos de {{name}}, primero presente su propio reclamo.',
+  ownerRequired: 'Solo el propietario de {{name}} puede publicar sus cuartos.',
   eligibilityFailed: 'No pudimos comprobar si puede anunciar cuartos.',
   reasons: {
     claim_pending: 'Su reclamo de {{name}} está en revisión. Podrá anunciar sus cuartos cuando se confirme.',
