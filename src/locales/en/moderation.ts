@@ -29,6 +29,7 @@ export const moderation = {
     licenseMismatch: 'State has {{listedLicenseNumber}}',
     owned: '{{ownerName}} ({{email}}) owns this facility. Confirming this claim replaces them.',
     transferred: '{{name}} already owns the workspace through a transfer, and keeps it.',
+    datePassed: "The license date on file has passed. Unless you enter a verified date, they can't post rooms yet.",
     enlargePhoto: 'Enlarge photo',
     shrinkPhoto: 'Shrink photo',
   },

@@ -36,6 +36,7 @@ export const moderation: typeof english = {
     licenseMismatch: 'El estado tiene {{listedLicenseNumber}}',
     owned: 'Este centro pertenece a {{ownerName}} ({{email}}). Confirmar este reclamo le reemplaza.',
     transferred: '{{name}} ya recibió el espacio por transferencia y lo conserva.',
+    datePassed: 'La fecha de la licencia ya pasó. Si no indica una fecha verificada, aún no podrá publicar cuartos.',
     enlargePhoto: 'Ampliar foto',
     shrinkPhoto: 'Reducir foto',
   },

@@ -33,6 +33,9 @@ function ClaimReview({ claimCase, initialClaimId }: { claimCase: ClaimCase; init
   const replacedOwner = owner?.id === claim.user.id ? null : owner;
   const actionKey = replacedOwner ? 'replaceOwner' : 'confirmClaim';
   const names = { name: claim.user.displayName, ownerName: owner?.displayName, facilityName: facility.name };
+  const message = t(`moderation.actions.${actionKey}.message`, names);
+  const licenseExpires = verifiedLicenseExpires ?? facility.licenseExpires;
+  const isDatePassed = verifiableDates && licenseExpires && licenseExpires < verifiableDates.minimumDate;
 
   function closeSheet() {
     setConfirmingId(null);
@@ -79,7 +82,7 @@ function ClaimReview({ claimCase, initialClaimId }: { claimCase: ClaimCase; init
         isOpen={confirmingId === claim.id}
         onClose={closeSheet}
         title={t(`moderation.actions.${actionKey}.title`, names)}
-        message={t(`moderation.actions.${actionKey}.message`, names)}
+        message={isDatePassed ? `${message}\n\n${t('moderation.claim.datePassed')}` : message}
         confirmLabel={t(`moderation.actions.${actionKey}.confirm`)}
         isDestructive={replacedOwner !== null}
         isBusy={confirmClaim.isPending}
