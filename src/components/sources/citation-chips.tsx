@@ -6,12 +6,25 @@ import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsOnline } from '@/hooks/common/use-is-online';
 import { useOpenCitation } from '@/hooks/sources/use-open-citation';
 
-/** Citations without their quotes. Each opens its source. */
+import { CitationCard } from './citation-card';
+
+/** Citations that each open their source. Offline, the reader cannot load, so the stored quotes show in full. */
 export function CitationChips({ citations }: { citations: Citation[] }) {
   const { t } = useTranslation();
   const openCitation = useOpenCitation();
+  const isOnline = useIsOnline();
+  if (!isOnline && citations.some(({ quote }) => quote)) {
+    return (
+      <View className="gap-2">
+        {citations.map((citation) => (
+          <CitationCard key={citation.citation} citation={citation} />
+        ))}
+      </View>
+    );
+  }
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       {citations.map((citation) => (
