@@ -9,7 +9,7 @@ export const training = {
   },
   filters: {
     complete: 'Complete',
-    on_schedule: 'In progress',
+    on_schedule: 'To do',
     overdue: 'Overdue',
   },
   statuses: {
@@ -22,7 +22,7 @@ export const training = {
   emptyMessage: "Assign a module to your staff, and follow each person's progress here.",
   emptyFilterTitles: {
     complete: 'Nothing complete yet',
-    on_schedule: 'Nothing in progress',
+    on_schedule: 'Nothing to do',
     overdue: 'Nothing overdue',
   },
   emptyFilterMessage: 'No assignment matches this filter.',

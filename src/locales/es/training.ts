@@ -11,7 +11,7 @@ export const training: typeof english = {
   },
   filters: {
     complete: 'Completadas',
-    on_schedule: 'En curso',
+    on_schedule: 'Pendientes',
     overdue: 'Atrasadas',
   },
   statuses: {
@@ -24,7 +24,7 @@ export const training: typeof english = {
   emptyMessage: 'Asigne un módulo a su personal y siga aquí el progreso de cada persona.',
   emptyFilterTitles: {
     complete: 'Aún no hay nada completado',
-    on_schedule: 'No hay nada en curso',
+    on_schedule: 'No hay nada pendiente',
     overdue: 'No hay nada atrasado',
   },
   emptyFilterMessage: 'Ninguna asignación coincide con este filtro.',
