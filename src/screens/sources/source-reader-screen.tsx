@@ -88,6 +88,7 @@ export function SourceReaderScreen({ route }: RouteProps<'SourceReader'>) {
         getKey={({ position }) => String(position)}
         renderItem={renderParagraph}
         isContiguous
+        estimatedItemSize={60}
         skeleton={<CardsSkeleton cardCount={1} lineCount={10} />}
         header={section && <SectionHeading section={section} />}
         footer={
