@@ -1,5 +1,6 @@
 import type { Language } from '../common/schemas.js';
 import type { Config } from '../config/config.js';
+import { listStoreLinks } from '../config/store-links.js';
 import type { WebPage } from './render-page.js';
 
 const TEXT = {
@@ -20,10 +21,7 @@ const TEXT = {
 };
 
 /** The page behind the link that "Share the app" sends. */
-export function buildDownloadPage({ APP_STORE_URL, PLAY_STORE_URL }: Config, language: Language): WebPage {
+export function buildDownloadPage(config: Config, language: Language): WebPage {
   const { title, paragraphs } = TEXT[language];
-  const links = Object.entries({ 'App Store': APP_STORE_URL, 'Google Play': PLAY_STORE_URL }).flatMap(([label, url]) =>
-    url ? [{ label, url }] : [],
-  );
-  return { title, sections: [{ paragraphs }], links };
+  return { title, sections: [{ paragraphs }], links: listStoreLinks(config) };
 }

@@ -1,8 +1,10 @@
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { subHours, subMinutes } from 'date-fns';
 import { EntityManager, In, MoreThan, Not } from 'typeorm';
 import { ApiError, ConflictError, ForbiddenError, InvalidFieldError, NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
+import { CONFIG, type Config } from '../config/config.js';
+import { listStoreLinks } from '../config/store-links.js';
 import { insertOnce } from '../database/insert-once.js';
 import { JobsService, type JobQueue } from '../jobs/jobs.service.js';
 import { MailTransport } from '../mail/mail-transport.js';
@@ -26,6 +28,7 @@ export class InvitesService {
     private readonly manager: EntityManager,
     private readonly clock: Clock,
     private readonly mailTransport: MailTransport,
+    @Inject(CONFIG) private readonly config: Config,
     jobsService: JobsService,
   ) {
     this.mailQueue = jobsService.createQueue({
@@ -118,7 +121,8 @@ export class InvitesService {
     if (!invite?.invitedEmail) return;
     const { invitedEmail: email, role, workspace } = invite;
     const language = (await this.manager.findOneBy(User, { email }))?.language ?? invite.inviteLanguage;
-    const mail = buildInviteMail(language, { facilityName: workspace.facility.name, role, email });
+    const storeLinks = listStoreLinks(this.config);
+    const mail = buildInviteMail(language, { facilityName: workspace.facility.name, role, email, storeLinks });
     await this.mailTransport.sendMail({ to: email, ...mail });
   }
 }
