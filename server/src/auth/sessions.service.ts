@@ -4,6 +4,7 @@ import { subHours } from 'date-fns';
 import { EntityManager, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { JobsService } from '../jobs/jobs.service.js';
+import { User } from '../users/user.entity.js';
 import { Session } from './session.entity.js';
 
 const IDLE_TIMEOUT_HOURS = 90 * 24;
@@ -13,13 +14,25 @@ function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
 }
 
+/** Every request runs this query, so it is built once and its row is not hydrated. */
+function buildSessionSql(manager: EntityManager): string {
+  const userColumns = manager.dataSource
+    .getMetadata(User)
+    .columns.map(({ databaseName, propertyName }) => `users.${databaseName} AS "${propertyName}"`);
+  return `SELECT sessions.last_used_at AS "lastUsedAt", ${userColumns.join(', ')}
+    FROM sessions JOIN users ON users.id = sessions.user_id WHERE sessions.token_hash = $1`;
+}
+
 @Injectable()
 export class SessionsService {
+  private readonly sessionSql: string;
+
   constructor(
     private readonly manager: EntityManager,
     private readonly clock: Clock,
     jobsService: JobsService,
   ) {
+    this.sessionSql = buildSessionSql(manager);
     jobsService.createQueue({
       name: 'delete-idle-sessions',
       schedule: '10 8 * * *',
@@ -38,16 +51,14 @@ export class SessionsService {
   async findSession(token: string): Promise<Session | null> {
     const now = this.clock.getNow();
     const tokenHash = hashToken(token);
-    const session = await this.manager
-      .createQueryBuilder(Session, 'session')
-      .innerJoinAndSelect('session.user', 'user')
-      .where({ tokenHash })
-      .getOne();
-    if (!session || session.user.suspendedAt || session.lastUsedAt <= subHours(now, IDLE_TIMEOUT_HOURS)) return null;
-    if (session.lastUsedAt <= subHours(now, LAST_USE_RESOLUTION_HOURS)) {
+    const [row] = await this.manager.query<(User & Pick<Session, 'lastUsedAt'>)[]>(this.sessionSql, [tokenHash]);
+    if (!row) return null;
+    const { lastUsedAt, ...user } = row;
+    if (user.suspendedAt || lastUsedAt <= subHours(now, IDLE_TIMEOUT_HOURS)) return null;
+    if (lastUsedAt <= subHours(now, LAST_USE_RESOLUTION_HOURS)) {
       await this.manager.update(Session, { tokenHash }, { lastUsedAt: now });
     }
-    return session;
+    return { tokenHash, userId: user.id, user, lastUsedAt };
   }
 
   async revokeSession({ tokenHash }: Session): Promise<void> {
