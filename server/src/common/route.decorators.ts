@@ -1,6 +1,6 @@
 import { applyDecorators, HttpCode, Param, SerializeOptions, SetMetadata } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { contentIdSchema, idSchema } from './schemas.js';
 
 export const STRICT_RATE_LIMIT_KEY = Symbol('STRICT_RATE_LIMIT');
@@ -9,7 +9,7 @@ export const STRICT_RATE_LIMIT_KEY = Symbol('STRICT_RATE_LIMIT');
 export function Returns(schema: z.ZodType) {
   return applyDecorators(
     HttpCode(200),
-    SerializeOptions({ schema }),
+    SerializeOptions({ schema: z.compile(schema) }),
     ApiResponse({ status: 200, description: 'Success', standardSchema: schema }),
   );
 }
