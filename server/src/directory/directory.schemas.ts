@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { calendarDateSchema, createListSchema, createQueryArraySchema, idSchema } from '../common/schemas.js';
 import { countySchema } from './counties.js';
-import { LICENSE_STATUSES, MAX_BED_COUNT, SPECIALTIES, type Facility } from './facility.entity.js';
+import type { FacilityJson } from './facility-json.js';
+import { LICENSE_STATUSES, MAX_BED_COUNT, SPECIALTIES } from './facility.entity.js';
 import { getLicenseDisplayCode, LICENSE_DISPLAY_CODES } from './license-status.js';
 
 export const specialtySchema = z.enum(SPECIALTIES).meta({ id: 'Specialty' });
@@ -70,7 +71,7 @@ export type DirectoryVersion = z.infer<typeof directoryVersionSchema>;
 export type DirectoryDownloadPage = z.infer<typeof directoryDownloadPageSchema>;
 
 /** `facility` comes from a query: an entity that `save` returns lacks the virtual column `licenseExpires`. */
-export function mapFacility(facility: Facility, today: string): FacilityResponse {
+export function mapFacility(facility: FacilityJson, today: string): FacilityResponse {
   return {
     id: facility.id,
     name: facility.name,

@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { EntityManager, type SelectQueryBuilder } from 'typeorm';
+import { EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { buildPage, decodeCursor, PAGE_SIZE, textSortKeySchema } from '../common/pagination.js';
+import { queryRows } from '../database/query-rows.js';
 import { mapFacility, type FacilitySearchQuery, type FacilitySearchResult } from './directory.schemas.js';
-import { Facility } from './facility.entity.js';
+import { FACILITY_JSON_SQL, type FacilityJson } from './facility-json.js';
 import { findListDate } from './list-date.js';
 import { buildExactMatch, buildTypoMatch, type SearchMatch } from './search-match.js';
 
@@ -11,6 +12,32 @@ const SPECIALTIES_SQL = 'COALESCE(facility.verified_specialties, facility.listed
 
 interface CountRow {
   total_count: number;
+}
+
+interface MatchRow extends Partial<CountRow> {
+  id: string;
+  sort_key: string;
+  facility: FacilityJson;
+}
+
+function buildFilter({ county, minBeds, maxBeds, specialty = [] }: FacilitySearchQuery, match?: SearchMatch) {
+  const specialties = specialty.filter((value) => value !== 'not_recorded');
+  const specialtyConditions = [
+    specialties.length > 0 && `${SPECIALTIES_SQL} @> :specialties`,
+    specialty.includes('not_recorded') && `${SPECIALTIES_SQL} IS NULL`,
+  ];
+  const conditions = [
+    'facility.is_listed',
+    county && 'facility.county = :county',
+    minBeds !== undefined && 'facility.beds >= :minBeds',
+    maxBeds !== undefined && 'facility.beds <= :maxBeds',
+    specialty.length > 0 && `(${specialtyConditions.filter(Boolean).join(' OR ')})`,
+    match?.conditionSql,
+  ];
+  return {
+    sql: conditions.filter(Boolean).join(' AND '),
+    parameters: { county, minBeds, maxBeds, specialties, ...match?.parameters },
+  };
 }
 
 @Injectable()
@@ -28,53 +55,31 @@ export class FacilitySearchService {
     const today = this.clock.getToday();
     return {
       ...result,
-      items: result.items.map((facility) => mapFacility(facility, today)),
+      items: result.items.map(({ facility }) => mapFacility(facility, today)),
       isApproximate: result.totalCount > exactResult.totalCount,
       listAsOf: await findListDate(this.manager),
     };
   }
 
   private async findMatches(search: FacilitySearchQuery, match?: SearchMatch) {
-    const builder = this.createFilteredQuery(search);
-    if (match) builder.andWhere(match.conditionSql, match.parameters);
+    const filter = buildFilter(search, match);
+    const lastRow = search.cursor ? decodeCursor(search.cursor, textSortKeySchema) : undefined;
     const sortKeySql = match ? `(${match.rankSql} || facility.search_text)` : 'facility.search_text';
     // Ranking reads every match anyway, so the first page of a text search counts them in the same pass.
-    const isCountedWithPage = match && !search.cursor;
-    const count = isCountedWithPage
-      ? undefined
-      : await builder.clone().select('count(*)::int', 'total_count').getRawOne<CountRow>();
-    if (isCountedWithPage) builder.addSelect('count(*) OVER ()::int', 'total_count');
-    const { page, firstRow } = await this.findPage(builder, sortKeySql, search.cursor);
-    return { ...page, totalCount: (count ?? firstRow)?.total_count ?? 0 };
-  }
-
-  private createFilteredQuery({ county, minBeds, maxBeds, specialty = [] }: FacilitySearchQuery) {
-    const builder = this.manager
-      .createQueryBuilder(Facility, 'facility')
-      .where({ isListed: true, ...(county && { county }) });
-    if (minBeds !== undefined) builder.andWhere('facility.beds >= :minBeds', { minBeds });
-    if (maxBeds !== undefined) builder.andWhere('facility.beds <= :maxBeds', { maxBeds });
-
-    const specialties = specialty.filter((value) => value !== 'not_recorded');
-    const conditions = [
-      ...(specialties.length > 0 ? [`${SPECIALTIES_SQL} @> :specialties`] : []),
-      ...(specialty.includes('not_recorded') ? [`${SPECIALTIES_SQL} IS NULL`] : []),
-    ];
-    if (conditions.length > 0) builder.andWhere(`(${conditions.join(' OR ')})`, { specialties });
-    return builder;
-  }
-
-  private async findPage(builder: SelectQueryBuilder<Facility>, sortKeySql: string, cursor?: string) {
-    if (cursor) {
-      builder.andWhere(`(${sortKeySql}, facility.id) > (:sortKey, :id)`, decodeCursor(cursor, textSortKeySchema));
-    }
-    const { entities, raw } = await builder
-      .addSelect(sortKeySql, 'sort_key')
-      .orderBy('sort_key')
-      .addOrderBy('facility.id')
-      .limit(PAGE_SIZE + 1)
-      .getRawAndEntities<{ sort_key: string } & Partial<CountRow>>();
-    const page = buildPage(entities, (facility) => raw[entities.indexOf(facility)]?.sort_key ?? '');
-    return { page, firstRow: raw[0] };
+    const isCountedWithPage = match && !lastRow;
+    // The subquery sorts narrow rows, and only those of the page become JSON.
+    const rows = await queryRows<MatchRow>(
+      this.manager,
+      `SELECT page.*, ${FACILITY_JSON_SQL} AS facility FROM (
+        SELECT facility.id, ${sortKeySql} AS sort_key ${isCountedWithPage ? ', count(*) OVER ()::int AS total_count' : ''}
+        FROM facilities facility
+        WHERE ${filter.sql} ${lastRow ? `AND (${sortKeySql}, facility.id) > (:sortKey, :id)` : ''}
+        ORDER BY sort_key, facility.id LIMIT ${PAGE_SIZE + 1}
+      ) page JOIN facilities facility USING (id) ORDER BY page.sort_key, page.id`,
+      { ...filter.parameters, ...lastRow },
+    );
+    const countSql = `SELECT count(*)::int AS total_count FROM facilities facility WHERE ${filter.sql}`;
+    const [countRow] = isCountedWithPage ? rows : await queryRows<CountRow>(this.manager, countSql, filter.parameters);
+    return { ...buildPage(rows, (row) => row.sort_key), totalCount: countRow?.total_count ?? 0 };
   }
 }
