@@ -5,20 +5,31 @@ import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { buildPage, decodeCursor, PAGE_SIZE, type PageQuery } from '../common/pagination.js';
 import { insertOnce } from '../database/insert-once.js';
+import { queryRows } from '../database/query-rows.js';
 import { Message } from './message.entity.js';
 import type { MessageList, MessagePage, MessageResponse, SendMessageRequest } from './messages.schemas.js';
 import { ThreadMember } from './thread-member.entity.js';
-import { createVisibleThreadsQuery, getVisibleMember, lockVisibleThread, MESSAGE_JSON_SQL } from './thread-queries.js';
+import {
+  COUNTERPART_ID_SQL,
+  getVisibleMember,
+  IS_VISIBLE_THREAD_SQL,
+  lockVisibleThread,
+  MESSAGE_JSON_SQL,
+} from './thread-queries.js';
 import { Thread } from './thread.entity.js';
 
 const MAX_NEW_MESSAGE_COUNT = 100;
 
-/** A column of the access check, so that a poll is one query. */
-const NEW_MESSAGES_SQL = `ARRAY(
+/** The messages are a column of the access check, so that a poll is one query. */
+const NEW_MESSAGES_SQL = `SELECT ARRAY(
   SELECT ${MESSAGE_JSON_SQL} FROM messages message
   WHERE message.thread_id = member.thread_id AND message.sequence_number > :after
   ORDER BY message.sequence_number LIMIT ${MAX_NEW_MESSAGE_COUNT}
-)`;
+) AS items
+FROM thread_members member
+JOIN threads thread ON thread.id = member.thread_id
+JOIN users counterpart ON counterpart.id = ${COUNTERPART_ID_SQL}
+WHERE member.thread_id = :threadId AND ${IS_VISIBLE_THREAD_SQL}`;
 
 async function updateThreadState(manager: EntityManager, message: Message): Promise<void> {
   const { threadId, senderId, sequenceNumber, topic, sentAt } = message;
@@ -57,11 +68,7 @@ export class MessagesService {
 
   /** Lists the messages that follow the sequence number `after`, oldest first. */
   async listNewMessages(userId: string, threadId: string, after: number): Promise<MessageList> {
-    const list = await createVisibleThreadsQuery(this.manager, userId)
-      .select(NEW_MESSAGES_SQL, 'items')
-      .andWhere({ threadId })
-      .setParameters({ after })
-      .getRawOne<MessageList>();
+    const [list] = await queryRows<MessageList>(this.manager, NEW_MESSAGES_SQL, { viewerId: userId, threadId, after });
     if (!list) throw new NotFoundError('Thread', threadId);
     return list;
   }

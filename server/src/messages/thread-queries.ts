@@ -32,18 +32,19 @@ export const UNREAD_COUNT_SQL = `(SELECT CAST(count(*) AS int) FROM (
   LIMIT ${MAX_UNREAD_COUNT}
 ) unread_messages)`;
 
+export const COUNTERPART_ID_SQL =
+  'CASE WHEN thread.first_user_id = :viewerId THEN thread.second_user_id ELSE thread.first_user_id END';
+
+/** SQL that is true when the user `:viewerId` may see the joined rows `member` and `counterpart`. */
+export const IS_VISIBLE_THREAD_SQL = `member.user_id = :viewerId AND ${buildVisibleUserSql('counterpart')}`;
+
 /** Selects the threads that `viewerId` may see, with the aliases `member`, `thread` and `counterpart`. */
 export function createVisibleThreadsQuery(manager: EntityManager, viewerId: string) {
   return manager
     .createQueryBuilder(ThreadMember, 'member')
     .innerJoin(Thread, 'thread', 'thread.id = member.thread_id')
-    .innerJoin(
-      User,
-      'counterpart',
-      'counterpart.id = CASE WHEN thread.first_user_id = :viewerId THEN thread.second_user_id ELSE thread.first_user_id END',
-    )
-    .where('member.user_id = :viewerId', { viewerId })
-    .andWhere(buildVisibleUserSql('counterpart'));
+    .innerJoin(User, 'counterpart', `counterpart.id = ${COUNTERPART_ID_SQL}`)
+    .where(IS_VISIBLE_THREAD_SQL, { viewerId });
 }
 
 /** A block gives the same 404 as a deleted account, so that it is not disclosed. */

@@ -4,13 +4,7 @@ import { z } from 'zod';
 import { buildVisibleUserSql } from '../blocks/user-visibility.js';
 import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import {
-  buildPage,
-  decodeCursor,
-  PAGE_SIZE,
-  timestampSortKeySchema,
-  type PageQuery,
-} from '../common/pagination.js';
+import { buildPage, decodeCursor, PAGE_SIZE, timestampSortKeySchema, type PageQuery } from '../common/pagination.js';
 import { queryRows } from '../database/query-rows.js';
 import { mapFacility } from '../directory/directory.schemas.js';
 import { FACILITY_JSON_SQL, type FacilityJson } from '../directory/facility-json.js';
