@@ -3,7 +3,9 @@ import { createUser } from '../factories/users.js';
 import { createClaimedFacility, createMember } from '../factories/workspaces.js';
 import { clock, createClient, inbox, useTestServer, waitForJobs } from '../support/test-server.js';
 
-useTestServer({ getEnvironment: () => ({ OPERATOR_NAME: 'Palm & <Pine> LLC' }) });
+useTestServer({
+  getEnvironment: () => ({ OPERATOR_NAME: 'Palm & <Pine> LLC', APP_STORE_URL: 'https://store.example/sabal' }),
+});
 
 function submitForm(path: string, fields: Record<string, string>) {
   return createClient().post(path).type('form').send(fields);
@@ -24,6 +26,10 @@ describe('public pages', () => {
       'text/html',
       expect.stringContaining('Palm &amp; &lt;Pine&gt; LLC'),
     ]);
+  });
+
+  it('link to the configured app store', async () => {
+    expect((await createClient().get('/get')).text).toContain('href="https://store.example/sabal">App Store');
   });
 
   it('come in Spanish', async () => {

@@ -2,6 +2,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { LIST_KEYBOARD_PROPS } from '@/components/ui/list-keyboard-props';
 import { GUTTER } from '@/constants/theme';
 
 interface ChatListProps<Item> {
@@ -58,8 +59,7 @@ export function ChatList<Item>({
       maintainScrollAtEnd={!isLastItemShownFromStart}
       maintainVisibleContentPosition
       onStartReached={onStartReached}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...LIST_KEYBOARD_PROPS}
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingLeft: GUTTER, paddingRight: GUTTER }}
       ListHeaderComponent={<View className="gap-3 pb-2 pt-1">{header}</View>}

@@ -33,7 +33,7 @@ export function FacilityHero() {
         className="min-h-11 gap-0.5 pt-1.5"
       >
         <View className="flex-row items-center gap-1">
-          <Text variant="heading" color="on-accent" className="shrink">
+          <Text variant="heading" color="on-accent" numberOfLines={3} className="shrink">
             {name}
           </Text>
           <Icon name="chevronDown" color="on-accent" />

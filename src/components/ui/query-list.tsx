@@ -7,6 +7,7 @@ import { useContentPadding } from '@/hooks/common/use-content-padding';
 import { useRefreshControl } from '@/hooks/common/use-refresh-control';
 
 import { Button } from './button';
+import { LIST_KEYBOARD_PROPS } from './list-keyboard-props';
 import { getVisibleData, QueryFallback, RefreshFailureBanner, type QueryState } from './query-content';
 import { Spinner } from './spinner';
 
@@ -71,8 +72,7 @@ export function QueryList<Item>({
       drawDistance={isRecycled ? RECYCLED_DRAW_DISTANCE : undefined}
       onEndReached={fetchNextPage}
       refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...LIST_KEYBOARD_PROPS}
       style={{ flex: 1 }}
       contentContainerStyle={padding}
       ListHeaderComponent={
