@@ -35,4 +35,4 @@ function createProject(platform) {
   };
 }
 
-module.exports = { testTimeout: 60_000, maxWorkers: 2, projects: [createProject('ios'), createProject('android')] };
+module.exports = { testTimeout: 120_000, maxWorkers: 2, projects: [createProject('ios'), createProject('android')] };

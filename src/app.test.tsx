@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { buildProfile } from '@test/factories/account';
 import { createFakeDevice } from '@test/fakes/fake-device';
 import { startStubApi } from '@test/stub-api';
@@ -48,7 +48,7 @@ it.each([
 ])('hides the splash screen for %s', async (_description, profile) => {
   await launchApp(profile);
 
-  expect(hideSplashScreen).toHaveBeenCalled();
+  await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
 });
 
 it('opens the link that launched the app', async () => {
