@@ -2,6 +2,7 @@ import { CreateExtensions1799500000000 } from './migrations/1799500000000-create
 import { CreateSchema1799500001000 } from './migrations/1799500001000-create-schema.js';
 import { CreateFacilitySearchIndex1799500021000 } from './migrations/1799500021000-create-facility-search-index.js';
 import { CreateDirectoryRevisionTrigger1799500022000 } from './migrations/1799500022000-create-directory-revision-trigger.js';
+import { CreatePostCountyTriggers1799500023000 } from './migrations/1799500023000-create-post-county-triggers.js';
 
 /** Every migration, oldest first. TypeORM runs them in the order of their timestamps. */
 export const MIGRATIONS = [
@@ -10,4 +11,5 @@ export const MIGRATIONS = [
   CreateSchema1799500001000,
   CreateFacilitySearchIndex1799500021000,
   CreateDirectoryRevisionTrigger1799500022000,
+  CreatePostCountyTriggers1799500023000,
 ];

@@ -5,6 +5,7 @@ import { User } from '../users/user.entity.js';
 
 @Entity('network_posts')
 @Index(['createdAt', 'id'])
+@Index(['county', 'createdAt', 'id'])
 export class NetworkPost {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
@@ -23,6 +24,10 @@ export class NetworkPost {
 
   @ManyToOne(() => Workspace, { onDelete: 'CASCADE', nullable: false })
   workspace!: Relation<Workspace>;
+
+  /** The facility's county, so that one index serves a county's feed. Only database triggers write it. */
+  @Column({ type: 'text', insert: false, update: false, select: false })
+  county!: string;
 
   @Column('text')
   text!: string;

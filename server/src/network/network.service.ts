@@ -28,7 +28,7 @@ export class NetworkService {
   /** Newest first. */
   async listPosts(viewerId: string, { county, cursor }: NetworkPostsQuery): Promise<NetworkPostPage> {
     const builder = createVisiblePostsQuery(this.manager, viewerId);
-    if (county) builder.andWhere('facility.county = :county', { county });
+    if (county) builder.andWhere('post.county = :county', { county });
     const posts = await applyNewestFirstPage(builder, ['post.created_at', 'post.id'], cursor).getMany();
     return buildPage(
       posts.map((post) => mapPost(post, viewerId)),

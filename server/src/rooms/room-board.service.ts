@@ -59,7 +59,7 @@ export class RoomBoardService {
         IS_OPEN_POST_SQL,
         buildVisibleUserSql('author'),
         buildNotReportedSql('room', 'post.id'),
-        county && 'facility.county = :county',
+        county && 'post.county = :county',
         roomType && 'post.room_type = :roomType',
         maxRate !== undefined && 'post.monthly_rate BETWEEN 1 AND :maxRate',
         lastRow && '(post.updated_at, post.id) < (:sortKey, :id)',

@@ -8,6 +8,7 @@ export const ROOM_POST_STATUSES = ['open', 'closed'] as const;
 
 @Entity('room_posts')
 @Index(['updatedAt', 'id'], { where: "status = 'open'" })
+@Index(['county', 'updatedAt', 'id'], { where: "status = 'open'" })
 export class RoomPost {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
@@ -18,6 +19,10 @@ export class RoomPost {
 
   @ManyToOne(() => Facility, { nullable: false })
   facility!: Relation<Facility>;
+
+  /** The facility's county, so that one index serves a county's feed. Only database triggers write it. */
+  @Column({ type: 'text', insert: false, update: false, select: false })
+  county!: string;
 
   @Index()
   @Column('uuid')

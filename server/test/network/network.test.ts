@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { Facility } from '../../src/directory/facility.entity.js';
 import { postTarget } from '../../src/moderation/report-targets/post-target.js';
 import type { NetworkPostPage } from '../../src/network/network.schemas.js';
 import { createNetworkPost } from '../factories/network-posts.js';
@@ -107,6 +108,16 @@ describe('the feed', () => {
     const { id } = await createNetworkPost(await createClaimedFacility({ county: 'Lee' }));
 
     expect((await listPosts(await createUser(), { county: 'Lee' })).items).toMatchObject([{ id }]);
+  });
+
+  it("follows a change of the facility's county", async () => {
+    const claimed = await createClaimedFacility({ county: 'Lee' });
+    const { id } = await createNetworkPost(claimed);
+
+    await getManager().update(Facility, claimed.facility.id, { county: 'Collier' });
+
+    expect((await listPosts(claimed.owner, { county: 'Collier' })).items).toMatchObject([{ id }]);
+    expect((await listPosts(claimed.owner, { county: 'Lee' })).items).toEqual([]);
   });
 
   it('hides posts both ways after a block', async () => {

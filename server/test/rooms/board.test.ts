@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { Facility } from '../../src/directory/facility.entity.js';
 import { User } from '../../src/users/user.entity.js';
 import { createRoomPost } from '../factories/rooms.js';
 import { createUser } from '../factories/users.js';
@@ -13,6 +14,14 @@ async function createPostAndViewer() {
   return { owner: claimed.owner, post: await createRoomPost(claimed), viewer: await createUser() };
 }
 
+async function countWaitingLocks(): Promise<number> {
+  const rows = await getManager().query<unknown[]>(
+    `SELECT 1 FROM pg_locks WHERE NOT granted AND relation = 'room_posts'::regclass
+     AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`,
+  );
+  return rows.length;
+}
+
 describe('room board', () => {
   it('applies the county, room type and price filters together', async () => {
     const claimed = await createClaimedFacility();
@@ -25,6 +34,30 @@ describe('room board', () => {
     const ids = await listBoardIds(claimed.owner, { county: 'Miami-Dade', roomType: 'private', maxRate: 4000 });
 
     expect(ids).toEqual([expectedPost.id]);
+  });
+
+  it("follows a change of the facility's county", async () => {
+    const claimed = await createClaimedFacility({ county: 'Lee' });
+    const { id } = await createRoomPost(claimed);
+
+    await getManager().update(Facility, claimed.facility.id, { county: 'Collier' });
+
+    expect(await listBoardIds(claimed.owner, { county: 'Collier' })).toEqual([id]);
+    expect(await listBoardIds(claimed.owner, { county: 'Lee' })).toEqual([]);
+  });
+
+  it('lists a post that is created during a county change under the new county', async () => {
+    const claimed = await createClaimedFacility({ county: 'Lee' });
+
+    const { pendingPost } = await getManager().transaction(async (manager) => {
+      await manager.update(Facility, claimed.facility.id, { county: 'Collier' });
+      const insertion = createRoomPost(claimed);
+      await expect.poll(countWaitingLocks, { timeout: 10_000 }).toBe(1);
+      return { pendingPost: insertion };
+    });
+    const { id } = await pendingPost;
+
+    expect(await listBoardIds(claimed.owner, { county: 'Collier' })).toEqual([id]);
   });
 
   it.each([{ status: 'closed' as const }, { isHidden: true }])('omits a post with %j', async (overrides) => {

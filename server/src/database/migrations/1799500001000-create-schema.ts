@@ -450,6 +450,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
       "author_id" uuid NOT NULL,
       "workspace_id" uuid NOT NULL,
+      "county" text NOT NULL,
       "text" text NOT NULL,
       "is_hidden" boolean NOT NULL DEFAULT false,
       "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
@@ -457,6 +458,9 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     )`);
     await queryRunner.query(`CREATE INDEX "IDX_2fb2207064f7eef1f7158bbef6" ON "network_posts"  ("author_id")`);
     await queryRunner.query(`CREATE INDEX "IDX_37d999f675a489b7e1a870c209" ON "network_posts"  ("workspace_id")`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_0890857014e0096815a8d360ed" ON "network_posts"  ("county", "created_at", "id")`,
+    );
     await queryRunner.query(`CREATE INDEX "IDX_c7b8e73d68f732e4d38a57c01e" ON "network_posts"  ("created_at", "id")`);
     await queryRunner.query(
       `CREATE TYPE "public"."room_posts_room_type_enum" AS ENUM('private', 'semi_private', 'shared')`,
@@ -465,6 +469,7 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`CREATE TABLE "room_posts" (
       "id" uuid NOT NULL DEFAULT gen_random_uuid(),
       "facility_id" uuid NOT NULL,
+      "county" text NOT NULL,
       "author_id" uuid NOT NULL,
       "room_type" "public"."room_posts_room_type_enum" NOT NULL,
       "count" integer NOT NULL,
@@ -479,6 +484,9 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     )`);
     await queryRunner.query(`CREATE INDEX "IDX_3abfd40996946f66e4e4f8cb70" ON "room_posts"  ("facility_id")`);
     await queryRunner.query(`CREATE INDEX "IDX_8b4ceaae93d15034c3a27996df" ON "room_posts"  ("author_id")`);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_b1521e3d96d2d8f666148baaf3" ON "room_posts"  ("county", "updated_at", "id") WHERE status = 'open'`,
+    );
     await queryRunner.query(
       `CREATE INDEX "IDX_480a7312c85dbc30856b68ed43" ON "room_posts"  ("updated_at", "id") WHERE status = 'open'`,
     );
@@ -839,12 +847,14 @@ export class CreateSchema1799500001000 implements MigrationInterface {
     await queryRunner.query(`DROP TABLE "legal_paragraphs"`);
     await queryRunner.query(`DROP TABLE "legal_sections"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_480a7312c85dbc30856b68ed43"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_b1521e3d96d2d8f666148baaf3"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_8b4ceaae93d15034c3a27996df"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_3abfd40996946f66e4e4f8cb70"`);
     await queryRunner.query(`DROP TABLE "room_posts"`);
     await queryRunner.query(`DROP TYPE "public"."room_posts_status_enum"`);
     await queryRunner.query(`DROP TYPE "public"."room_posts_room_type_enum"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_c7b8e73d68f732e4d38a57c01e"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_0890857014e0096815a8d360ed"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_37d999f675a489b7e1a870c209"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_2fb2207064f7eef1f7158bbef6"`);
     await queryRunner.query(`DROP TABLE "network_posts"`);
