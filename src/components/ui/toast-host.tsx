@@ -46,7 +46,7 @@ export function ToastHost() {
             style={FLOATING_SHADOW}
           >
             <Icon name={isFailure ? 'error' : 'checkCircle'} color={isFailure ? textColor : 'accent'} />
-            <Text variant="detail" weight="semibold" color={textColor} className="shrink">
+            <Text variant="detail" weight="semibold" color={textColor} className="min-w-0 shrink">
               {toast.message}
             </Text>
           </View>
