@@ -3,10 +3,11 @@ import type { MigrationInterface, QueryRunner } from 'typeorm';
 /** Keeps `county` of each room post and network post equal to that of its facility. */
 export class CreatePostCountyTriggers1799500023000 implements MigrationInterface {
   async up(queryRunner: QueryRunner): Promise<void> {
+    // A statement that copies a facility with its posts may insert a post first, which then keeps its given county.
     await queryRunner.query(
       `CREATE FUNCTION set_room_post_county() RETURNS trigger LANGUAGE plpgsql AS $$
        BEGIN
-         SELECT county INTO NEW.county FROM facilities WHERE id = NEW.facility_id;
+         NEW.county := COALESCE((SELECT county FROM facilities WHERE id = NEW.facility_id), NEW.county);
          RETURN NEW;
        END $$`,
     );
@@ -17,8 +18,10 @@ export class CreatePostCountyTriggers1799500023000 implements MigrationInterface
     await queryRunner.query(
       `CREATE FUNCTION set_network_post_county() RETURNS trigger LANGUAGE plpgsql AS $$
        BEGIN
-         SELECT county INTO NEW.county FROM facilities
-         WHERE id = (SELECT facility_id FROM workspaces WHERE id = NEW.workspace_id);
+         NEW.county := COALESCE(
+           (SELECT county FROM facilities WHERE id = (SELECT facility_id FROM workspaces WHERE id = NEW.workspace_id)),
+           NEW.county
+         );
          RETURN NEW;
        END $$`,
     );
