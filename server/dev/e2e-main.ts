@@ -1,8 +1,5 @@
-import { join } from 'node:path';
-import type { NextFunction, Request, Response } from 'express';
 import { DataSource } from 'typeorm';
 import { loadEnvironment, parseDatabaseUrl } from '../src/config/config.js';
-import { SERVER_DIRECTORY } from '../src/config/server-directory.js';
 import { ContentEntity } from '../src/database/content-entity.js';
 import { createDevServer } from './create-dev-server.js';
 import { createTemporaryDatabase, dropDatabase } from './databases.js';
@@ -12,6 +9,7 @@ import { InboxTransport } from './inbox-transport.js';
 import { prepareDatabase } from './prepare-database.js';
 import { resetDatabase } from './reset-database.js';
 import { seedDatabase } from './seed/seed-database.js';
+import { servePreview } from './serve-preview.js';
 
 /** Content and legal text are loaded once: no test changes them. */
 function isUserData({ target, tableName }: DataSource['entityMetadatas'][number]): boolean {
@@ -27,26 +25,16 @@ await prepareDatabase(databaseUrl);
 const config = buildDevConfig({ ...environment, DATABASE_URL: databaseUrl });
 const inbox = new InboxTransport();
 const app = await createDevServer(config, inbox);
-const previewDirectory = join(SERVER_DIRECTORY, '../dev/dist');
-app.use((request: Request, response: Response, next: NextFunction) => {
-  const isDeepLink =
-    request.headers['sec-fetch-dest'] === 'document' && !/^\/(legal\/|get$)|\.json$/.test(request.path);
-  if (!isDeepLink) return next();
-  response.removeHeader('Content-Security-Policy');
-  response.sendFile('index.html', { root: previewDirectory });
-});
-// no-transform spares the compression of the bundle on every page load.
-app.useStaticAssets(previewDirectory, {
-  setHeaders: (response: Response) => response.set('Cache-Control', 'no-transform'),
-});
-app.getHttpAdapter().post('/dev/reset', async (_request: Request, response: Response) => {
+const server = app.getHttpAdapter().getInstance();
+await servePreview(server);
+server.post('/dev/reset', async (_request, reply) => {
   const dataSource = app.get(DataSource);
   await resetDatabase(dataSource, isUserData);
   await dataSource.transaction(seedDatabase);
   inbox.clearMessages();
-  response.sendStatus(204);
+  reply.status(204);
 });
-addFaultInjection(app);
+addFaultInjection(server);
 await app.listen(config.PORT, config.HOST);
 
 process.once('SIGTERM', () => {

@@ -1,8 +1,8 @@
-import type { NestExpressApplication } from '@nestjs/platform-express';
-import type { NextFunction, Request, Response } from 'express';
+import type { FastifyInstance, FastifyReply, HookHandlerDoneFunction } from 'fastify';
 import { z } from 'zod';
-import type { Problem } from '../src/common/api-error.js';
+import { ApiError } from '../src/common/api-error.js';
 import type { ProblemCode } from '../src/common/problem-codes.js';
+import { PREVIEW_ROUTE } from './serve-preview.js';
 
 const faultSchema = z.object({
   /** Applies to every path that contains this text. */
@@ -23,33 +23,33 @@ const CODES_BY_STATUS: Partial<Record<number, ProblemCode>> = {
   429: 'rate_limited',
 };
 
-function applyOutcome({ outcome }: Fault, request: Request, response: Response, next: NextFunction): void {
+function applyOutcome({ outcome }: Fault, reply: FastifyReply, done: HookHandlerDoneFunction): void {
   if (outcome === 'refuse') {
-    request.socket.destroy();
+    reply.raw.destroy();
   } else if (typeof outcome === 'number') {
-    const code = CODES_BY_STATUS[outcome] ?? 'internal_error';
-    const problem: Problem = { status: outcome, code, title: 'Injected fault', detail: 'Set through /dev/faults' };
-    response.status(outcome).type('application/problem+json').json(problem);
+    done(new ApiError(outcome, CODES_BY_STATUS[outcome] ?? 'internal_error', 'Set through /dev/faults'));
   } else {
-    if (outcome === 'lose_response') response.end = () => response.destroy();
-    next();
+    if (outcome === 'lose_response') reply.raw.end = () => reply.raw.destroy();
+    done();
   }
 }
 
 /** Turns the real server into the fake one: `PUT /dev/faults` takes a list of faults, and `[]` clears them. */
-export function addFaultInjection(app: NestExpressApplication): void {
+export function addFaultInjection(server: FastifyInstance): void {
   let faults: Fault[] = [];
-  app.getHttpAdapter().put('/dev/faults', (request: Request, response: Response) => {
+  server.put('/dev/faults', (request, reply) => {
     const result = z.array(faultSchema).safeParse(request.body);
     faults = result.data ?? faults;
-    if (result.success) response.json(faults);
-    else response.status(422).send(z.prettifyError(result.error));
+    if (result.success) reply.send(faults);
+    else reply.status(422).send(z.prettifyError(result.error));
   });
-  app.use((request: Request, response: Response, next: NextFunction) => {
+  server.addHook('preHandler', (request, reply, done) => {
+    const [requestPath = ''] = request.url.split('?');
     const fault = faults.find(
-      ({ path, method = request.method }) => request.path.includes(path) && method === request.method,
+      ({ path, method = request.method }) => requestPath.includes(path) && method === request.method,
     );
-    if (fault) setTimeout(() => applyOutcome(fault, request, response, next), fault.delayMs).unref();
-    else next();
+    const isApiRequest = request.routeOptions.url !== PREVIEW_ROUTE && !requestPath.startsWith('/dev/');
+    if (fault && isApiRequest) setTimeout(() => applyOutcome(fault, reply, done), fault.delayMs).unref();
+    else done();
   });
 }

@@ -15,7 +15,7 @@ async function bootstrap(): Promise<void> {
 
   const inbox = new InboxTransport(({ to, subject, text }) => console.log(`Mail to ${to}: ${subject}\n${text}\n`));
   const app = await createDevServer(config, inbox);
-  addFaultInjection(app);
+  addFaultInjection(app.getHttpAdapter().getInstance());
   app.enableShutdownHooks();
   await app.listen(config.PORT, config.HOST);
   console.log(`The API is at ${await app.getUrl()}`);

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from '../src/app.module.js';
 import { problemSchema } from '../src/common/api-error.js';
@@ -12,7 +13,7 @@ import { InboxTransport } from './inbox-transport.js';
 // Preview mode instantiates no provider, so nothing connects to this address.
 const config = buildDevConfig({ DATABASE_URL: 'postgres://localhost/unused' });
 const appModule = AppModule.register({ config, clock: new Clock(), mailTransport: new InboxTransport() });
-const app = await NestFactory.create(appModule, { preview: true, logger: ['error'] });
+const app = await NestFactory.create(appModule, new FastifyAdapter(), { preview: true, logger: ['error'] });
 
 const baseDocument = new DocumentBuilder()
   .setTitle('Sabal API')

@@ -1,44 +1,63 @@
-import type { IncomingMessage } from 'node:http';
+import fastifyCompress from '@fastify/compress';
 import type { LoggerService } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
-import type { NestExpressApplication } from '@nestjs/platform-express';
-import compression from 'compression';
-import type { NextFunction, Request, Response } from 'express';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyError, FastifyReply, FastifyRequest, HookHandlerDoneFunction, RouteOptions } from 'fastify';
 import { AppModule } from './app.module.js';
-import { logRequest } from './common/request-log.middleware.js';
+import { sendProblem } from './common/problem.filter.js';
+import { logRequest } from './common/request-log.hook.js';
+import type { Config } from './config/config.js';
 import type { ServerDependencies } from './core.module.js';
 
-const BODY_LIMIT = '100kb';
-const FORM_LIMIT = '4kb';
-const CLAIM_BODY_LIMIT = '6mb';
+const BODY_LIMIT_BYTES = 100 * 1024;
+const CLAIM_BODY_LIMIT_BYTES = 6 * 1024 * 1024;
+const COMPRESSION_THRESHOLD_BYTES = 32 * 1024;
+const REQUEST_TIMEOUT_MS = 300_000;
 
 /** A claim carries its proof photo as base64. */
-function isClaimUpload(request: IncomingMessage): boolean {
-  return request.method === 'POST' && request.url === '/claims';
+function raiseClaimBodyLimit(route: RouteOptions): void {
+  if (route.method === 'POST' && route.url === '/claims') route.bodyLimit = CLAIM_BODY_LIMIT_BYTES;
 }
 
 /** Responses are private to an account, so neither a proxy nor the phone's HTTP cache may keep them. */
-function disableCaching(_request: Request, response: Response, next: NextFunction): void {
-  response.setHeader('Cache-Control', 'no-store');
-  next();
+function disableCaching(_request: FastifyRequest, reply: FastifyReply, done: HookHandlerDoneFunction): void {
+  reply.header('Cache-Control', 'no-store');
+  done();
+}
+
+function createHttpAdapter(config: Config): FastifyAdapter {
+  return new FastifyAdapter({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: (_address, hopIndex) => hopIndex < config.TRUSTED_PROXY_COUNT,
+    // People type the addresses of the web pages.
+    routerOptions: { ignoreTrailingSlash: true, caseSensitive: false },
+    // The router refuses a malformed path before Nest's exception filter is reached.
+    frameworkErrors: (error: FastifyError, _request: FastifyRequest, reply: FastifyReply) => sendProblem(reply, error),
+    skipMiddie: true,
+  });
 }
 
 /** Returns the configured server, not yet listening. */
 export async function createServer(
   dependencies: ServerDependencies,
   logger: LoggerService,
-): Promise<NestExpressApplication> {
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.register(dependencies), {
+): Promise<NestFastifyApplication> {
+  const adapter = createHttpAdapter(dependencies.config);
+  const app = await NestFactory.create<NestFastifyApplication>(AppModule.register(dependencies), adapter, {
     logger,
-    bodyParser: false,
     abortOnError: false,
   });
-  app.set('trust proxy', dependencies.config.TRUSTED_PROXY_COUNT);
-  app.set('etag', false);
   app.useSecurityHeaders();
-  app.use(logRequest, disableCaching, compression({ threshold: '32kb' }));
-  app.useBodyParser('json', { limit: CLAIM_BODY_LIMIT, type: isClaimUpload });
-  app.useBodyParser('json', { limit: BODY_LIMIT });
-  app.useBodyParser('urlencoded', { limit: FORM_LIMIT, extended: false });
+  await app.register(fastifyCompress, {
+    encodings: ['br', 'gzip'],
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    globalDecompression: false,
+  });
+  adapter
+    .getInstance()
+    .addHook('onRoute', raiseClaimBodyLimit)
+    .addHook('onRequest', disableCaching)
+    .addHook('onResponse', logRequest);
   return app;
 }

@@ -1,6 +1,6 @@
 import { applyDecorators, createParamDecorator, SetMetadata, type ExecutionContext } from '@nestjs/common';
 import { ApiBearerAuth } from '@nestjs/swagger';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import type { MemberRole, Membership } from '../members/membership.entity.js';
 import type { Session } from './session.entity.js';
 
@@ -16,7 +16,7 @@ export type AccessPolicy =
   /** An active membership with one of these roles, in the workspace of the path parameter `workspaceId`. */
   | { memberRoles: MemberRole[] };
 
-export interface AuthenticatedRequest extends Request {
+export interface AuthenticatedRequest extends FastifyRequest<{ Params: { workspaceId?: string } }> {
   session?: Session;
   membership?: Membership;
 }

@@ -23,7 +23,7 @@ export function createTextSchema(maxLength: number) {
   return z.string().trim().min(1).max(maxLength);
 }
 
-/** A query parameter that may repeat. Express parses a single occurrence as a string, not an array. */
+/** A query parameter that may repeat. A single occurrence is parsed as a string, not an array. */
 export function createQueryArraySchema<Item extends z.ZodType>(itemSchema: Item, maxLength: number) {
   return z.preprocess((value) => (typeof value === 'string' ? [value] : value), z.array(itemSchema).max(maxLength));
 }

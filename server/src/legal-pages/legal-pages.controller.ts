@@ -1,4 +1,4 @@
-import { applyDecorators, Body, Controller, Get, HttpCode, Inject, Post, Query } from '@nestjs/common';
+import { applyDecorators, Body, Controller, Get, Header, HttpCode, Inject, Post, Query } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
 import { Access } from '../auth/access.decorators.js';
 import { Returns, StrictRateLimit } from '../common/route.decorators.js';
@@ -21,7 +21,11 @@ import { WebDeletionService } from './web-deletion.service.js';
 
 function ReturnsHtml() {
   const content = { 'text/html': { schema: { type: 'string' } } };
-  return applyDecorators(HttpCode(200), ApiResponse({ status: 200, description: 'A web page', content }));
+  return applyDecorators(
+    HttpCode(200),
+    Header('Content-Type', 'text/html; charset=utf-8'),
+    ApiResponse({ status: 200, description: 'A web page', content }),
+  );
 }
 
 function LanguageQuery() {

@@ -1,6 +1,6 @@
 import { Controller, Get, Res } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { Access, CurrentUser } from '../auth/access.decorators.js';
 import { ContentIdParam, Returns } from '../common/route.decorators.js';
 import type { User } from '../users/user.entity.js';
@@ -36,8 +36,8 @@ export class RecordingsController {
   async getRecordingAudio(
     @CurrentUser() user: User,
     @ContentIdParam('recordingId') recordingId: string,
-    @Res() response: Response,
+    @Res() reply: FastifyReply,
   ): Promise<void> {
-    await sendAudio(response, await this.recordingsService.openAudioFile(user, recordingId));
+    await sendAudio(reply, await this.recordingsService.openAudioFile(user, recordingId));
   }
 }

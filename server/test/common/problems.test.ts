@@ -49,6 +49,15 @@ describe('error responses', () => {
     expect(response.body).toMatchObject({ status: 400, code: 'malformed_request' });
   });
 
+  it.each([
+    ['a malformed escape', '%zz', 400],
+    ['a parameter over 100 characters', 'a'.repeat(101), 414],
+  ])('refuse a path with %s', async (_description, parameter, status) => {
+    const response = await createClient().get(`/facilities/${parameter}`);
+
+    expect(response.body).toMatchObject({ status, code: 'malformed_request' });
+  });
+
   it('refuse a body over 100 KB', async () => {
     const response = await createClient()
       .post('/auth/sessions')

@@ -1,5 +1,5 @@
 import { ConsoleLogger, type LoggerService } from '@nestjs/common';
-import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import supertest from 'supertest';
 import { DataSource, type EntityManager } from 'typeorm';
 import { afterAll, beforeAll, beforeEach, inject, vi } from 'vitest';
@@ -21,7 +21,7 @@ interface TestServerOptions {
 export const clock = new TestClock();
 export const inbox = new InboxTransport();
 
-let app: NestExpressApplication;
+let app: NestFastifyApplication;
 let databaseUrl: string;
 
 /** Runs the real server on a temporary database for the calling file, and empties that database before each test. */
@@ -50,7 +50,7 @@ export function useTestServer({ getEnvironment, shouldResetDatabase = true, logg
   });
 }
 
-export function getApp(): NestExpressApplication {
+export function getApp(): NestFastifyApplication {
   return app;
 }
 
