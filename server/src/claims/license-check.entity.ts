@@ -6,7 +6,7 @@ export const LICENSE_CHECK_STATUSES = ['pending', 'verified', 'rejected'] as con
 /** An owner's request that a moderator verify a license. The verified values are stored on the facility. */
 @Entity('license_checks')
 @Index(['facilityId'], { unique: true, where: "status = 'pending'" })
-@Index(['createdAt', 'id'], { where: "status = 'pending'" })
+@Index(['createdAt', 'id', 'userId'], { where: "status = 'pending'" })
 @Index(['userId'])
 export class LicenseCheck extends FacilityRequest {
   @Column('text')

@@ -2,7 +2,6 @@ import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import { z } from 'zod';
 import { InvalidFieldError } from './api-error.js';
 import { idSchema, timestampSchema } from './schemas.js';
-import { isStorableText } from './storable-text.js';
 
 export const PAGE_SIZE = 30;
 
@@ -19,7 +18,6 @@ export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
 }
 
 export const timestampSortKeySchema = timestampSchema.refine((timestamp) => timestamp >= '1900');
-export const textSortKeySchema = z.string().refine(isStorableText);
 
 /** Returns the `(sortKey, id)` of the last row of the previous page. */
 export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<SortKey>) {

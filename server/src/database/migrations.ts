@@ -3,6 +3,7 @@ import { CreateSchema1799500001000 } from './migrations/1799500001000-create-sch
 import { CreateFacilitySearchIndex1799500021000 } from './migrations/1799500021000-create-facility-search-index.js';
 import { CreateDirectoryRevisionTrigger1799500022000 } from './migrations/1799500022000-create-directory-revision-trigger.js';
 import { CreatePostCountyTriggers1799500023000 } from './migrations/1799500023000-create-post-county-triggers.js';
+import { UpdateSearchAndQueueIndexes1799600000000 } from './migrations/1799600000000-update-search-and-queue-indexes.js';
 
 /** Every migration, oldest first. TypeORM runs them in the order of their timestamps. */
 export const MIGRATIONS = [
@@ -12,4 +13,5 @@ export const MIGRATIONS = [
   CreateFacilitySearchIndex1799500021000,
   CreateDirectoryRevisionTrigger1799500022000,
   CreatePostCountyTriggers1799500023000,
+  UpdateSearchAndQueueIndexes1799600000000,
 ];

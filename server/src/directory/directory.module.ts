@@ -4,10 +4,11 @@ import { DirectoryService } from './directory.service.js';
 import { FacilitySearchService } from './facility-search.service.js';
 import { SavedContactsController } from './saved-contacts.controller.js';
 import { SavedContactsService } from './saved-contacts.service.js';
+import { SearchIndexService } from './search-index.service.js';
 
 @Module({
   controllers: [DirectoryController, SavedContactsController],
-  providers: [DirectoryService, FacilitySearchService, SavedContactsService],
+  providers: [DirectoryService, FacilitySearchService, SavedContactsService, SearchIndexService],
   exports: [DirectoryService],
 })
 export class DirectoryModule {}

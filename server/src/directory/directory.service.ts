@@ -5,7 +5,7 @@ import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { buildPage, decodeCursor, type PageQuery } from '../common/pagination.js';
 import { COUNTIES } from './counties.js';
-import { DirectoryRevision } from './directory-revision.entity.js';
+import { readDirectoryVersion } from './directory-version.js';
 import {
   mapFacility,
   type CountyCountList,
@@ -14,7 +14,7 @@ import {
   type FacilityResponse,
 } from './directory.schemas.js';
 import { Facility } from './facility.entity.js';
-import { findListDate } from './list-date.js';
+import { SearchIndexService } from './search-index.service.js';
 
 /** A page of about 230 KB arrives within the app's timeout on a slow connection. */
 const DOWNLOAD_PAGE_SIZE = 500;
@@ -24,6 +24,7 @@ export class DirectoryService {
   constructor(
     private readonly manager: EntityManager,
     private readonly clock: Clock,
+    private readonly searchIndexService: SearchIndexService,
   ) {}
 
   /** Also returns a facility that left the state list, which claims and saved contacts still refer to. */
@@ -34,17 +35,13 @@ export class DirectoryService {
   }
 
   async listCounties(): Promise<CountyCountList> {
-    const rows = await this.manager.query<{ county: string; count: number }[]>(
-      'SELECT county, count(*)::int FROM facilities WHERE is_listed GROUP BY county',
-    );
-    const counts = new Map(rows.map(({ county, count }) => [county, count]));
-    return { items: COUNTIES.map((county) => ({ county, facilityCount: counts.get(county) ?? 0 })) };
+    const { version } = await this.getDirectoryVersion();
+    const index = await this.searchIndexService.getIndex(version);
+    return { items: COUNTIES.map((county) => ({ county, facilityCount: index.listCountyRows(county).length })) };
   }
 
-  /** The version changes with each write to a facility, and not with the date: the app derives a passed date itself. */
-  async getDirectoryVersion(): Promise<DirectoryVersion> {
-    const revisions = await this.manager.find(DirectoryRevision, { order: { id: 'ASC' } });
-    return { version: revisions.map(({ id }) => id).join(), listAsOf: await findListDate(this.manager) };
+  getDirectoryVersion(): Promise<DirectoryVersion> {
+    return readDirectoryVersion(this.manager);
   }
 
   /** Pages by id alone, which no import changes, so an import between two pages skips and repeats no row. */

@@ -15,10 +15,7 @@ export function buildLicenseExpiresSql(alias: string): string {
 
 /** Imports write the `listed` columns and moderators the `verified` ones. */
 @Entity('facilities')
-@Index(['searchText', 'id'], { where: 'is_listed' })
-@Index(['county', 'isListed', 'beds'])
 @Index(['isImported', 'listAsOf'])
-@Index('facilities_search_text_trigrams', { synchronize: false })
 export class Facility {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
@@ -86,7 +83,7 @@ export class Facility {
   @Column('date')
   listAsOf!: string;
 
-  /** From buildSearchText. The C collation sorts it as the app sorts its offline copy. */
+  /** From buildSearchText. The C collation sorts it as JavaScript compares strings. */
   @Column({ type: 'text', default: '', collation: 'C' })
   searchText!: string;
 }

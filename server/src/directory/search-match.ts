@@ -1,86 +1,78 @@
 import { formatCityName } from './city-name.js';
-import { SEGMENT_SEPARATOR, splitSearchWords } from './search-text.js';
+import type { FacilitySearchQuery } from './directory.schemas.js';
+import { SEGMENTS, type SearchIndex, type SearchRow } from './search-index.js';
+import type { SearchTerm } from './search-terms.js';
 
-/** SQL over the alias `facility`. `rankSql` gives a text of fixed width, which sorts the best matches first. */
-export interface SearchMatch {
-  conditionSql: string;
-  rankSql: string;
-  parameters: Record<string, string>;
+/** The matching rows by rank, best first. The rows of one rank are ordered by `(searchText, id)`. */
+export type RankedRows = SearchRow[][];
+
+/** Where the terms match, best first. */
+const TIERS = { nameStartOrLicense: 0, wholeCity: 1, name: 2, nameOrCity: 3, anyField: 4 };
+const TIER_COUNT = Object.keys(TIERS).length;
+
+function matchesSpecialties(
+  { specialties }: SearchRow,
+  filter: NonNullable<FacilitySearchQuery['specialty']>,
+): boolean {
+  if (specialties === null) return filter.includes('not_recorded');
+  const requiredSpecialties = filter.filter((value) => value !== 'not_recorded');
+  return requiredSpecialties.length > 0 && requiredSpecialties.every((value) => specialties.includes(value));
 }
 
-/** The expression of the trigram index. The padding lets LIKE match the start and the end of any word. */
-const TEXT_SQL = "(' ' || facility.search_text || ' ')";
-const NAME_SEGMENT_SQL = `split_part(${TEXT_SQL}, '${SEGMENT_SEPARATOR}', 1)`;
-const CITY_SEGMENT_SQL = `split_part(${TEXT_SQL}, '${SEGMENT_SEPARATOR}', 2)`;
-
-/** A shorter word is one edit away from too many others, and a number with a typo is another facility's. */
-const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,20}$/;
-const MAX_APPROXIMATE_WORD_COUNT = 6;
-
-/** Words that people add to a name or a city, and that the state list often lacks. */
-const STOP_WORDS = new Set('the and of at inc llc corp alf assisted living facility county fl florida'.split(' '));
-
-/** Matches a whole word that is one insertion, deletion, substitution or transposition away from `word`. */
-function buildTypoPattern(word: string): string {
-  const edits = Array.from(word, (letter, index) => {
-    const prefix = word.slice(0, index);
-    const transposition = `${prefix}${word.charAt(index + 1)}${letter}${word.slice(index + 2)}`;
-    return `${prefix}[a-z]?${word.slice(index + 1)}|${prefix}[a-z]${word.slice(index)}|${transposition}`;
-  });
-  return ` (?:${edits.join('|')})(?: |$)`;
-}
-
-function buildWordParameters(word: string, index: number): [string, string][] {
-  const middleIndex = Math.floor(word.length / 2);
-  return [
-    [`prefix${index}`, `% ${word}%`],
-    [`firstHalf${index}`, `% ${word.slice(0, middleIndex)}%`],
-    [`secondHalf${index}`, `%${word.slice(middleIndex + 1)} %`],
-    [`typo${index}`, buildTypoPattern(word)],
-  ];
-}
-
-function buildMatch(words: string[], isCorrectable: (word: string) => boolean): SearchMatch {
-  const distinctWords = [...new Set(words)];
-  const buildAllWordsSql = (textSql: string) =>
-    distinctWords
-      .map((word, index) => {
-        const prefixSql = `${textSql} LIKE :prefix${index}`;
-        // CASE hides the typo pattern from the planner, which would look it up in the index.
-        return isCorrectable(word) ? `CASE WHEN ${prefixSql} THEN TRUE ELSE ${textSql} ~ :typo${index} END` : prefixSql;
-      })
-      .join(' AND ') || 'FALSE';
-  // One edit leaves one half of a word intact, which the index finds far sooner than it finds the typo pattern.
-  const halfConditions = distinctWords.flatMap((word, index) =>
-    isCorrectable(word) ? `(${TEXT_SQL} LIKE :firstHalf${index} OR ${TEXT_SQL} LIKE :secondHalf${index})` : [],
+function matchesFilters(row: SearchRow, { county, minBeds, maxBeds, specialty }: FacilitySearchQuery): boolean {
+  return (
+    (minBeds === undefined || row.beds >= minBeds) &&
+    (maxBeds === undefined || row.beds <= maxBeds) &&
+    (county === undefined || row.county === county) &&
+    (specialty === undefined || matchesSpecialties(row, specialty))
   );
-  const typoCountTerms = distinctWords.flatMap((word, index) =>
-    isCorrectable(word) ? `(${TEXT_SQL} NOT LIKE :prefix${index})::int` : [],
-  );
-  const phrase = words.join(' ');
-  return {
-    conditionSql: [...halfConditions, buildAllWordsSql(TEXT_SQL)].join(' AND '),
-    rankSql: `(${typoCountTerms.join(' + ') || 0})::text || CASE
-      WHEN starts_with(facility.search_text, :phrase) OR facility.license_number = :phrase THEN '0'
-      WHEN facility.city = :city THEN '1'
-      WHEN ${buildAllWordsSql(NAME_SEGMENT_SQL)} THEN '2'
-      WHEN ${buildAllWordsSql(`(${NAME_SEGMENT_SQL} || ' ' || ${CITY_SEGMENT_SQL})`)} THEN '3'
-      ELSE '4' END`,
-    parameters: {
-      phrase,
-      city: formatCityName(phrase),
-      ...Object.fromEntries(distinctWords.flatMap(buildWordParameters)),
-    },
-  };
 }
 
-/** Each word of `query` starts a word of the search text. A query without letters or digits matches nothing. */
-export function buildExactMatch(query: string): SearchMatch {
-  return buildMatch(splitSearchWords(query), () => false);
+/** `lastSegment` is the last one that a term needs, `phrase` the terms as typed, and `city` the phrase as a city's name. */
+function getTier(row: SearchRow, lastSegment: number, phrase: string, city: string): number {
+  const startsName = lastSegment === SEGMENTS.name && row.searchText.startsWith(phrase);
+  if (startsName || row.licenseNumber === phrase) return TIERS.nameStartOrLicense;
+  if (row.city === city) return TIERS.wholeCity;
+  if (lastSegment === SEGMENTS.name) return TIERS.name;
+  return lastSegment === SEGMENTS.city ? TIERS.nameOrCity : TIERS.anyField;
 }
 
-/** Drops the stop words of `query` and allows one typo in each other word. Rows with fewer typos rank first. */
-export function buildTypoMatch(query: string): SearchMatch {
-  const words = splitSearchWords(query).filter((word) => !STOP_WORDS.has(word));
-  return buildMatch(words.slice(0, MAX_APPROXIMATE_WORD_COUNT), (word) => CORRECTABLE_WORD_PATTERN.test(word));
+function matchTerm(index: SearchIndex, { prefix, corrections }: SearchTerm) {
+  const words = index.findWordsWithPrefix(prefix);
+  const exactSegments = index.findFirstSegments(words);
+  const segments = corrections.length > 0 ? index.findFirstSegments([...words, ...corrections]) : exactSegments;
+  return { exactSegments, segments };
+}
+
+/** Returns the rows that pass the filters of `search`, all with one rank. */
+export function findFilteredRows(index: SearchIndex, search: FacilitySearchQuery): RankedRows {
+  const { county, minBeds, maxBeds, specialty } = search;
+  const rows = county ? index.listCountyRows(county) : index.rows;
+  const hasOtherFilter = [minBeds, maxBeds, specialty].some((value) => value !== undefined);
+  return [hasOtherFilter ? rows.filter((row) => matchesFilters(row, search)) : rows];
+}
+
+/** Returns the rows that pass the filters of `search` and match every term, ranked by typo count and then by tier. */
+export function findMatchingRows(index: SearchIndex, search: FacilitySearchQuery, terms: SearchTerm[]): RankedRows {
+  const distinctTerms = new Map(terms.map((term) => [term.prefix, term])).values();
+  const matches = Array.from(distinctTerms, (term) => matchTerm(index, term));
+  const firstSegments = matches[0]?.segments;
+  if (!firstSegments) return [];
+
+  const phrase = terms.map(({ prefix }) => prefix).join(' ');
+  const city = formatCityName(phrase);
+  const rankedRows: RankedRows = Array.from({ length: (matches.length + 1) * TIER_COUNT }, () => []);
+  for (let rowIndex = 0; rowIndex < firstSegments.length; rowIndex++) {
+    if (firstSegments[rowIndex] === SEGMENTS.none) continue;
+    let typoCount = 0;
+    let lastSegment = SEGMENTS.name;
+    for (const { exactSegments, segments } of matches) {
+      if (exactSegments[rowIndex] === SEGMENTS.none) typoCount++;
+      lastSegment = Math.max(lastSegment, segments[rowIndex] ?? SEGMENTS.none);
+    }
+    const row = index.rows[rowIndex];
+    if (lastSegment === SEGMENTS.none || !row || !matchesFilters(row, search)) continue;
+    rankedRows[typoCount * TIER_COUNT + getTier(row, lastSegment, phrase, city)]?.push(row);
+  }
+  return rankedRows;
 }

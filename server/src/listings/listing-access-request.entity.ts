@@ -7,7 +7,7 @@ export const LISTING_ACCESS_STATUSES = ['pending', 'approved', 'rejected', 'revo
 @Entity('listing_access_requests')
 @Index(['facilityId', 'userId'], { unique: true, where: "status IN ('pending', 'approved')" })
 @Index(['userId', 'facilityId', 'createdAt'])
-@Index(['createdAt', 'id'], { where: "status = 'pending'" })
+@Index(['createdAt', 'id', 'userId'], { where: "status = 'pending'" })
 export class ListingAccessRequest extends FacilityRequest {
   /** For the moderator: how the user is connected to the facility. */
   @Column('text')

@@ -5,35 +5,51 @@ import type { CaseCounts, CaseKind, CasePage, CaseQuery } from './cases.schemas.
 
 type CaseRow = Omit<CasePage['items'][number], 'createdAt'> & { createdAt: Date };
 
-/** Requests with equal `groupColumn` form one case. The requests of an account awaiting deletion are left out. */
-function buildRequestCasesSql(tableName: string, groupColumn: 'facility_id' | 'id'): string {
-  return `SELECT DISTINCT ON (request.${groupColumn})
-      request.id, request.created_at, facility_id, user_id, NULL AS target_type, NULL AS reason,
-      count(*) OVER (PARTITION BY request.${groupColumn}) AS submission_count
-    FROM ${tableName} request
-    WHERE status = 'pending' AND user_id NOT IN (SELECT id FROM users WHERE deletion_requested_at IS NOT NULL)
-    ORDER BY request.${groupColumn}, request.created_at, request.id`;
+interface CaseSource {
+  /** SQL for the open submissions. */
+  submissionsSql: string;
+  /** Submissions with equal values in these columns form one case. */
+  groupColumns: string[];
 }
 
-/** One row per open case, with the values of its oldest submission. */
-const CASES_SQL: Record<CaseKind, string> = {
-  claim: buildRequestCasesSql('claims', 'facility_id'),
-  license_check: buildRequestCasesSql('license_checks', 'id'),
-  listing_request: buildRequestCasesSql('listing_access_requests', 'id'),
-  report: `SELECT DISTINCT ON (target_type, target_id)
-      id, created_at, NULL::uuid AS facility_id, author_id AS user_id, target_type, reason,
-      count(*) OVER (PARTITION BY target_type, target_id) AS submission_count
-    FROM reports WHERE status = 'open'
-    ORDER BY target_type, target_id, created_at, id`,
+/** The requests of an account awaiting deletion are left out. */
+function buildOpenRequestsSql(tableName: string): string {
+  return `SELECT id, created_at, facility_id, user_id, NULL AS target_type, NULL AS reason FROM ${tableName}
+    WHERE status = 'pending' AND user_id <> ALL (ARRAY(SELECT id FROM users WHERE deletion_requested_at IS NOT NULL))`;
+}
+
+const CASE_SOURCES: Record<CaseKind, CaseSource> = {
+  claim: { submissionsSql: buildOpenRequestsSql('claims'), groupColumns: ['facility_id'] },
+  license_check: { submissionsSql: buildOpenRequestsSql('license_checks'), groupColumns: ['id'] },
+  listing_request: { submissionsSql: buildOpenRequestsSql('listing_access_requests'), groupColumns: ['id'] },
+  report: {
+    submissionsSql: `SELECT id, created_at, NULL::uuid AS facility_id, author_id AS user_id, target_type, target_id, reason
+      FROM reports WHERE status = 'open'`,
+    groupColumns: ['target_type', 'target_id'],
+  },
 };
+
+/**
+ * SQL for the oldest submission of each case, ending in a WHERE clause. With the comparison outside the subquery, the
+ * planner expects few rows, and sorts every open submission instead of using the index.
+ */
+function buildCasesSql({ submissionsSql, groupColumns }: CaseSource): string {
+  const groupSql = `FROM (${submissionsSql}) sibling
+    WHERE ${groupColumns.map((column) => `sibling.${column} = submission.${column}`).join(' AND ')}`;
+  return `SELECT submission.*, (SELECT count(*)::int ${groupSql}) AS submission_count
+    FROM (${submissionsSql}) submission
+    WHERE (SELECT sibling.id = submission.id ${groupSql} ORDER BY sibling.created_at, sibling.id LIMIT 1)`;
+}
 
 @Injectable()
 export class ReviewQueueService {
   constructor(private readonly manager: EntityManager) {}
 
   async countCases(): Promise<CaseCounts> {
-    const columns = Object.entries(CASES_SQL).map(
-      ([kind, sql]) => `(SELECT count(*)::int FROM (${sql}) cases) AS ${kind}`,
+    const columns = Object.entries(CASE_SOURCES).map(
+      ([kind, { submissionsSql, groupColumns }]) => `(SELECT count(*)::int FROM (
+        SELECT DISTINCT ${groupColumns.join()} FROM (${submissionsSql}) submission
+      ) cases) AS ${kind}`,
     );
     const [counts] = await this.manager.query<[CaseCounts]>(`SELECT ${columns.join()}`);
     return counts;
@@ -44,10 +60,9 @@ export class ReviewQueueService {
     const position = cursor ? decodeCursor(cursor, timestampSortKeySchema) : undefined;
     const rows = await this.manager.query<CaseRow[]>(
       `SELECT cases.id, cases.created_at AS "createdAt", facilities.name AS "facilityName",
-         users.display_name AS "userName", target_type AS "targetType", reason, submission_count::int AS "submissionCount"
+         users.display_name AS "userName", target_type AS "targetType", reason, submission_count AS "submissionCount"
        FROM (
-         SELECT * FROM (${CASES_SQL[kind]}) open_cases
-         WHERE $1::timestamptz IS NULL OR (created_at, id) > ($1, $2::uuid)
+         ${buildCasesSql(CASE_SOURCES[kind])} AND ($1::timestamptz IS NULL OR (created_at, id) > ($1, $2::uuid))
          ORDER BY created_at, id LIMIT ${PAGE_SIZE + 1}
        ) cases
        LEFT JOIN facilities ON facilities.id = facility_id

@@ -21,6 +21,7 @@ export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 @Entity('reports')
 @Index(['reporterId', 'targetType', 'targetId'], { unique: true })
 @Index(['targetType', 'targetId', 'createdAt'], { where: "status = 'open'" })
+@Index(['createdAt', 'id'], { where: "status = 'open'" })
 export class Report {
   @PrimaryGeneratedColumn('uuid')
   id!: string;

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import type { FacilitySearchResult } from '../../src/directory/directory.schemas.js';
-import type { Facility } from '../../src/directory/facility.entity.js';
+import { Facility } from '../../src/directory/facility.entity.js';
 import { createFacility } from '../factories/facilities.js';
 import { createUser } from '../factories/users.js';
-import { createClient, useTestServer } from '../support/test-server.js';
+import { createClient, getManager, useTestServer } from '../support/test-server.js';
 
 useTestServer();
 
@@ -138,6 +138,13 @@ describe('ranking', () => {
 });
 
 describe('filters', () => {
+  it('narrows a broad search that ran without the filter', async () => {
+    await createFacilities(...Array.from({ length: 200 }, (_, beds) => ({ name: 'Tamarind House', beds })));
+    await searchFacilities({ query: 't' });
+
+    expect((await searchFacilities({ query: 't', minBeds: 198 })).totalCount).toBe(2);
+  });
+
   it('filters by county', async () => {
     await createFacilities({ name: 'Kestrel', county: 'St. Lucie' }, { name: 'Limpkin', county: 'Lee' });
 
@@ -179,6 +186,30 @@ describe('filters', () => {
     await createFacility();
 
     expect((await requestSearch(parameters)).status).toBe(422);
+  });
+});
+
+describe('a search after a write that bypassed this server', () => {
+  it.each([
+    [{ isListed: false }, {}],
+    [{ beds: 7 }, { maxBeds: 6 }],
+    [{ verifiedSpecialties: [] }, { specialty: 'ecc' }],
+  ])('omits a facility that changed to %j', async (changes, parameters) => {
+    const { id } = await createFacility({ beds: 6, listedSpecialties: ['ecc'] });
+    const earlierResult = await searchFacilities(parameters);
+
+    await getManager().update(Facility, { id }, changes);
+
+    expect([earlierResult.totalCount, (await searchFacilities(parameters)).totalCount]).toEqual([1, 0]);
+  });
+
+  it('counts a new facility in a broad result', async () => {
+    await createFacilities(...Array.from({ length: 200 }, () => ({ name: 'Tamarind House' })));
+    await searchFacilities({ query: 't' });
+
+    await createFacility({ name: 'Tupelo House' });
+
+    expect((await searchFacilities({ query: 't' })).totalCount).toBe(201);
   });
 });
 
