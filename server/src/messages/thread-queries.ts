@@ -1,6 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import { buildVisibleUserSql } from '../blocks/user-visibility.js';
 import { NotFoundError } from '../common/api-error.js';
+import { buildIsoTimestampSql } from '../database/timestamp-sql.js';
 import { buildNotReportedSql } from '../reports/report-visibility.js';
 import { User } from '../users/user.entity.js';
 import { ThreadMember } from './thread-member.entity.js';
@@ -19,7 +20,7 @@ export const MESSAGE_JSON_SQL = `json_build_object(
   'isOwn', message.sender_id = :viewerId,
   'text', CASE WHEN ${buildReadableMessageSql('message')} THEN message.text END,
   'topic', message.topic,
-  'sentAt', to_char(message.sent_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+  'sentAt', ${buildIsoTimestampSql('message.sent_at')}
 )`;
 
 /** SQL for the number of unread messages of the joined row `member`. It reads at most MAX_UNREAD_COUNT of them. */

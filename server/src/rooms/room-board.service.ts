@@ -6,6 +6,7 @@ import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { buildPage, decodeCursor, PAGE_SIZE, timestampSortKeySchema, type PageQuery } from '../common/pagination.js';
 import { queryRows } from '../database/query-rows.js';
+import { buildIsoTimestampSql } from '../database/timestamp-sql.js';
 import { mapFacility } from '../directory/directory.schemas.js';
 import { FACILITY_JSON_SQL, type FacilityJson } from '../directory/facility-json.js';
 import { buildNotReportedSql } from '../reports/report-visibility.js';
@@ -24,15 +25,14 @@ const SELECT_POSTS_SQL = `SELECT post.id, ${FACILITY_JSON_SQL} AS facility,
     json_build_object('id', author.id, 'displayName', author.display_name) AS author,
     post.room_type AS "roomType", post.count, post.monthly_rate AS "monthlyRate",
     to_char(post.available_from, 'YYYY-MM-DD') AS "availableFrom", post.notes,
-    ${IS_OPEN_POST_SQL} AS "isOpen", post.is_hidden AS "isHidden", post.updated_at AS "updatedAt"
+    CASE WHEN ${IS_OPEN_POST_SQL} THEN 'open' ELSE 'closed' END AS status,
+    post.is_hidden AS "isHidden", ${buildIsoTimestampSql('post.updated_at')} AS "updatedAt"
   FROM room_posts post
   JOIN facilities facility ON facility.id = post.facility_id
   JOIN users author ON author.id = post.author_id`;
 
-interface PostRow extends Omit<RoomPostResponse, 'facility' | 'status' | 'updatedAt'> {
+interface PostRow extends Omit<RoomPostResponse, 'facility'> {
   facility: FacilityJson;
-  isOpen: boolean;
-  updatedAt: Date;
 }
 
 interface PostsQuery {
@@ -78,7 +78,7 @@ export class RoomBoardService {
         lastRow && `(${IS_OPEN_POST_SQL}, post.updated_at, post.id) < (:isOpen, :updatedAt, :id)`,
       ],
       parameters: { authorId, isOpen: lastRow?.sortKey[0] === 'open', updatedAt: lastRow?.sortKey[1], id: lastRow?.id },
-      orderSql: `"isOpen" DESC, ${NEWEST_FIRST_SQL}`,
+      orderSql: `${IS_OPEN_POST_SQL} DESC, ${NEWEST_FIRST_SQL}`,
     });
     return buildPage(posts, ({ status, updatedAt }) => `${status} ${updatedAt}`);
   }
@@ -98,11 +98,6 @@ export class RoomBoardService {
       `${SELECT_POSTS_SQL} WHERE ${conditions.filter(Boolean).join(' AND ')} ORDER BY ${orderSql} LIMIT ${PAGE_SIZE + 1}`,
       { ...parameters, today },
     );
-    return rows.map(({ isOpen, ...row }) => ({
-      ...row,
-      facility: mapFacility(row.facility, today),
-      status: isOpen ? 'open' : 'closed',
-      updatedAt: row.updatedAt.toISOString(),
-    }));
+    return rows.map((row) => ({ ...row, facility: mapFacility(row.facility, today) }));
   }
 }
