@@ -1,11 +1,11 @@
-import { tz } from '@date-fns/tz';
+import { utc } from '@date-fns/utc';
 import { add, differenceInCalendarDays, formatISO, parseISO, type Duration } from 'date-fns';
 
 export const FLORIDA_TIME_ZONE = 'America/New_York';
 
 // The en-CA locale writes dates as YYYY-MM-DD.
 const floridaDateFormat = new Intl.DateTimeFormat('en-CA', { timeZone: FLORIDA_TIME_ZONE });
-const inUtc = { in: tz('UTC') };
+const inUtc = { in: utc };
 
 /** Returns the calendar date of `instant` in America/New_York as YYYY-MM-DD. */
 export function formatFloridaDate(instant: Date): string {
