@@ -3,9 +3,13 @@ import { Returns, ReturnsNoContent, StrictRateLimit } from '../common/route.deco
 import type { User } from '../users/user.entity.js';
 import { Access, CurrentSession, CurrentUser } from './access.decorators.js';
 import {
+  codeCheckResultSchema,
+  codeCheckSchema,
   codeRequestSchema,
   signInRequestSchema,
   signInResultSchema,
+  type CodeCheck,
+  type CodeCheckResult,
   type CodeRequest,
   type SignInRequest,
   type SignInResult,
@@ -29,6 +33,14 @@ export class AuthController {
   @ReturnsNoContent()
   requestSignInCode(@Body({ schema: codeRequestSchema }) body: CodeRequest): Promise<void> {
     return this.signInCodesService.requestCode(body.email, body.language);
+  }
+
+  @Post('code-checks')
+  @Access('public')
+  @StrictRateLimit()
+  @Returns(codeCheckResultSchema)
+  checkSignInCode(@Body({ schema: codeCheckSchema }) body: CodeCheck): Promise<CodeCheckResult> {
+    return this.authService.checkCode(body);
   }
 
   @Post('sessions')

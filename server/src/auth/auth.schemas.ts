@@ -6,6 +6,14 @@ const signInCodeSchema = z.string().regex(/^\d{6}$/);
 
 export const codeRequestSchema = z.object({ email: emailSchema, language: languageSchema }).meta({ id: 'CodeRequest' });
 
+export const codeCheckSchema = z.object({ email: emailSchema, code: signInCodeSchema }).meta({ id: 'CodeCheck' });
+
+export const codeCheckResultSchema = z
+  .object({
+    isRegistrationRequired: z.boolean().describe('No account has the address, so signIn needs `registration`.'),
+  })
+  .meta({ id: 'CodeCheckResult' });
+
 const registrationSchema = z
   .object({ displayName: displayNameSchema, hasAcceptedTerms: z.literal(true) })
   .meta({ id: 'Registration' });
@@ -22,5 +30,7 @@ export const signInRequestSchema = z
 export const signInResultSchema = z.object({ token: z.string(), profile: profileSchema }).meta({ id: 'SignInResult' });
 
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
+export type CodeCheck = z.infer<typeof codeCheckSchema>;
+export type CodeCheckResult = z.infer<typeof codeCheckResultSchema>;
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export type SignInResult = z.infer<typeof signInResultSchema>;

@@ -6,7 +6,7 @@ import { activateInvites, hasOnlyStaffInvites } from '../members/pending-invites
 import { hashEmail, Purchase } from '../users/purchase.entity.js';
 import { User } from '../users/user.entity.js';
 import { mapProfile } from '../users/users.schemas.js';
-import type { SignInRequest, SignInResult } from './auth.schemas.js';
+import type { CodeCheck, CodeCheckResult, SignInRequest, SignInResult } from './auth.schemas.js';
 import { SessionsService } from './sessions.service.js';
 import { SignInCodesService } from './sign-in-codes.service.js';
 
@@ -17,6 +17,13 @@ export class AuthService {
     private readonly sessionsService: SessionsService,
     private readonly clock: Clock,
   ) {}
+
+  /** Only the holder of the right code learns whether an account has the address. The code stays usable. */
+  checkCode({ email, code }: CodeCheck): Promise<CodeCheckResult> {
+    return this.signInCodesService.verifyCode(email, code, async (manager) => ({
+      isRegistrationRequired: !(await manager.existsBy(User, { email })),
+    }));
+  }
 
   signIn(request: SignInRequest): Promise<SignInResult> {
     const { email, code, language } = request;

@@ -21,6 +21,10 @@ function hasReachedDailyGuessLimit(recentCodes: SignInCode[]): boolean {
   return recentCodes.reduce((sum, code) => sum + code.wrongGuessCount, 0) >= MAX_WRONG_GUESSES_PER_DAY;
 }
 
+async function deactivateCode(manager: EntityManager, email: string): Promise<void> {
+  await manager.update(SignInCode, { email, isActive: true }, { isActive: false });
+}
+
 @Injectable()
 export class SignInCodesService {
   private readonly mailQueue: JobQueue<{ codeId: string }>;
@@ -52,33 +56,37 @@ export class SignInCodesService {
       if (hourlyCodeCount >= MAX_CODES_PER_HOUR || hasReachedDailyGuessLimit(recentCodes)) {
         throw new ApiError(429, 'too_many_codes', 'email has reached its limit of codes or wrong guesses');
       }
-      await manager.update(SignInCode, { email, isActive: true }, { isActive: false });
+      await deactivateCode(manager, email);
       const { id } = await manager.save(manager.create(SignInCode, { email, language, createdAt: now }));
       await this.mailQueue.enqueue(manager, { codeId: id });
     });
   }
 
-  /**
-   * Uses up the address's code and runs `action` in the same transaction. When `action` throws, the code stays usable.
-   * A wrong code is counted, and then reported as a 422.
-   */
-  async redeemCode<Result>(email: string, code: string, action: (manager: EntityManager) => Promise<Result>) {
+  /** Runs `action` in the transaction that verifies `code`. A wrong code is counted, and then reported as a 422. */
+  async verifyCode<Result>(email: string, code: string, action: (manager: EntityManager) => Promise<Result>) {
     const outcome = await this.manager.transaction(async (manager) =>
-      (await this.consumeCode(manager, email, code)) ? { result: await action(manager) } : null,
+      (await this.checkGuess(manager, email, code)) ? { result: await action(manager) } : null,
     );
     if (!outcome) throw new InvalidFieldError('code', 'wrong_code', 'code is wrong, expired or already used');
     return outcome.result;
   }
 
-  private async consumeCode(manager: EntityManager, email: string, code: string): Promise<boolean> {
+  /** Like verifyCode, and consumes the code unless `action` throws. */
+  redeemCode<Result>(email: string, code: string, action: (manager: EntityManager) => Promise<Result>) {
+    return this.verifyCode(email, code, async (manager) => {
+      await deactivateCode(manager, email);
+      return action(manager);
+    });
+  }
+
+  private async checkGuess(manager: EntityManager, email: string, code: string): Promise<boolean> {
     const recentCodes = await this.lockRecentCodes(manager, email);
     const storedCode = recentCodes.find((recentCode) => this.isUsable(recentCode));
     if (!storedCode?.codeHash || hasReachedDailyGuessLimit(recentCodes)) return false;
 
     const guessHash = await hashCode(code, storedCode.id);
     const isMatch = timingSafeEqual(guessHash, Buffer.from(storedCode.codeHash, 'hex'));
-    const changes = isMatch ? { isActive: false } : { wrongGuessCount: storedCode.wrongGuessCount + 1 };
-    await manager.update(SignInCode, { id: storedCode.id }, changes);
+    if (!isMatch) await manager.increment(SignInCode, { id: storedCode.id }, 'wrongGuessCount', 1);
     return isMatch;
   }
 

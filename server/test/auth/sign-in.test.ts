@@ -10,13 +10,17 @@ useTestServer();
 
 const EMAIL = 'ana@example.com';
 
-async function submitWrongCodes(rightCode: string, guessCount: number): Promise<void> {
+async function submitWrongCodes(rightCode: string, guessCount: number, sendGuess = submitCode): Promise<void> {
   const wrongCode = formatCode((Number(rightCode) + 1) % 1_000_000);
-  for (let guessIndex = 0; guessIndex < guessCount; guessIndex++) await submitCode(EMAIL, wrongCode).expect(422);
+  for (let guessIndex = 0; guessIndex < guessCount; guessIndex++) await sendGuess(EMAIL, wrongCode).expect(422);
 }
 
 function postCodeRequest(email: string, language = 'en') {
   return createClient().post('/auth/codes').send({ email, language });
+}
+
+function checkCode(email: string, code: string) {
+  return createClient().post('/auth/code-checks').send({ email, code });
 }
 
 describe('sign-in', () => {
@@ -119,5 +123,55 @@ describe('sign-in', () => {
     await getManager().insert(Purchase, { emailHash: hashEmail(EMAIL) });
 
     expect((await signInWithCode(EMAIL)).body.profile.examPrepAccess).toBe(true);
+  });
+});
+
+describe('a code check', () => {
+  it('asks for a registration when no account has the address', async () => {
+    const response = await checkCode(EMAIL, await requestCode(EMAIL));
+
+    expect([response.status, response.body]).toEqual([200, { isRegistrationRequired: true }]);
+  });
+
+  it('asks for no registration when an account has the address', async () => {
+    await createUser({ email: EMAIL });
+
+    const response = await checkCode(EMAIL, await requestCode(EMAIL));
+
+    expect(response.body).toEqual({ isRegistrationRequired: false });
+  });
+
+  it('answers a known and an unknown address alike without the right code', async () => {
+    await createUser({ email: EMAIL });
+
+    const knownResponse = await checkCode(EMAIL, '123456').expect(422);
+    const unknownResponse = await checkCode('unknown@example.com', '123456');
+
+    expect(unknownResponse.body).toEqual(knownResponse.body);
+  });
+
+  it('leaves the code usable', async () => {
+    const code = await requestCode(EMAIL);
+
+    await checkCode(EMAIL, code).expect(200);
+
+    expect((await submitCode(EMAIL, code)).status).toBe(200);
+  });
+
+  it('refuses a code that was used', async () => {
+    const code = await requestCode(EMAIL);
+    await submitCode(EMAIL, code).expect(200);
+
+    expect((await checkCode(EMAIL, code)).status).toBe(422);
+  });
+
+  it('shares the limit of five wrong guesses with sign-in', async () => {
+    const code = await requestCode(EMAIL);
+    await submitWrongCodes(code, 3, checkCode);
+    await submitWrongCodes(code, 2);
+
+    const responses = [await checkCode(EMAIL, code), await submitCode(EMAIL, code)];
+
+    expect(responses.map(({ status }) => status)).toEqual([422, 422]);
   });
 });

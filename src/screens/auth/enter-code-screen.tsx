@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getApiFailure } from '@/api/api-failure';
 import { AuthPanel } from '@/components/auth/auth-panel';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Input } from '@/components/ui/input';
+import { useCheckSignInCode } from '@/hooks/auth/use-check-sign-in-code';
 import { useRequestSignInCode } from '@/hooks/auth/use-request-sign-in-code';
 import { useSignIn } from '@/hooks/auth/use-sign-in';
 import { translateError } from '@/locales/i18n';
@@ -22,21 +22,27 @@ export function EnterCodeScreen({ route }: RouteProps<'EnterCode'>) {
   const { email } = route.params;
   const [typedCode, setTypedCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
+  const checkCode = useCheckSignInCode();
   const signIn = useSignIn();
   const requestCode = useRequestSignInCode();
+
+  function showError(error: unknown) {
+    setErrorMessage(translateError(error));
+  }
 
   function submitCode(code: string) {
     if (code.length < CODE_LENGTH) {
       setErrorMessage(t('auth.codeFormat'));
       return;
     }
-    signIn.mutate(
-      { email, code },
+    checkCode.mutate(
+      { body: { email, code } },
       {
-        onError: (error) => {
-          if (getApiFailure(error).code === 'registration_required') navigation.navigate('Register', { email, code });
-          else setErrorMessage(translateError(error));
+        onSuccess: ({ isRegistrationRequired }) => {
+          if (isRegistrationRequired) navigation.navigate('Register', { email, code });
+          else signIn.mutate({ email, code }, { onError: showError });
         },
+        onError: showError,
       },
     );
   }
@@ -69,7 +75,11 @@ export function EnterCodeScreen({ route }: RouteProps<'EnterCode'>) {
         />
       </Field>
       <View className="gap-1">
-        <Button label={t('common.continue')} isBusy={signIn.isPending} onPress={() => submitCode(typedCode)} />
+        <Button
+          label={t('common.continue')}
+          isBusy={checkCode.isPending || signIn.isPending}
+          onPress={() => submitCode(typedCode)}
+        />
         <Button variant="link" label={t('auth.resendCode')} isBusy={requestCode.isPending} onPress={resendCode} />
       </View>
     </AuthPanel>
