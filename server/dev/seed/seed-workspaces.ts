@@ -1,10 +1,10 @@
 import { subDays } from 'date-fns';
-import { Claim } from '../../src/claims/claim.entity.js';
 import { addToDate } from '../../src/common/calendar-date.js';
 import type { Facility } from '../../src/directory/facility.entity.js';
 import { Membership } from '../../src/members/membership.entity.js';
-import { Workspace } from '../../src/members/workspace.entity.js';
+import type { Workspace } from '../../src/members/workspace.entity.js';
 import { User } from '../../src/users/user.entity.js';
+import { insertOwnership } from './insert-ownership.js';
 import type { OwnedFacility, SeedContext, SeedWorkspaces } from './seed-context.js';
 import { buildSeedFacility, GENERATED_FACILITY_COUNT, getCyclicItem, saveSeedFacilities } from './seed-facilities.js';
 
@@ -26,25 +26,7 @@ async function seedOwnership(
   owner: User,
   ageDays = 200,
 ): Promise<OwnedFacility> {
-  const createdAt = subDays(now, ageDays);
-  const { id: facilityId, licenseNumber } = facility;
-  await manager.insert(Claim, {
-    facilityId,
-    userId: owner.id,
-    claimantRole: 'owner',
-    licenseNumber,
-    status: 'confirmed',
-    createdAt,
-    reviewedAt: createdAt,
-  });
-  const workspace = await manager.save(manager.create(Workspace, { facilityId, createdAt }));
-  await manager.insert(Membership, {
-    workspaceId: workspace.id,
-    userId: owner.id,
-    role: 'owner',
-    status: 'active',
-    createdAt,
-  });
+  const workspace = await insertOwnership(manager, facility, owner, subDays(now, ageDays));
   return { facility, workspace, owner };
 }
 
