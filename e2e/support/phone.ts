@@ -43,6 +43,16 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Presses a button of the open confirmation sheet, whose label often repeats that of the button that opened it. */
+export function pressSheetButton(page: Page, name: string): Promise<void> {
+  const sheet = page.getByRole('dialog').filter({ has: page.getByRole('button', { name: 'Cancel', exact: true }) });
+  return sheet.getByRole('button', { name, exact: true }).click();
+}
+
+export function getToast(page: Page) {
+  return page.getByRole('status');
+}
+
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name, exact: true }).click();
 }

@@ -27,6 +27,7 @@ import { LibraryItemScreen } from '@/screens/library/library-item-screen';
 import { LibraryScreen } from '@/screens/library/library-screen';
 import { ListingAccessFormScreen } from '@/screens/listings/listing-access-form-screen';
 import { ListingEditorScreen } from '@/screens/listings/listing-editor-screen';
+import { ListingGrantsScreen } from '@/screens/listings/listing-grants-screen';
 import { InviteMemberScreen } from '@/screens/members/invite-member-screen';
 import { MembersScreen } from '@/screens/members/members-screen';
 import { ChatScreen } from '@/screens/messages/chat-screen';
@@ -99,6 +100,7 @@ export const ACCOUNT_SCREENS: ScreenTable<AccountParams> = {
   ContactNote: ContactNoteScreen,
   ListingAccessForm: ListingAccessFormScreen,
   ListingEditor: ListingEditorScreen,
+  ListingGrants: ListingGrantsScreen,
   // Claims and moderation
   ClaimForm: ClaimFormScreen,
   LicenseCheck: LicenseCheckScreen,

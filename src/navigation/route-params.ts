@@ -34,6 +34,7 @@ export interface AccountParams {
   ContactNote: { facilityId: string };
   ListingAccessForm: { facilityId: string };
   ListingEditor: { facilityId: string };
+  ListingGrants: { facilityId: string };
   // Claims and moderation
   ClaimForm: { facilityId: string };
   MyClaims: undefined;

@@ -39,7 +39,22 @@ export async function seedListings(context: SeedContext): Promise<void> {
     languages: ['english', 'spanish', 'haitian_creole'],
     paymentTypes: ['private_pay', 'long_term_care_insurance', 'veterans_benefits'],
   });
+  const grant = { facilityId: workspaces.casaMirasol.facility.id, status: 'approved' as const };
   await manager.insert(ListingAccessRequest, [
+    {
+      ...grant,
+      userId: users.manager.id,
+      note: 'I manage Casa Mirasol.',
+      createdAt: subDays(now, 61),
+      reviewedAt: subDays(now, 60),
+    },
+    {
+      ...grant,
+      userId: users.consultant.id,
+      note: 'I keep the website of Casa Mirasol.',
+      createdAt: subDays(now, 31),
+      reviewedAt: subDays(now, 30),
+    },
     {
       facilityId: workspaces.mirasolGardens.facility.id,
       userId: users.owner.id,

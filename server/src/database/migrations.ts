@@ -4,6 +4,8 @@ import { CreateFacilitySearchIndex1799500021000 } from './migrations/17995000210
 import { CreateDirectoryRevisionTrigger1799500022000 } from './migrations/1799500022000-create-directory-revision-trigger.js';
 import { CreatePostCountyTriggers1799500023000 } from './migrations/1799500023000-create-post-county-triggers.js';
 import { UpdateSearchAndQueueIndexes1799600000000 } from './migrations/1799600000000-update-search-and-queue-indexes.js';
+import { AddListingRevokedAction1799600100000 } from './migrations/1799600100000-add-listing-revoked-action.js';
+import { RevokeFormerMemberListingAccess1799600101000 } from './migrations/1799600101000-revoke-former-member-listing-access.js';
 
 /** Every migration, oldest first. TypeORM runs them in the order of their timestamps. */
 export const MIGRATIONS = [
@@ -14,4 +16,6 @@ export const MIGRATIONS = [
   CreateDirectoryRevisionTrigger1799500022000,
   CreatePostCountyTriggers1799500023000,
   UpdateSearchAndQueueIndexes1799600000000,
+  AddListingRevokedAction1799600100000,
+  RevokeFormerMemberListingAccess1799600101000,
 ];

@@ -3,7 +3,7 @@ import { FacilityRequest } from '../claims/facility-request-entity.js';
 
 export const LISTING_ACCESS_STATUSES = ['pending', 'approved', 'rejected', 'revoked'] as const;
 
-/** An approved request is the user's access to the facility's public listing. Membership gives none. */
+/** An approved request, or grant, is the user's access to the facility's public listing. Membership gives none. */
 @Entity('listing_access_requests')
 @Index(['facilityId', 'userId'], { unique: true, where: "status IN ('pending', 'approved')" })
 @Index(['userId', 'facilityId', 'createdAt'])

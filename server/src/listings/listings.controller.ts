@@ -28,7 +28,7 @@ export class ListingsController {
   @Get()
   @Returns(listingStateSchema)
   getListingState(@CurrentUser() user: User, @IdParam('facilityId') facilityId: string): Promise<ListingState> {
-    return this.listingsService.getListingState(user.id, facilityId);
+    return this.listingsService.getListingState(user, facilityId);
   }
 
   @Put()

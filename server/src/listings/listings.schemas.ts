@@ -41,6 +41,7 @@ export const listingStateSchema = z
   .object({
     listing: listingSchema.nullable(),
     access: listingAccessSchema.nullable().describe("The caller's latest request for this facility."),
+    canManageGrants: z.boolean().describe("The caller is the facility's owner or a moderator."),
   })
   .meta({ id: 'ListingState' });
 

@@ -3,6 +3,8 @@ import { EntityManager } from 'typeorm';
 import { ConflictError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { AVAILABLE_USER } from '../users/available-user.js';
+import type { User } from '../users/user.entity.js';
+import { findGrantAuthority } from './grant-authority.js';
 import { ListingAccessRequest } from './listing-access-request.entity.js';
 import { ListingAccessService } from './listing-access.service.js';
 import { Listing } from './listing.entity.js';
@@ -22,14 +24,15 @@ export class ListingsService {
   ) {}
 
   /** A listing shows only while its author has access and is neither suspended nor awaiting deletion. */
-  async getListingState(userId: string, facilityId: string): Promise<ListingState> {
+  async getListingState(user: User, facilityId: string): Promise<ListingState> {
     const listing = await this.manager.findOneBy(Listing, {
       facilityId,
       accessRequest: { status: 'approved', user: AVAILABLE_USER },
     });
     return {
       listing: listing && mapListing(listing),
-      access: await this.listingAccessService.findLatestAccess(userId, facilityId),
+      access: await this.listingAccessService.findLatestAccess(user.id, facilityId),
+      canManageGrants: (await findGrantAuthority(this.manager, user, facilityId)) !== null,
     };
   }
 

@@ -4,7 +4,7 @@ import { IdParam, Returns, ReturnsNoContent, StrictRateLimit } from '../common/r
 import { InvitesService } from './invites.service.js';
 import { inviteRequestSchema, memberListSchema, type InviteRequest, type MemberList } from './members.schemas.js';
 import { MembersService } from './members.service.js';
-import { MEMBER_ROLES, type Membership } from './membership.entity.js';
+import type { Membership } from './membership.entity.js';
 
 @Controller('workspaces/:workspaceId')
 @Access({ memberRoles: ['owner', 'manager'] })
@@ -21,24 +21,6 @@ export class MembersController {
     @CurrentMembership() actor: Membership,
   ): Promise<MemberList> {
     return this.membersService.listMembers(actor);
-  }
-
-  @Delete('members/:membershipId')
-  @Access({ memberRoles: ['owner'] })
-  @ReturnsNoContent()
-  revokeMember(
-    @IdParam('workspaceId') _workspaceId: string,
-    @IdParam('membershipId') membershipId: string,
-    @CurrentMembership() actor: Membership,
-  ): Promise<void> {
-    return this.membersService.revokeMember(actor, membershipId);
-  }
-
-  @Delete('own-membership')
-  @Access({ memberRoles: [...MEMBER_ROLES] })
-  @ReturnsNoContent()
-  leaveWorkspace(@IdParam('workspaceId') _workspaceId: string, @CurrentMembership() actor: Membership): Promise<void> {
-    return this.membersService.revokeMember(actor, actor.id);
   }
 
   @Post('invites')

@@ -1,10 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { EntityManager, In } from 'typeorm';
-import { ConflictError, NotFoundError } from '../common/api-error.js';
 import { INVITABLE_ROLES } from './invitable-roles.js';
 import type { MemberList } from './members.schemas.js';
 import { Membership } from './membership.entity.js';
-import { lockWorkspaceAs } from './workspace-lock.js';
 
 @Injectable()
 export class MembersService {
@@ -30,17 +28,5 @@ export class MembersService {
       ),
       invitableRoles,
     };
-  }
-
-  async revokeMember(actor: Membership, membershipId: string): Promise<void> {
-    await this.manager.transaction(async (manager) => {
-      await lockWorkspaceAs(manager, actor);
-      const membership = await manager.findOneBy(Membership, { id: membershipId, workspaceId: actor.workspaceId });
-      if (!membership) throw new NotFoundError('Membership', membershipId);
-      if (membership.role === 'owner' && membership.status === 'active') {
-        throw new ConflictError('owner_cannot_leave', 'The owner must transfer ownership first');
-      }
-      await manager.update(Membership, { id: membershipId }, { status: 'revoked' });
-    });
   }
 }

@@ -85,6 +85,7 @@ export const listingRequestCaseSchema = z
     ...submissionShape,
     note: z.string(),
     memberRole: memberRoleSchema.nullable().describe("The requester's role in the facility's workspace."),
+    hasRevokedRequest: z.boolean().describe('An earlier request of the requester for this facility was revoked.'),
   })
   .meta({ id: 'ListingRequestCase' });
 

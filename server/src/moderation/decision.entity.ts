@@ -16,6 +16,7 @@ export const DECISION_ACTIONS = [
   'license_check_rejected',
   'listing_approved',
   'listing_rejected',
+  'listing_revoked',
   'report_dismissed',
   'content_hidden',
   ...ACCOUNT_ACTIONS,

@@ -32,6 +32,10 @@ function buildEnglishTable({ facilityName, reason }: DecisionDetails): MailTable
       'Open the facility in the directory to edit its public listing.',
     ],
     listing_rejected: [`Your listing request for ${facilityName} was not approved`, rejectionText],
+    listing_revoked: [
+      `You can no longer edit the listing of ${facilityName}`,
+      "A moderator ended your access to the facility's public listing. You can ask again from the app.",
+    ],
     ownership_ended: [
       `${facilityName} has a new owner on Sabal`,
       "A moderator confirmed someone else's claim. Your workspace is archived and your room posts are closed. The new owner cannot see what was in your workspace.",
@@ -75,6 +79,10 @@ function buildSpanishTable({ facilityName, reason }: DecisionDetails): MailTable
       'Abra el centro en el directorio para editar su ficha pública.',
     ],
     listing_rejected: [`No se aprobó su solicitud para la ficha de ${facilityName}`, rejectionText],
+    listing_revoked: [
+      `Ya no puede editar la ficha de ${facilityName}`,
+      'Un moderador le quitó el acceso a la ficha pública del centro. Puede volver a solicitarlo desde la aplicación.',
+    ],
     ownership_ended: [
       `${facilityName} tiene un nuevo propietario en Sabal`,
       'Un moderador confirmó el reclamo de otra persona. Su espacio de trabajo quedó archivado y sus anuncios de cuartos se cerraron. El nuevo propietario no puede ver lo que había en su espacio.',

@@ -38,19 +38,24 @@ export class DecisionsService {
     });
   }
 
-  /** Runs `decide` under the ownership lock, then logs its outcome and queues its mail, all in one transaction. */
+  /** Runs `decide` under the ownership lock and records its outcome, in one transaction. */
   runDecision(moderatorId: string, decide: (manager: EntityManager) => Promise<DecisionOutcome>): Promise<void> {
     return this.manager.transaction(async (manager) => {
       await acquireOwnershipLock(manager);
-      const { logEntry, otherMails = [] } = await decide(manager);
-      const values = { ...logEntry, moderatorId, createdAt: this.clock.getNow() };
-      const { id: decisionId, subjectId, action } = await manager.save(manager.create(Decision, values));
-      // The subject of a dismissed report is not notified.
-      if (subjectId && action !== 'report_dismissed') {
-        await this.mailQueue.enqueue(manager, { decisionId, userId: subjectId, template: action });
-      }
-      for (const mail of otherMails) await this.mailQueue.enqueue(manager, { decisionId, ...mail });
+      await this.recordDecision(manager, moderatorId, await decide(manager));
     });
+  }
+
+  /** Logs a decision and queues its mail. `manager` must be in the transaction that applies the decision. */
+  async recordDecision(manager: EntityManager, moderatorId: string, outcome: DecisionOutcome): Promise<void> {
+    const { logEntry, otherMails = [] } = outcome;
+    const values = { ...logEntry, moderatorId, createdAt: this.clock.getNow() };
+    const { id: decisionId, subjectId, action } = await manager.save(manager.create(Decision, values));
+    // The subject of a dismissed report is not notified.
+    if (subjectId && action !== 'report_dismissed') {
+      await this.mailQueue.enqueue(manager, { decisionId, userId: subjectId, template: action });
+    }
+    for (const mail of otherMails) await this.mailQueue.enqueue(manager, { decisionId, ...mail });
   }
 
   /** Newest first. */

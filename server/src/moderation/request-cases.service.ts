@@ -90,6 +90,7 @@ export class RequestCasesService {
       ...mapSubmission(request),
       note: request.note,
       memberRole: membership?.role ?? null,
+      hasRevokedRequest: await this.manager.existsBy(ListingAccessRequest, { userId, facilityId, status: 'revoked' }),
     };
   }
 

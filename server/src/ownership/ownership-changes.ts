@@ -4,7 +4,9 @@ import { findFacilityOwner } from '../claims/facility-owner.js';
 import { ConflictError } from '../common/api-error.js';
 import { formatFloridaDate } from '../common/calendar-date.js';
 import { revokeListingAccess } from '../listings/revoke-listing-access.js';
+import { createOwnedWorkspace } from '../members/create-workspace.js';
 import { Membership } from '../members/membership.entity.js';
+import { lockWorkspaceAs } from '../members/workspace-lock.js';
 import { Workspace } from '../members/workspace.entity.js';
 import { AVAILABLE_USER } from '../users/available-user.js';
 import { User } from '../users/user.entity.js';
@@ -47,7 +49,34 @@ export async function grantOwnership(
     await revokeListingAccess(manager, { facilityId, userId: Not(userId) });
   }
   await archiveWorkspace(manager, facilityId, now);
-  const { id: workspaceId } = await manager.save(manager.create(Workspace, { facilityId, createdAt: now }));
-  await manager.insert(Membership, { workspaceId, userId, role: 'owner', status: 'active', createdAt: now });
+  await createOwnedWorkspace(manager, { facilityId, userId }, now);
   return owner?.id;
+}
+
+/**
+ * Makes the member `membershipId` the owner, and `owner`, the membership of `userId`, a manager. The caller holds the
+ * ownership lock.
+ */
+export async function transferOwnership(
+  manager: EntityManager,
+  { userId, owner, membershipId }: { userId: string; owner: Membership; membershipId: string },
+  today: string,
+): Promise<void> {
+  const { workspaceId } = owner;
+  await lockWorkspaceAs(manager, owner);
+  const successor = await manager.findOneBy(Membership, {
+    id: membershipId,
+    workspaceId,
+    role: Not('owner'),
+    status: 'active',
+  });
+  if (!successor?.userId) {
+    throw new ConflictError('successor_not_active', `membershipId ${membershipId} is not another active member`);
+  }
+  await lockAvailableUser(manager, successor.userId);
+
+  await manager.update(Membership, { id: owner.id }, { role: 'manager' });
+  await manager.update(Membership, { id: successor.id }, { role: 'owner' });
+  const { facilityId } = await manager.findOneByOrFail(Workspace, { id: workspaceId });
+  await revokeClaim(manager, { facilityId, userId }, today);
 }

@@ -19,6 +19,7 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   // Auth
   getHealth: EVERYONE,
   requestSignInCode: EVERYONE,
+  checkSignInCode: EVERYONE,
   signIn: EVERYONE,
   signOut: SIGNED_IN,
   signOutEverywhere: SIGNED_IN,
@@ -50,6 +51,8 @@ export const ALLOWED_ACTORS: Record<string, readonly Actor[]> = {
   saveListing: SIGNED_IN,
   deleteListing: SIGNED_IN,
   requestListingAccess: SIGNED_IN,
+  listListingGrants: SIGNED_IN,
+  revokeListingGrant: SIGNED_IN,
   // Claims and moderation
   submitClaim: SIGNED_IN,
   listOwnClaims: SIGNED_IN,

@@ -26,6 +26,10 @@ export function createListingRequest(user: Row, facility: Row, overrides: Partia
   return getManager().save(getManager().create(ListingAccessRequest, values));
 }
 
+export function createListingGrant(user: Row, facility: Row) {
+  return createListingRequest(user, facility, { status: 'approved', reviewedAt: clock.getNow() });
+}
+
 /** Creates an open report from a new reporter. */
 export async function createReport(overrides: Partial<Report> = {}): Promise<Report> {
   const reporter = overrides.reporter ?? (await createUser());

@@ -22,6 +22,7 @@ const QUERIES_BY_FIELD: Record<string, string[]> = {
   claimId: ["SELECT id FROM claims WHERE status = 'pending' ORDER BY created_at"],
   checkId: ["SELECT id FROM license_checks WHERE status = 'pending'"],
   requestId: ["SELECT id FROM listing_access_requests WHERE status = 'pending'"],
+  grantId: ["SELECT id FROM listing_access_requests WHERE status = 'approved'"],
   reportId: ["SELECT id FROM reports WHERE status = 'open'"],
   threadId: [`SELECT thread_id AS id FROM thread_members WHERE user_id = ${OWNER_ID}`],
   postId: [

@@ -3,38 +3,15 @@ import { describe, expect, it } from 'vitest';
 import { ListingAccessRequest } from '../../src/listings/listing-access-request.entity.js';
 import { MAX_PENDING_REQUEST_COUNT } from '../../src/listings/listing-access.service.js';
 import { Listing } from '../../src/listings/listing.entity.js';
-import type { ListingState } from '../../src/listings/listings.schemas.js';
 import { revokeListingAccess } from '../../src/listings/revoke-listing-access.js';
 import { User } from '../../src/users/user.entity.js';
 import { createFacility } from '../factories/facilities.js';
 import { createUser, type TestUser } from '../factories/users.js';
 import { createClaimedFacility } from '../factories/workspaces.js';
 import { clock, createClient, getManager, useTestServer } from '../support/test-server.js';
+import { CONTENT, getListingState, requestAccess, saveListing } from './requests.js';
 
 useTestServer();
-
-const CONTENT = {
-  description: 'A quiet home.',
-  phone: '3055550144',
-  website: 'https://home.example/tours',
-  languages: ['spanish'],
-  paymentTypes: ['medicaid'],
-};
-
-function requestAccess(user: TestUser, facilityId: string, id = randomUUID()) {
-  return createClient(user).post(`/facilities/${facilityId}/listing/access-requests`).send({ id, note: 'I own it.' });
-}
-
-function saveListing(user: TestUser, facilityId: string, overrides: object = {}) {
-  return createClient(user)
-    .put(`/facilities/${facilityId}/listing`)
-    .send({ ...CONTENT, ...overrides });
-}
-
-async function getListingState(facilityId: string, user?: TestUser): Promise<ListingState> {
-  return (await createClient(user ?? (await createUser())).get(`/facilities/${facilityId}/listing`))
-    .body as ListingState;
-}
 
 async function createRequest(values: Partial<ListingAccessRequest>) {
   const user = await createUser();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ListingAccess } from '@/api/generated/types.gen';
+import type { ListingState } from '@/api/generated/types.gen';
 import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -11,9 +11,10 @@ import { Text } from '@/components/ui/text';
 
 const STATUS_TONES = { pending: 'warning', approved: 'success', rejected: 'danger', revoked: 'neutral' } as const;
 
-export function ListingAccessCard({ facilityId, access }: { facilityId: string; access: ListingAccess | null }) {
+export function ListingAccessCard({ facilityId, state }: { facilityId: string; state: ListingState }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { access, canManageGrants } = state;
   const isApproved = access?.status === 'approved';
   return (
     <Card className="gap-3">
@@ -35,6 +36,14 @@ export function ListingAccessCard({ facilityId, access }: { facilityId: string; 
           size="small"
           label={t(isApproved ? 'listings.edit' : 'listings.requestAccess')}
           onPress={() => navigation.navigate(isApproved ? 'ListingEditor' : 'ListingAccessForm', { facilityId })}
+        />
+      )}
+      {canManageGrants && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('listings.grants.title')}
+          onPress={() => navigation.navigate('ListingGrants', { facilityId })}
         />
       )}
     </Card>

@@ -18,6 +18,7 @@ const ICONS_BY_ACTION: Record<DecisionAction, { icon: IconName; tone: Tone }> = 
   license_check_rejected: { icon: 'close', tone: 'danger' },
   listing_approved: { icon: 'edit', tone: 'success' },
   listing_rejected: { icon: 'close', tone: 'danger' },
+  listing_revoked: { icon: 'lock', tone: 'warning' },
   report_dismissed: { icon: 'flag', tone: 'neutral' },
   content_hidden: { icon: 'flag', tone: 'warning' },
   account_suspended: { icon: 'block', tone: 'danger' },

@@ -32,7 +32,8 @@ export const members = {
   inviteCancelled: 'Invite cancelled',
   revoke: 'Remove access',
   revokeTitle: 'Remove {{name}}?',
-  revokeMessage: 'They lose access to this facility right away. Training they completed stays in your record.',
+  revokeMessage:
+    'They lose access to this facility right away, including to edit its public listing. Training they completed stays in your record.',
   revoked: '{{name}} no longer has access',
   transferHint: 'Make another member the owner',
   joinedFacilities_one: 'Your facility',
@@ -42,6 +43,6 @@ export const members = {
   leaveNamed: 'Leave {{name}}',
   leaveTitle: 'Leave {{name}}?',
   leaveMessage:
-    "You lose access right away, and its training leaves this phone. You'll need a new invite to come back.",
+    "You lose access right away, including to edit its public listing, and its training leaves this phone. You'll need a new invite to come back.",
   left: 'You left {{name}}',
 };

@@ -24,9 +24,9 @@ export const listings: typeof english = {
   requestAccess: 'Solicitar acceso a la ficha pública',
   requestTitle: 'Acceso a la ficha',
   requestMessage:
-    'Con acceso puede añadir descripción, teléfono, sitio web, idiomas y formas de pago a la página de este centro. Un moderador revisa cada solicitud, aparte de cualquier reclamo, y le envía la decisión por correo.',
+    'Con acceso puede añadir descripción, teléfono, sitio web, idiomas y formas de pago a la página de este centro. Un moderador revisa cada solicitud, aparte de cualquier reclamo, y le envía la decisión por correo. El propietario del centro puede ver quién tiene acceso y quitarlo.',
   requestNote: '¿Qué relación tiene con este centro?',
-  requestNoteHint: 'Su cargo y quién puede confirmarlo. Solo lo ven los moderadores.',
+  requestNoteHint: 'Su cargo y quién puede confirmarlo. Solo los moderadores ven esta nota.',
   sendRequest: 'Enviar solicitud',
   requestSent: 'Solicitud enviada',
   statuses: { pending: 'En revisión', approved: 'Aprobada', rejected: 'No aprobada', revoked: 'Acceso terminado' },
@@ -36,6 +36,24 @@ export const listings: typeof english = {
     approved: 'Puede editar la descripción, el contacto, los idiomas y las formas de pago de este centro.',
     rejected: 'Puede volver a solicitarlo con más detalles.',
     revoked: 'Ya no puede editar esta ficha. Puede volver a solicitarlo.',
+  },
+  grants: {
+    title: 'Quién puede editar',
+    note: 'Un moderador aprobó el acceso de cada persona a la ficha pública. El acceso de un miembro termina cuando sale del centro o se le quita.',
+    needsConnection: 'Para quitar el acceso necesita conexión.',
+    emptyTitle: 'Nadie puede editar esta ficha',
+    emptyMessage:
+      'Aquí aparece cada persona cuando un moderador aprueba la solicitud que envió desde la página del centro.',
+    approvedOn: 'Aprobado el {{date}}',
+    listingAuthor: 'Última edición',
+    revoke: 'Quitar acceso',
+    revokeNamed: 'Quitar acceso: {{name}}',
+    revokeTitle: '¿Quitar el acceso a {{name}}?',
+    revokeMessage: 'Ya no podrá editar la ficha pública, salvo que un moderador apruebe otra solicitud.',
+    revokeMemberMessage: 'Seguirá siendo miembro del centro, pero ya no podrá editar su ficha pública.',
+    authorWarning:
+      'Hizo la última edición, así que la ficha también se eliminará. Para conservarla, otra persona con acceso debe publicarla antes.',
+    revoked: '{{name}} ya no puede editar la ficha',
   },
   languageNames: {
     english: 'Inglés',

@@ -34,7 +34,8 @@ export const members: typeof english = {
   inviteCancelled: 'Invitación cancelada',
   revoke: 'Quitar acceso',
   revokeTitle: '¿Quitar a {{name}}?',
-  revokeMessage: 'Perderá el acceso a este centro de inmediato. La capacitación que completó queda en el registro.',
+  revokeMessage:
+    'Perderá el acceso a este centro de inmediato, incluso para editar su ficha pública. La capacitación que completó queda en el registro.',
   revoked: '{{name}} ya no tiene acceso',
   transferHint: 'Haga propietario a otro miembro',
   joinedFacilities_one: 'Su centro',
@@ -44,6 +45,6 @@ export const members: typeof english = {
   leaveNamed: 'Salir de {{name}}',
   leaveTitle: '¿Salir de {{name}}?',
   leaveMessage:
-    'Perderá el acceso de inmediato y su capacitación se borrará de este teléfono. Para volver necesitará otra invitación.',
+    'Perderá el acceso de inmediato, incluso para editar la ficha pública, y su capacitación se borrará de este teléfono. Para volver necesitará otra invitación.',
   left: 'Salió de {{name}}',
 };

@@ -14,6 +14,8 @@ export const moderation: typeof english = {
   sent: 'Enviado',
   role: 'Cargo',
   notMember: 'No es miembro',
+  revokedEarlier:
+    'A esta persona se le retiró un acceso o una solicitud anterior. Consulte al centro antes de aprobar.',
   reject: 'Rechazar',
   kinds: { claim: 'Reclamos', license_check: 'Licencias', listing_request: 'Fichas', report: 'Reportes' },
   caseTitles: {
@@ -143,6 +145,7 @@ export const moderation: typeof english = {
       license_check_rejected: 'Verificación rechazada',
       listing_approved: 'Acceso a la ficha aprobado',
       listing_rejected: 'Solicitud de ficha rechazada',
+      listing_revoked: 'Acceso a la ficha retirado',
       report_dismissed: 'Reporte descartado',
       content_hidden: 'Contenido oculto',
       account_suspended: 'Cuenta suspendida',

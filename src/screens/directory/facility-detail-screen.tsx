@@ -55,7 +55,7 @@ export function FacilityDetailScreen({ route }: RouteProps<'FacilityDetail'>) {
               {listingState?.listing && <ListingSection listing={listingState.listing} />}
               {!isOwnerMode && <FacilityClaimSection facility={facility} />}
               {!query.error && <RefreshFailureBanner query={listingQuery} />}
-              {listingState && <ListingAccessCard facilityId={facilityId} access={listingState.access} />}
+              {listingState && <ListingAccessCard facilityId={facilityId} state={listingState} />}
               <ShareFacilitySheet facility={facility} isOpen={shareSheet.isOpen} onClose={shareSheet.close} />
             </>
           )}

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FactRow } from '@/components/ui/fact-row';
 import { QueryScreen } from '@/components/ui/query-screen';
 import { StateRecord } from '@/components/claims/state-record';
+import { MemberRoleBadge } from '@/components/listings/member-role-badge';
 import { RequestCaseFrame } from '@/components/moderation/request-case-frame';
 import { RequesterCard } from '@/components/moderation/requester-card';
-import { Badge } from '@/components/ui/badge';
+import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useApproveListingRequest } from '@/hooks/moderation/use-approve-listing-request';
@@ -34,13 +35,12 @@ export function ListingRequestCaseScreen({ route }: RouteProps<'ListingRequestCa
           reviewCase={request}
           approval={{ label: t('moderation.actions.approveListing.label'), onPress: sheet.open }}
         >
+          {request.hasRevokedRequest && (
+            <Banner tone="warning" icon="warning" message={t('moderation.revokedEarlier')} />
+          )}
           <RequesterCard request={request}>
             <FactRow label={t('moderation.role')}>
-              {request.memberRole ? (
-                <Badge tone="success" label={t(`common.roles.${request.memberRole}`)} />
-              ) : (
-                <Badge tone="warning" label={t('moderation.notMember')} />
-              )}
+              <MemberRoleBadge memberRole={request.memberRole} />
             </FactRow>
           </RequesterCard>
           <StateRecord facility={request.facility} hasContactDetails />
