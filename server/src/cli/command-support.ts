@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { Command, InvalidArgumentError } from 'commander';
 import type { DataSource, EntityManager } from 'typeorm';
-import { calendarDateSchema } from '../common/schemas.js';
+import { calendarDateSchema, emailSchema } from '../common/schemas.js';
 import { loadEnvironment, parseDatabaseUrl } from '../config/config.js';
 import { acquireTransactionLock } from '../database/advisory-lock.js';
 import { assertMigrated } from '../database/assert-migrated.js';
@@ -21,6 +21,10 @@ export function parsePathArgument(path: string): string {
 export function parseDateArgument(date: string): string {
   if (!calendarDateSchema.safeParse(date).success) throw new InvalidArgumentError('Expected a date as YYYY-MM-DD.');
   return date;
+}
+
+export function parseEmailArgument(email: string): string {
+  return emailSchema.safeParse(email).data ?? email;
 }
 
 export function runWithMigratedDatabase<Result>(action: (dataSource: DataSource) => Promise<Result>): Promise<Result> {

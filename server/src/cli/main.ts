@@ -1,4 +1,5 @@
 import { program } from 'commander';
+import { deleteSuspendedUserCommand } from './delete-suspended-user.command.js';
 import { evaluateAssistantCommand } from './evaluate-assistant.command.js';
 import { importContentCommand } from './import-content.command.js';
 import { importFacilitiesCommand } from './import-facilities.command.js';
@@ -8,6 +9,7 @@ import { migrateCommand } from './migrate.command.js';
 import { updateUserCommand } from './update-user.command.js';
 
 program.name('sabal').description('Operator commands. They need only DATABASE_URL.');
+program.addCommand(deleteSuspendedUserCommand);
 program.addCommand(evaluateAssistantCommand);
 program.addCommand(importContentCommand);
 program.addCommand(importFacilitiesCommand);

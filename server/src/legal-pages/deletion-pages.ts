@@ -17,7 +17,7 @@ const TEXT = {
     requested: `Your account will be erased in ${PURGE_DELAY_DAYS} days. You are signed out everywhere.`,
     no_account: 'No Sabal account uses this address, so there is nothing to delete.',
     transfer_required:
-      "You own a facility that has other members. In the app, transfer ownership to one of them or remove them, then try again. If you can't sign in, contact us through the Support link on this page.",
+      'You own a facility that has other members. In the app, transfer ownership to one of them or remove them, then try again. If your account is suspended, the Support link on this page says how we finish the deletion for you.',
   },
   es: {
     title: 'Elimine su cuenta de Sabal',
@@ -33,7 +33,7 @@ const TEXT = {
     requested: `Su cuenta se borrará en ${PURGE_DELAY_DAYS} días. Se cerró su sesión en todos sus teléfonos.`,
     no_account: 'Ninguna cuenta de Sabal usa este correo, así que no hay nada que eliminar.',
     transfer_required:
-      'Usted es propietario de un centro con otros miembros. En la aplicación, transfiera la propiedad a uno de ellos o quítelos, y vuelva a intentarlo. Si no puede iniciar sesión, escríbanos desde el enlace Ayuda de esta página.',
+      'Usted es propietario de un centro con otros miembros. En la aplicación, transfiera la propiedad a uno de ellos o quítelos, y vuelva a intentarlo. Si su cuenta está suspendida, el enlace Ayuda de esta página explica cómo la eliminamos por usted.',
   },
 };
 

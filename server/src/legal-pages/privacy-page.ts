@@ -3,6 +3,9 @@ import type { Language } from '../common/schemas.js';
 import type { Operator } from './legal-pages.schemas.js';
 import type { WebPage } from './render-page.js';
 
+/** The operator deletes backups by this age; docs/operations.md states the same number. */
+const BACKUP_RETENTION_DAYS = 14;
+
 export function buildPrivacyPage({ name, supportEmail }: Operator, language: Language): WebPage {
   return {
     en: {
@@ -23,7 +26,7 @@ export function buildPrivacyPage({ name, supportEmail }: Operator, language: Lan
         {
           heading: 'Who sees it',
           paragraphs: [
-            "Other users see your name, posts, and the messages you send them. Your facility's owner and managers see its checklist and training progress, and the addresses they invited. Moderators see your address, your claims and proof photos, and content that someone reports.",
+            "Other users see your name, posts, and the messages you send them. Your facility's owner and managers see its checklist and training progress, and the addresses they invited. A facility's owner sees who can edit its public listing. Moderators see your address, your claims and proof photos, and content that someone reports.",
           ],
         },
         {
@@ -36,12 +39,13 @@ export function buildPrivacyPage({ name, supportEmail }: Operator, language: Lan
           heading: 'How long we keep it',
           paragraphs: [
             `A proof photo is deleted 30 days after the decision on its claim. When you delete your account, your content is hidden at once and erased after ${PURGE_DELAY_DAYS} days. A facility that you worked in keeps its history, with "Former member" in place of your name. The hash of a purchase address stays.`,
+            `We keep encrypted backups for up to ${BACKUP_RETENTION_DAYS} days, to recover from a failure, so erased data stays in them for that long. If we have to restore a backup from before your deletion request, your account returns with it, and you need to delete it again.`,
           ],
         },
         {
           heading: 'Your choices',
           paragraphs: [
-            `In Settings you can change your profile, turn off e-mail about messages, export your data and delete your account. For anything else, write to ${supportEmail}.`,
+            `In Settings you can change your profile, turn off e-mail about messages, export your data and delete your account. The export leaves out proof photos, which only moderators can open. For anything else, write to ${supportEmail}.`,
           ],
         },
       ],
@@ -64,7 +68,7 @@ export function buildPrivacyPage({ name, supportEmail }: Operator, language: Lan
         {
           heading: 'Quién lo ve',
           paragraphs: [
-            'Otros usuarios ven su nombre, sus publicaciones y los mensajes que les envía. El propietario y los gerentes de su centro ven el avance de listas y capacitación, y los correos que invitaron. Los moderadores ven su correo, sus solicitudes y fotos de comprobante, y el contenido que alguien reporta.',
+            'Otros usuarios ven su nombre, sus publicaciones y los mensajes que les envía. El propietario y los gerentes de su centro ven el avance de listas y capacitación, y los correos que invitaron. El propietario de un centro ve quién puede editar su ficha pública. Los moderadores ven su correo, sus solicitudes y fotos de comprobante, y el contenido que alguien reporta.',
           ],
         },
         {
@@ -77,12 +81,13 @@ export function buildPrivacyPage({ name, supportEmail }: Operator, language: Lan
           heading: 'Cuánto tiempo lo guardamos',
           paragraphs: [
             `Una foto de comprobante se elimina 30 días después de la decisión sobre su solicitud. Al eliminar su cuenta, su contenido se oculta de inmediato y se borra a los ${PURGE_DELAY_DAYS} días. El centro donde trabajó conserva su historial, con "Exmiembro" en lugar de su nombre. El hash del correo de una compra se conserva.`,
+            `Guardamos copias de seguridad cifradas hasta ${BACKUP_RETENTION_DAYS} días, para recuperarnos de una falla, así que los datos borrados permanecen en ellas ese tiempo. Si tenemos que restaurar una copia anterior a su solicitud de eliminación, su cuenta vuelve con ella y deberá eliminarla de nuevo.`,
           ],
         },
         {
           heading: 'Sus opciones',
           paragraphs: [
-            `En Ajustes puede cambiar su perfil, desactivar los correos sobre mensajes, exportar sus datos y eliminar su cuenta. Para cualquier otra cosa, escriba a ${supportEmail}.`,
+            `En Ajustes puede cambiar su perfil, desactivar los correos sobre mensajes, exportar sus datos y eliminar su cuenta. La exportación no incluye las fotos de comprobante, que solo pueden abrir los moderadores. Para cualquier otra cosa, escriba a ${supportEmail}.`,
           ],
         },
       ],

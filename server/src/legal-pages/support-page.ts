@@ -30,6 +30,12 @@ export function buildSupportPage({ name, supportEmail }: Operator, language: Lan
           heading: 'Someone is misusing Sabal',
           paragraphs: ['Open the menu on the post, room or message, and choose Report or Block.'],
         },
+        {
+          heading: 'My account is suspended and I want to delete it',
+          paragraphs: [
+            `Use the deletion link on this page. If you own a facility with other members, write to ${supportEmail} from your account's address instead. Say which member should become the owner, or that the members should be removed. We will confirm with you and delete the account.`,
+          ],
+        },
       ],
     },
     es: {
@@ -55,6 +61,12 @@ export function buildSupportPage({ name, supportEmail }: Operator, language: Lan
         {
           heading: 'Alguien está usando mal Sabal',
           paragraphs: ['Abra el menú de la publicación, el cuarto o el mensaje, y elija Reportar o Bloquear.'],
+        },
+        {
+          heading: 'Mi cuenta está suspendida y quiero eliminarla',
+          paragraphs: [
+            `Use el enlace para eliminar la cuenta en esta página. Si es propietario de un centro con otros miembros, escriba a ${supportEmail} desde el correo de su cuenta. Indique qué miembro será el nuevo propietario, o que se quite a los miembros. Lo confirmaremos con usted y eliminaremos la cuenta.`,
+          ],
         },
       ],
     },

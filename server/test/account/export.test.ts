@@ -81,6 +81,14 @@ describe('the account export', () => {
     expect(accountExport.records.sentMessages).toContainEqual(expect.objectContaining({ text: activity.text }));
   });
 
+  it('has no proof photo, as the privacy notice says', () => {
+    const json = JSON.stringify(accountExport);
+    const encodings = activity.photos.flatMap((jpeg) => [jpeg.toString('base64'), JSON.stringify(jpeg)]);
+
+    expect(encodings).not.toEqual([]);
+    expect(encodings.filter((encoding) => json.includes(encoding))).toEqual([]);
+  });
+
   it("has no other person's name, address or message, and names no moderator, reporter or blocker", async () => {
     const { user, moderator, counterpart, counterpartText } = activity;
     const otherUsers = await getManager().findBy(User, { id: Not(user.id) });

@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { SERVER_DIRECTORY } from '../../src/config/server-directory.js';
 import { createUser } from '../factories/users.js';
 import { createClaimedFacility, createMember } from '../factories/workspaces.js';
 import { clock, createClient, inbox, useTestServer, waitForJobs } from '../support/test-server.js';
@@ -30,6 +33,13 @@ describe('public pages', () => {
 
   it('link to the configured app store', async () => {
     expect((await createClient().get('/get')).text).toContain('href="https://store.example/sabal">App Store');
+  });
+
+  it('state the same backup retention as the operations guide', async () => {
+    const guide = await readFile(join(SERVER_DIRECTORY, '../docs/operations.md'), 'utf8');
+    const retention = /delete it within (\d+ days)/.exec(guide)?.[1];
+
+    expect((await createClient().get('/legal/privacy')).text).toContain(`backups for up to ${retention}`);
   });
 
   it('come in Spanish', async () => {
@@ -72,7 +82,7 @@ describe('the deletion page', () => {
     const { owner, workspace } = await createClaimedFacility({}, await createUser({ suspendedAt: clock.getNow() }));
     await createMember(workspace, 'manager');
 
-    expect((await deleteThroughPage(owner.email)).text).toContain('contact us through the Support link');
+    expect((await deleteThroughPage(owner.email)).text).toContain('If your account is suspended, the Support link');
   });
 
   it('shows a typed address as text', async () => {

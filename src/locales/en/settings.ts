@@ -28,7 +28,7 @@ export const settings = {
   reduceMotion: 'Reduce motion',
   reduceMotionHint: 'Turns off animations',
   exportData: 'Export my data',
-  exportHint: 'A file with everything you added',
+  exportHint: 'A file with what you added, except proof photos',
   shareApp: 'Share the app',
   shareText: 'I use Sabal for Florida assisted living: rooms, survey prep, staff training and exam study. {{url}}',
   signOutEverywhere: 'Sign out everywhere',

@@ -30,7 +30,7 @@ export const settings: typeof english = {
   reduceMotion: 'Reducir movimiento',
   reduceMotionHint: 'Desactiva las animaciones',
   exportData: 'Exportar mis datos',
-  exportHint: 'Un archivo con todo lo que añadió',
+  exportHint: 'Un archivo con lo que añadió, salvo las fotos de comprobante',
   shareApp: 'Compartir la aplicación',
   shareText:
     'Uso Sabal para la vida asistida en Florida: cuartos, inspecciones, capacitación y estudio para el examen. {{url}}',
