@@ -3,6 +3,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BottomBarMeter } from '@/components/ui/bottom-bar-meter';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -80,6 +81,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           );
         })}
       </View>
+      <BottomBarMeter />
     </View>
   );
 }

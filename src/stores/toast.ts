@@ -5,6 +5,8 @@ export interface Toast {
   tone: 'success' | 'danger';
 }
 
+export const TOAST_DURATIONS_MS = { success: 3000, danger: 6000 };
+
 export const useCurrentToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {

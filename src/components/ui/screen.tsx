@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBarMeter } from './bottom-bar-meter';
 import { IconButton } from './icon-button';
 import { OfflineBanner } from './offline-banner';
 import { Text } from './text';
@@ -34,6 +35,7 @@ export function ScreenFrame({
   const footerView = footer ? (
     <View className="gap-2.5 bg-background px-5 pt-3" style={{ paddingBottom: insets.bottom + 12 }}>
       {footer}
+      <BottomBarMeter risesWithKeyboard />
     </View>
   ) : null;
   return (

@@ -1,57 +1,88 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW } from '@/constants/theme';
 import { joinClassNames } from '@/lib/class-names';
 import { useDevice } from '@/providers/environment-context';
-import { hideToast, useCurrentToast } from '@/stores/toast';
+import { useBottomBars, type BottomBar } from '@/stores/bottom-bars';
+import { useOpenSheetCount } from '@/stores/open-sheets';
+import { hideToast, TOAST_DURATIONS_MS, useCurrentToast, type Toast } from '@/stores/toast';
 
 import { Icon } from './icon';
 import { Text } from './text';
 
-/** A toast shows under the header, where it hides neither the back button nor anything behind the keyboard. */
-const HEADER_HEIGHT = 64;
-const DURATIONS_MS = { success: 3000, danger: 6000 };
+const MARGIN = 10;
+
+/** Above the keyboard and the bottom bars. A sheet has its buttons there, so the toast is at the top while one is open. */
+function ToastArea({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const bars = useBottomBars((state) => state.bars);
+  const isSheetOpen = useOpenSheetCount((count) => count > 0);
+
+  function getClearance(visibleBars: BottomBar[]): number {
+    return Math.max(insets.bottom, ...visibleBars.map(({ height }) => height));
+  }
+
+  const clearance = getClearance(bars);
+  // The keyboard's height includes the safe area.
+  const clearanceAboveKeyboard = getClearance(bars.filter((bar) => bar.risesWithKeyboard)) - insets.bottom;
+  return (
+    <View
+      className={joinClassNames('pointer-events-none absolute inset-x-5', !isSheetOpen && 'justify-end')}
+      style={{ top: insets.top + MARGIN, bottom: clearance + MARGIN }}
+    >
+      <KeyboardStickyView enabled={!isSheetOpen} offset={{ opened: clearance - clearanceAboveKeyboard }}>
+        {children}
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+function ToastMessage({ message, tone }: Toast) {
+  const isFailure = tone === 'danger';
+  const textColor = isFailure ? 'surface' : 'on-inverse';
+  return (
+    <View
+      role="status"
+      className={joinClassNames(
+        'max-w-full flex-row items-center gap-2 self-center rounded-hero py-3 pe-5 ps-4',
+        isFailure ? 'bg-danger' : 'bg-inverse-raised',
+      )}
+      style={FLOATING_SHADOW}
+    >
+      <Icon name={isFailure ? 'error' : 'checkCircle'} color={isFailure ? textColor : 'accent'} />
+      <Text variant="detail" weight="semibold" color={textColor} className="min-w-0 shrink">
+        {message}
+      </Text>
+    </View>
+  );
+}
 
 export function ToastHost() {
   const toast = useCurrentToast((state) => state.toast);
   const { haptics } = useDevice();
-  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     if (toast.tone === 'success') haptics.playSuccess();
     else haptics.playError();
-    const timer = setTimeout(hideToast, DURATIONS_MS[toast.tone]);
+    const timer = setTimeout(hideToast, TOAST_DURATIONS_MS[toast.tone]);
     return () => {
       clearTimeout(timer);
     };
   }, [toast, haptics]);
 
-  const isFailure = toast?.tone === 'danger';
-  const textColor = isFailure ? 'surface' : 'on-inverse';
   return (
-    <View className="pointer-events-none absolute inset-x-5 items-center" style={{ top: insets.top + HEADER_HEIGHT }}>
+    <ToastArea>
       {toast && (
-        <Animated.View entering={FadeInUp.duration(180)} exiting={FadeOut.duration(120)} style={{ maxWidth: '100%' }}>
-          <View
-            role="status"
-            className={joinClassNames(
-              'flex-row items-center gap-2 rounded-hero py-3 pe-5 ps-4',
-              isFailure ? 'bg-danger' : 'bg-inverse-raised',
-            )}
-            style={FLOATING_SHADOW}
-          >
-            <Icon name={isFailure ? 'error' : 'checkCircle'} color={isFailure ? textColor : 'accent'} />
-            <Text variant="detail" weight="semibold" color={textColor} className="min-w-0 shrink">
-              {toast.message}
-            </Text>
-          </View>
+        <Animated.View entering={FadeInDown.duration(180)} exiting={FadeOut.duration(120)}>
+          <ToastMessage {...toast} />
         </Animated.View>
       )}
-    </View>
+    </ToastArea>
   );
 }

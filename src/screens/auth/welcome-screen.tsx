@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '@/components/artwork/logo';
 import { WelcomeScene } from '@/components/artwork/welcome-scene';
 import { LightStatusBar } from '@/components/auth/light-status-bar';
+import { BottomBarMeter } from '@/components/ui/bottom-bar-meter';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/providers/language-provider';
@@ -38,13 +39,13 @@ export function WelcomeScreen() {
           />
         </View>
       </View>
-      <View className="-mt-3 gap-2.5 px-5" style={{ paddingBottom: insets.bottom + 16 }}>
+      <View className="-mt-3 gap-2.5 px-5 pb-5">
         <Text variant="title" role="heading" color="on-inverse">
           {t('auth.headline')}
         </Text>
-        <Text color="on-inverse-muted" className="mb-2.5">
-          {t('auth.tagline')}
-        </Text>
+        <Text color="on-inverse-muted">{t('auth.tagline')}</Text>
+      </View>
+      <View className="gap-2.5 px-5" style={{ paddingBottom: insets.bottom + 16 }}>
         <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignIn', { isNewAccount: true })} />
         <Button
           variant="inverse"
@@ -57,6 +58,7 @@ export function WelcomeScreen() {
           label={t('auth.trySample')}
           onPress={() => navigation.navigate('SampleQuiz')}
         />
+        <BottomBarMeter />
       </View>
     </ScrollView>
   );
