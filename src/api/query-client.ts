@@ -1,4 +1,4 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 
 import { getApiFailure, type ApiFailure } from './api-failure';
 
@@ -9,6 +9,11 @@ declare module '@tanstack/react-query' {
       isFailureShownInline?: boolean;
       /** The mutation updates the cache itself, or changes nothing that a query shows. */
       skipsInvalidation?: boolean;
+      /**
+       * Path parameters of what the mutation deletes or hides, whose screen then closes. Their queries would get a 403
+       * or 404, so they only become stale, and the next navigation refreshes those that are still in use.
+       */
+      endedPathParameters?: string[];
     };
   }
 }
@@ -19,6 +24,12 @@ interface QueryClientHandlers {
 }
 
 const STALE_TIME_MS = 20_000;
+
+/** The generated client puts a request's path parameters in the first element of its query key. */
+function hasPathParameter({ queryKey }: Query, names: string[]): boolean {
+  const { path = {} } = queryKey[0] as { path?: object };
+  return names.some((name) => name in path);
+}
 
 /** By default a mutation refreshes every query when it succeeds, and shows a toast when it fails. */
 export function createQueryClient({ onMutationFailure, onUnexpectedError }: QueryClientHandlers): QueryClient {
@@ -40,7 +51,13 @@ export function createQueryClient({ onMutationFailure, onUnexpectedError }: Quer
     queryCache: new QueryCache({ onError: reportUnexpectedError }),
     mutationCache: new MutationCache({
       onSuccess: (_data, _variables, _result, mutation) => {
-        if (!mutation.meta?.skipsInvalidation) void queryClient.invalidateQueries();
+        const { skipsInvalidation, endedPathParameters = [] } = mutation.meta ?? {};
+        if (skipsInvalidation) return;
+        void queryClient.invalidateQueries({ refetchType: 'none' });
+        void queryClient.refetchQueries({
+          type: 'active',
+          predicate: (query) => !hasPathParameter(query, endedPathParameters),
+        });
       },
       onError: (error, _variables, _result, mutation) => {
         reportUnexpectedError(error);
