@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { configureAsyncRendering } from '@test/configure-async-rendering';
 import { buildProfile } from '@test/factories/account';
 import { createFakeDevice } from '@test/fakes/fake-device';
 import { startStubApi } from '@test/stub-api';
@@ -14,7 +15,7 @@ import { App } from './app';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 
-configure({ asyncUtilTimeout: 15_000 });
+configureAsyncRendering();
 
 async function launchApp(profile: Profile | null, device = createFakeDevice()) {
   const api = await startStubApi({ 'GET /profile': { body: profile }, 'GET /memberships': { body: { items: [] } } });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { configure, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,11 +14,12 @@ import { SessionProvider, useSession } from '@/providers/session-provider';
 import { saveSession } from '@/stores/session-storage';
 import { hideToast } from '@/stores/toast';
 
+import { configureAsyncRendering } from './configure-async-rendering';
 import { buildProfile } from './factories/account';
 import { createFakeDevice, type FakeDevice } from './fakes/fake-device';
 import { startStubApi, type StubApi, type StubRoutes } from './stub-api';
 
-configure({ asyncUtilTimeout: 15_000 });
+configureAsyncRendering();
 
 beforeEach(async () => {
   await AsyncStorage.clear();
