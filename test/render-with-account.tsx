@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { render, screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -59,7 +59,7 @@ export async function renderWithAccount(element: ReactElement, options: RenderOp
   };
   const api = options.api ?? (await startStubApi({ ...baseRoutes, ...routes }));
   await saveSession(device.tokenStorage, { token: `token-of-${profile.id}`, profile });
-  const { unmount } = render(
+  const { unmountAsync } = await renderAsync(
     <EnvironmentContext value={{ device, apiUrl: api.url }}>
       <LanguageProvider>
         <AppearanceProvider>
@@ -72,5 +72,5 @@ export async function renderWithAccount(element: ReactElement, options: RenderOp
     </EnvironmentContext>,
   );
   await screen.findByTestId('account-screen', { includeHiddenElements: true });
-  return { api, device, unmount };
+  return { api, device, unmountAsync };
 }

@@ -25,9 +25,9 @@ function buildRoutes(version: string, name: string) {
 }
 
 async function storeFirstVersion(): Promise<StubApi> {
-  const { api, unmount } = await renderWithAccount(<StoredNames />, { routes: buildRoutes('1', 'First Home') });
+  const { api, unmountAsync } = await renderWithAccount(<StoredNames />, { routes: buildRoutes('1', 'First Home') });
   await screen.findByText('First Home');
-  unmount();
+  await unmountAsync();
   return api;
 }
 

@@ -73,9 +73,9 @@ describe('useNotificationSync', () => {
   });
 
   it("cancels another account's notifications at launch", async () => {
-    const { device, unmount } = await launchWithReminders([buildReminder('a')]);
+    const { device, unmountAsync } = await launchWithReminders([buildReminder('a')]);
     await waitForScheduledCount(device, 2);
-    unmount();
+    await unmountAsync();
 
     await renderWithAccount(<NotificationSync />, { device, profile: buildProfile({ id: 'user-2' }) });
 
