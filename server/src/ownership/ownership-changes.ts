@@ -3,6 +3,7 @@ import type { Claim } from '../claims/claim.entity.js';
 import { findFacilityOwner } from '../claims/facility-owner.js';
 import { ConflictError } from '../common/api-error.js';
 import { formatFloridaDate } from '../common/calendar-date.js';
+import { reassignListingToOwner } from '../listings/reassign-listing.js';
 import { revokeListingAccess } from '../listings/revoke-listing-access.js';
 import { createOwnedWorkspace } from '../members/create-workspace.js';
 import { Membership } from '../members/membership.entity.js';
@@ -78,5 +79,6 @@ export async function transferOwnership(
   await manager.update(Membership, { id: owner.id }, { role: 'manager' });
   await manager.update(Membership, { id: successor.id }, { role: 'owner' });
   const { facilityId } = await manager.findOneByOrFail(Workspace, { id: workspaceId });
+  await reassignListingToOwner(manager, { facilityId, userId });
   await revokeClaim(manager, { facilityId, userId }, today);
 }

@@ -109,6 +109,38 @@ describe.each([
   });
 });
 
+describe.each([
+  ['a removal', removeMember],
+  ['the migration', migrateRevokedMembership],
+])('%s', (_name, endMembership) => {
+  it.each(['suspendedAt', 'deletionRequestedAt'])(
+    'does not republish the listing of a member with %s set',
+    async (key) => {
+      const team = await createTeam();
+      await createListingGrant(team.owner, team.facility);
+      await createListingGrant(team.member, team.facility);
+      await saveListing(team.member, team.facility.id).expect(200);
+      await getManager().update(User, { id: team.member.id }, { [key]: clock.getNow() });
+
+      await endMembership(team);
+
+      expect((await getListingState(team.facility.id)).listing).toBeNull();
+    },
+  );
+});
+
+it("reassigns the former owner's listing to a successor who has listing access", async () => {
+  const { owner, member, facility, workspace } = await createTeam();
+  await createListingGrant(owner, facility);
+  const successorGrant = await createListingGrant(member, facility);
+  await saveListing(owner, facility.id).expect(200);
+  const { id: membershipId } = await getManager().findOneByOrFail(Membership, { userId: member.id });
+
+  await createClient(owner).post(`/workspaces/${workspace.id}/ownership-transfer`).send({ membershipId }).expect(204);
+
+  expect(await getManager().find(Listing)).toMatchObject([{ accessRequestId: successorGrant.id }]);
+});
+
 describe('a removed member', () => {
   it('keeps later access when the removal is repeated', async () => {
     const team = await createTeam();

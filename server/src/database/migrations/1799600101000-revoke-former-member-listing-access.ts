@@ -23,7 +23,10 @@ export class RevokeFormerMemberListingAccess1799600101000 implements MigrationIn
        JOIN memberships membership ON membership.workspace_id = workspace.id AND membership.user_id = owner_request.user_id
        WHERE owner_request.facility_id = listings.facility_id AND owner_request.status = 'approved'
          AND membership.role = 'owner' AND membership.status = 'active'
-         AND listings.access_request_id IN (SELECT id FROM listing_access_requests WHERE status = 'revoked')`,
+         AND listings.access_request_id IN (
+           SELECT request.id FROM listing_access_requests request JOIN users author ON author.id = request.user_id
+           WHERE request.status = 'revoked' AND author.suspended_at IS NULL AND author.deletion_requested_at IS NULL
+         )`,
     );
     await queryRunner.query(
       "DELETE FROM listings WHERE access_request_id IN (SELECT id FROM listing_access_requests WHERE status = 'revoked')",
