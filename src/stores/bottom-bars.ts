@@ -1,12 +1,6 @@
 import { create } from 'zustand';
 
-/** The tab bar or a screen's footer. */
-export interface BottomBar {
-  /** Measured from the bottom of the screen, so it includes the safe area. */
-  height: number;
-  /** A footer rises with the keyboard, which covers the tab bar. */
-  risesWithKeyboard: boolean;
-}
+import type { BottomBar } from '@/lib/toast-clearance';
 
 /** The bars of the screen in front. A toast shows above them. */
 export const useBottomBars = create<{ bars: BottomBar[] }>(() => ({ bars: [] }));

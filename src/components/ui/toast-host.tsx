@@ -1,13 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW } from '@/constants/theme';
 import { joinClassNames } from '@/lib/class-names';
+import { getToastClearance } from '@/lib/toast-clearance';
 import { useDevice } from '@/providers/environment-context';
-import { useBottomBars, type BottomBar } from '@/stores/bottom-bars';
+import { useBottomBars } from '@/stores/bottom-bars';
 import { useOpenSheetCount } from '@/stores/open-sheets';
 import { hideToast, TOAST_DURATIONS_MS, useCurrentToast, type Toast } from '@/stores/toast';
 
@@ -19,22 +20,16 @@ const MARGIN = 10;
 /** Above the keyboard and the bottom bars. A sheet has its buttons there, so the toast is at the top while one is open. */
 function ToastArea({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const bars = useBottomBars((state) => state.bars);
   const isSheetOpen = useOpenSheetCount((count) => count > 0);
-
-  function getClearance(visibleBars: BottomBar[]): number {
-    return Math.max(insets.bottom, ...visibleBars.map(({ height }) => height));
-  }
-
-  const clearance = getClearance(bars);
-  // The keyboard's height includes the safe area.
-  const clearanceAboveKeyboard = getClearance(bars.filter((bar) => bar.risesWithKeyboard)) - insets.bottom;
+  const { aboveEdge, aboveKeyboard } = getToastClearance(bars, insets.bottom, height);
   return (
     <View
       className={joinClassNames('pointer-events-none absolute inset-x-5', !isSheetOpen && 'justify-end')}
-      style={{ top: insets.top + MARGIN, bottom: clearance + MARGIN }}
+      style={{ top: insets.top + MARGIN, bottom: aboveEdge + MARGIN }}
     >
-      <KeyboardStickyView enabled={!isSheetOpen} offset={{ opened: clearance - clearanceAboveKeyboard }}>
+      <KeyboardStickyView enabled={!isSheetOpen} offset={{ opened: aboveEdge - aboveKeyboard }}>
         {children}
       </KeyboardStickyView>
     </View>

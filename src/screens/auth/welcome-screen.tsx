@@ -39,13 +39,13 @@ export function WelcomeScreen() {
           />
         </View>
       </View>
-      <View className="-mt-3 gap-2.5 px-5 pb-5">
+      <View className="-mt-3 gap-2.5 px-5" style={{ paddingBottom: insets.bottom + 16 }}>
         <Text variant="title" role="heading" color="on-inverse">
           {t('auth.headline')}
         </Text>
-        <Text color="on-inverse-muted">{t('auth.tagline')}</Text>
-      </View>
-      <View className="gap-2.5 px-5" style={{ paddingBottom: insets.bottom + 16 }}>
+        <Text color="on-inverse-muted" className="mb-2.5">
+          {t('auth.tagline')}
+        </Text>
         <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignIn', { isNewAccount: true })} />
         <Button
           variant="inverse"
