@@ -29,7 +29,7 @@ const SEED = 429;
 const MAX_VALID_REQUEST_COUNT = 100;
 const MALFORMED_VALUES_PER_FIELD = 5;
 /** A rule refuses these for the seeded owner, or they need a mailed code. They still reach their service. */
-const REFUSED_OPERATION_IDS = ['signIn', 'leaveWorkspace', 'requestDeletion'];
+const REFUSED_OPERATION_IDS = ['checkSignInCode', 'signIn', 'leaveWorkspace', 'requestDeletion'];
 const STATE_DEPENDENT_STATUSES = [401, 403, 404, 409, 429];
 const MALFORMED_BODIES: [contentType: string, body: string][] = [
   ['application/json', '{"id":'],

@@ -6,7 +6,7 @@ import { Listing } from '../../src/listings/listing.entity.js';
 import { revokeListingAccess } from '../../src/listings/revoke-listing-access.js';
 import { User } from '../../src/users/user.entity.js';
 import { createFacility } from '../factories/facilities.js';
-import { createUser, type TestUser } from '../factories/users.js';
+import { createUser } from '../factories/users.js';
 import { createClaimedFacility } from '../factories/workspaces.js';
 import { clock, createClient, getManager, useTestServer } from '../support/test-server.js';
 import { CONTENT, getListingState, requestAccess, saveListing } from './requests.js';
