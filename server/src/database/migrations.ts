@@ -5,7 +5,6 @@ import { CreateDirectoryRevisionTrigger1799500022000 } from './migrations/179950
 import { CreatePostCountyTriggers1799500023000 } from './migrations/1799500023000-create-post-county-triggers.js';
 import { UpdateSearchAndQueueIndexes1799600000000 } from './migrations/1799600000000-update-search-and-queue-indexes.js';
 import { AddListingRevokedAction1799600100000 } from './migrations/1799600100000-add-listing-revoked-action.js';
-import { RevokeFormerMemberListingAccess1799600101000 } from './migrations/1799600101000-revoke-former-member-listing-access.js';
 
 /** Every migration, oldest first. TypeORM runs them in the order of their timestamps. */
 export const MIGRATIONS = [
@@ -17,5 +16,4 @@ export const MIGRATIONS = [
   CreatePostCountyTriggers1799500023000,
   UpdateSearchAndQueueIndexes1799600000000,
   AddListingRevokedAction1799600100000,
-  RevokeFormerMemberListingAccess1799600101000,
 ];

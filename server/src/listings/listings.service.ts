@@ -23,14 +23,11 @@ export class ListingsService {
     private readonly listingAccessService: ListingAccessService,
   ) {}
 
-  /** A listing shows only while its author has access and is neither suspended nor awaiting deletion. */
+  /** A listing shows only while its author is neither suspended nor awaiting deletion. */
   async getListingState(user: User, facilityId: string): Promise<ListingState> {
-    const listing = await this.manager.findOneBy(Listing, {
-      facilityId,
-      accessRequest: { status: 'approved', user: AVAILABLE_USER },
-    });
+    const [listing] = await this.manager.findBy(Listing, { facilityId, accessRequest: { user: AVAILABLE_USER } });
     return {
-      listing: listing && mapListing(listing),
+      listing: listing ? mapListing(listing) : null,
       access: await this.listingAccessService.findLatestAccess(user.id, facilityId),
       canManageGrants: (await findGrantAuthority(this.manager, user, facilityId)) !== null,
     };

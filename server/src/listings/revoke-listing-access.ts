@@ -2,24 +2,19 @@ import { In, type EntityManager, type FindOperator } from 'typeorm';
 import { ListingAccessRequest } from './listing-access-request.entity.js';
 import { Listing } from './listing.entity.js';
 
-/**
- * Revokes the approved and pending requests for `facilityId`, of `userId` or else of every user, and deletes the
- * listing if it was saved under one of them. `manager` must be in a transaction.
- */
-export async function revokeListingAccess(
-  manager: EntityManager,
-  { facilityId, userId }: { facilityId: string; userId?: string | FindOperator<string> },
-): Promise<void> {
-  await manager.update(
-    ListingAccessRequest,
-    { facilityId, ...(userId && { userId }), status: In(['pending', 'approved']) },
-    { status: 'revoked' },
-  );
-  await manager
-    .createQueryBuilder()
-    .delete()
-    .from(Listing)
-    .where({ facilityId })
-    .andWhere("EXISTS (SELECT 1 FROM listing_access_requests WHERE id = access_request_id AND status = 'revoked')")
-    .execute();
+interface RequestFilter {
+  facilityId: string;
+  userId: string | FindOperator<string>;
+}
+
+/** Revokes the approved and pending requests that match `filter`. A listing that was saved under one stays published. */
+export async function revokeListingRequests(manager: EntityManager, filter: RequestFilter): Promise<void> {
+  await manager.update(ListingAccessRequest, { ...filter, status: In(['pending', 'approved']) }, { status: 'revoked' });
+}
+
+/** Like revokeListingRequests, and deletes a listing that a matching user saved last. `manager` must be in a transaction. */
+export async function revokeListingAccess(manager: EntityManager, filter: RequestFilter): Promise<void> {
+  await revokeListingRequests(manager, filter);
+  const requests = await manager.findBy(ListingAccessRequest, filter);
+  await manager.delete(Listing, { accessRequestId: In(requests.map(({ id }) => id)) });
 }

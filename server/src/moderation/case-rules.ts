@@ -12,14 +12,16 @@ export function createAlreadyDecidedError(id: string): ConflictError {
   return new ConflictError('already_decided', `The case of ${id} is already decided`);
 }
 
-/** True when the moderator made the request, or owns its facility or has a pending claim on it. */
-export async function isPartyToRequest(manager: EntityManager, request: FacilityRequest, moderatorId: string) {
-  const { userId, facilityId } = request;
+/** True when the moderator owns the facility or has a pending claim on it. */
+export async function isPartyToFacility(manager: EntityManager, facilityId: string, moderatorId: string) {
   return (
-    userId === moderatorId ||
     (await findFacilityOwner(manager, facilityId))?.id === moderatorId ||
     (await manager.existsBy(Claim, { facilityId, userId: moderatorId, status: 'pending' }))
   );
+}
+
+export async function isPartyToRequest(manager: EntityManager, request: FacilityRequest, moderatorId: string) {
+  return request.userId === moderatorId || (await isPartyToFacility(manager, request.facilityId, moderatorId));
 }
 
 export async function loadRequest<Request extends FacilityRequest>(

@@ -9,7 +9,7 @@ import { Listing } from '../listings/listing.entity.js';
 import { revokeListingAccess } from '../listings/revoke-listing-access.js';
 import { Membership } from '../members/membership.entity.js';
 import type { User } from '../users/user.entity.js';
-import { assertNotOwnCase, isPartyToRequest, loadRequest } from './case-rules.js';
+import { assertNotOwnCase, isPartyToFacility, isPartyToRequest, loadRequest } from './case-rules.js';
 import { DecisionsService } from './decisions.service.js';
 import type { ListingGrantList } from './listing-grants.schemas.js';
 
@@ -38,22 +38,22 @@ export class ListingGrantsService {
       order: { reviewedAt: 'ASC', id: 'ASC' },
     });
     const memberships = await this.manager.findBy(Membership, { status: 'active', workspace: { facilityId } });
-    const listing = await this.manager.findOneBy(Listing, { facilityId });
+    const [listing] = await this.manager.find(Listing, { where: { facilityId }, relations: { accessRequest: true } });
+    const isRecused = authority === 'moderator' && (await isPartyToFacility(this.manager, facilityId, user.id));
 
-    const items = [];
-    for (const grant of grants) {
+    const items = grants.map((grant) => {
       const isOwn = grant.userId === user.id;
-      items.push({
+      return {
         id: grant.id,
         displayName: grant.user.displayName,
         email: authority === 'moderator' ? grant.user.email : null,
         memberRole: memberships.find(({ userId }) => userId === grant.userId)?.role ?? null,
         approvedAt: (grant.reviewedAt ?? grant.createdAt).toISOString(),
         isOwn,
-        isListingAuthor: grant.id === listing?.accessRequestId,
-        canRevoke: authority === 'owner' ? !isOwn : !(await isPartyToRequest(this.manager, grant, user.id)),
-      });
-    }
+        isListingAuthor: grant.userId === listing?.accessRequest.userId,
+        canRevoke: !isOwn && !isRecused,
+      };
+    });
     return { facilityName: facility.name, items };
   }
 

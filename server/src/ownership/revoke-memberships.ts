@@ -1,6 +1,6 @@
 import type { EntityManager, FindOptionsWhere } from 'typeorm';
 import { reassignListingToOwner } from '../listings/reassign-listing.js';
-import { revokeListingAccess } from '../listings/revoke-listing-access.js';
+import { revokeListingRequests } from '../listings/revoke-listing-access.js';
 import { Membership } from '../members/membership.entity.js';
 
 /**
@@ -14,6 +14,6 @@ export async function revokeMemberships(manager: EntityManager, where: FindOptio
     if (status !== 'active' || !userId) continue;
     const access = { facilityId: workspace.facilityId, userId };
     await reassignListingToOwner(manager, access);
-    await revokeListingAccess(manager, access);
+    await revokeListingRequests(manager, access);
   }
 }

@@ -27,7 +27,7 @@ async function createListing() {
   return { user, facilityId };
 }
 
-function revokeAccess(facilityId: string, userId?: string) {
+function revokeAccess(facilityId: string, userId: string) {
   return getManager().transaction((manager) => revokeListingAccess(manager, { facilityId, userId }));
 }
 
