@@ -1,4 +1,4 @@
-import { hashKey, type QueryClient } from '@tanstack/react-query';
+import { hashKey, notifyManager, type QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
 
 import type { EditSenderContext } from '@/api/queued-edit';
@@ -23,6 +23,8 @@ export function createAccountPersister(storage: AccountStorage, queryClient: Que
     if (data === undefined) return;
     queryClient.setQueryData<Data>(queryKey, update(data));
     await persister.persistQueryByKey(queryKey, queryClient);
+    // Observers get the data in a later task. An edit that left the queue before then would briefly show as undone.
+    await new Promise<void>((resolve) => notifyManager.schedule(resolve));
   };
 
   return { persisterFn: persister.persisterFn, downloadPersisterFn: downloadPersister.persisterFn, updateStoredQuery };
