@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LibraryItem } from '@/api/generated/types.gen';
 import { Section } from '@/components/ui/section';
-import { useQueuedEdits } from '@/hooks/common/use-edit-queue';
+import { useDeferredQueuedEdits } from '@/hooks/common/use-edit-queue';
 import type { DeriveChecklistState } from '@/hooks/library/use-checklist';
 import { summarizeChecklist } from '@/lib/checklist-state';
 
@@ -14,7 +14,7 @@ interface ChecklistGroupHeadingProps {
 
 export function ChecklistGroupHeading({ title, items, deriveState }: ChecklistGroupHeadingProps) {
   const { t } = useTranslation();
-  const edits = useQueuedEdits('checklist');
+  const edits = useDeferredQueuedEdits('checklist');
   const { doneCount, totalCount } = summarizeChecklist(items, (item) => deriveState(item, edits));
   return (
     <Section title={title} detail={totalCount > 0 ? t('library.groupCount', { doneCount, totalCount }) : undefined} />

@@ -6,7 +6,7 @@ import { FilterChipRow } from '@/components/ui/filter-chip';
 import { ProgressCard } from '@/components/ui/progress-card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useQueuedEdits } from '@/hooks/common/use-edit-queue';
+import { useDeferredQueuedEdits } from '@/hooks/common/use-edit-queue';
 import type { DeriveChecklistState } from '@/hooks/library/use-checklist';
 import { summarizeChecklist } from '@/lib/checklist-state';
 import { joinClassNames } from '@/lib/class-names';
@@ -45,7 +45,7 @@ interface ChecklistOverviewProps {
 /** A facility's progress ring, and the filters with their counts. */
 export function ChecklistOverview({ items, deriveState, filter, onFilterChange }: ChecklistOverviewProps) {
   const { t } = useTranslation();
-  const edits = useQueuedEdits('checklist');
+  const edits = useDeferredQueuedEdits('checklist');
   const { doneCount, overdueCount, notApplicableCount, totalCount } = summarizeChecklist(items, (item) =>
     deriveState(item, edits),
   );

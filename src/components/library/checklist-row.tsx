@@ -27,7 +27,7 @@ interface ChecklistRowProps {
   onEdit: (item: LibraryItem, change: ChecklistChange) => void;
 }
 
-/** Memoized: a tick renders one row. */
+/** Memoized: new progress from the server renders only the rows that it changes. */
 const RowContent = memo(function RowContent({
   item,
   isFirst,
@@ -86,6 +86,6 @@ const RowContent = memo(function RowContent({
 });
 
 export function ChecklistRow({ deriveState, ...rowProps }: ChecklistRowProps & { deriveState: DeriveChecklistState }) {
-  const edits = useQueuedEdits('checklist');
+  const edits = useQueuedEdits('checklist', ({ payload }) => payload.itemId === rowProps.item.id);
   return <RowContent {...rowProps} {...deriveState(rowProps.item, edits)} />;
 }

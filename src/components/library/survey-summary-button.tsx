@@ -10,12 +10,17 @@ import { useQueuedEditCount } from '@/hooks/common/use-edit-queue';
 import { useIsOnline } from '@/hooks/common/use-is-online';
 import { useShareSurveySummary } from '@/hooks/library/use-share-survey-summary';
 
+function UnsentEditsBanner() {
+  const { t } = useTranslation();
+  const unsentCount = useQueuedEditCount();
+  return unsentCount > 0 && <Banner tone="warning" icon="clock" message={t('library.summary.unsent')} />;
+}
+
 /** A header button that explains the survey summary and shares it as a PDF. For an owner or manager. */
 export function SurveySummaryButton({ workspaceId }: { workspaceId: string }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const isOnline = useIsOnline();
-  const unsentCount = useQueuedEditCount();
   const share = useShareSurveySummary(workspaceId);
   return (
     <>
@@ -26,7 +31,7 @@ export function SurveySummaryButton({ workspaceId }: { workspaceId: string }) {
           {t('library.summary.notice')}
         </Text>
         {!isOnline && <Banner tone="warning" icon="offline" message={t('library.summary.offline')} />}
-        {isOnline && unsentCount > 0 && <Banner tone="warning" icon="clock" message={t('library.summary.unsent')} />}
+        {isOnline && <UnsentEditsBanner />}
         <Button
           icon="share"
           label={t('library.summary.share')}

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { listAttentionItemsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { AttentionItem, OwnMembership } from '@/api/generated/types.gen';
-import { useQueuedEdits } from '@/hooks/common/use-edit-queue';
+import { useDeferredQueuedEdits } from '@/hooks/common/use-edit-queue';
 import { useStoredQuery } from '@/hooks/common/use-stored-query';
 import { useMemberships } from '@/hooks/members/use-memberships';
 import { useApiClient } from '@/providers/api-provider';
@@ -26,7 +26,7 @@ export function useAttentionItems() {
   const { data, error, refetch, dataUpdatedAt } = useAttentionQuery();
   const membershipsQuery = useMemberships();
   const memberships = membershipsQuery.data?.items;
-  const edits = useQueuedEdits('checklist');
+  const edits = useDeferredQueuedEdits('checklist');
 
   function isResolvedOnPhone({ kind, workspaceId, refId }: AttentionItem): boolean {
     const lastEdit = edits

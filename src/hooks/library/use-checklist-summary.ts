@@ -1,4 +1,4 @@
-import { useQueuedEdits } from '@/hooks/common/use-edit-queue';
+import { useDeferredQueuedEdits } from '@/hooks/common/use-edit-queue';
 import { summarizeChecklist, type ChecklistSummary } from '@/lib/checklist-state';
 
 import { useChecklist } from './use-checklist';
@@ -8,7 +8,7 @@ import { useLibrary } from './use-library';
 export function useChecklistSummary(): ChecklistSummary | null {
   const items = useLibrary().data;
   const { membership, data: checklist } = useChecklist();
-  const edits = useQueuedEdits('checklist');
+  const edits = useDeferredQueuedEdits('checklist');
   if (!membership || !items || !checklist) return null;
   return summarizeChecklist(items, (item) => checklist.deriveState(item, edits));
 }
