@@ -4,11 +4,25 @@ import { splitSearchWords } from './search-words';
 
 export type DirectorySearch = Omit<NonNullable<SearchFacilitiesData['query']>, 'cursor'>;
 
-const SEGMENT_SEPARATOR = ' / ';
+/** `searchText` is "name / city / other fields". */
+const SEGMENT_SEPARATOR = '/';
 const RANK_COUNT = 5;
 
-function hasWordPrefixes(text: string, words: string[]): boolean {
-  return words.every((word) => text.startsWith(word) || text.includes(` ${word}`));
+/** Returns the offset of the first word of `text` that starts with `prefix`, or Infinity. */
+function findWordOffset(text: string, prefix: string): number {
+  let offset = text.indexOf(prefix);
+  while (offset > 0 && text[offset - 1] !== ' ') offset = text.indexOf(prefix, offset + 1);
+  return offset < 0 ? Infinity : offset;
+}
+
+/** Returns the offset in `text` by which each of `words` has started a word, or Infinity when one starts none. */
+function findMatchOffset(text: string, words: string[]): number {
+  let offset = 0;
+  for (const word of words) {
+    offset = Math.max(offset, findWordOffset(text, word));
+    if (offset === Infinity) break;
+  }
+  return offset;
 }
 
 function matchesSpecialties({ specialties }: DownloadedFacility, filter: SpecialtyFilter[]): boolean {
@@ -24,26 +38,33 @@ function matchesFilters(facility: DownloadedFacility, search: DirectorySearch): 
   return isInBedRange && (!county || facility.county === county) && matchesSpecialties(facility, specialty);
 }
 
+function isCityQuery(city: string, citySegment: string, words: string[]): boolean {
+  return words.every((word) => citySegment.includes(` ${word} `)) && city.split(/[ -]/).length === words.length;
+}
+
 /** 0: the name starts with the query, or it is the license number. 1: it is the city. 2: in the name. 3: in both. */
-function getRank({ searchText, licenseNumber, city }: DownloadedFacility, words: string[], phrase: string): number {
+function getRank(facility: DownloadedFacility, words: string[], phrase: string, matchOffset: number): number {
+  const { searchText, licenseNumber, city } = facility;
   if (searchText.startsWith(phrase) || licenseNumber === phrase) return 0;
-  const [nameSegment = '', citySegment = ''] = searchText.split(SEGMENT_SEPARATOR);
-  const hasCityWords = words.every((word) => ` ${citySegment} `.includes(` ${word} `));
-  if (hasCityWords && city.split(/[ -]/).length === words.length) return 1;
-  if (hasWordPrefixes(nameSegment, words)) return 2;
-  return hasWordPrefixes(`${nameSegment} ${citySegment}`, words) ? 3 : 4;
+  const nameEnd = searchText.indexOf(SEGMENT_SEPARATOR);
+  const cityEnd = searchText.indexOf(SEGMENT_SEPARATOR, nameEnd + 1);
+  if (isCityQuery(city, searchText.slice(nameEnd, cityEnd), words)) return 1;
+  if (matchOffset < nameEnd) return 2;
+  return matchOffset < cityEnd ? 3 : 4;
 }
 
 /** Matches as the server does, without its typo correction. Within a rank, results keep the order of `facilities`. */
 export function searchDirectory(facilities: DownloadedFacility[], search: DirectorySearch): DownloadedFacility[] {
-  const candidates = facilities.filter((facility) => matchesFilters(facility, search));
-  if (!search.query?.trim()) return candidates;
+  if (!search.query?.trim()) return facilities.filter((facility) => matchesFilters(facility, search));
   const words = splitSearchWords(search.query);
   if (words.length === 0) return [];
   const phrase = words.join(' ');
   const matchesByRank = Array.from({ length: RANK_COUNT }, (): DownloadedFacility[] => []);
-  for (const facility of candidates) {
-    if (hasWordPrefixes(facility.searchText, words)) matchesByRank[getRank(facility, words, phrase)]?.push(facility);
+  for (const facility of facilities) {
+    const matchOffset = findMatchOffset(facility.searchText, words);
+    if (matchOffset < Infinity && matchesFilters(facility, search)) {
+      matchesByRank[getRank(facility, words, phrase, matchOffset)]?.push(facility);
+    }
   }
   return matchesByRank.flat();
 }
