@@ -66,6 +66,17 @@ export function getTextbox(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
+/** Scrolls the open sheet's virtualized list to the option `name`, and selects it. */
+export async function selectOption(page: Page, name: string | RegExp): Promise<void> {
+  const option = page.getByRole('radio', { name });
+  await page.getByRole('dialog').hover();
+  await expect(async () => {
+    if (!(await option.isVisible())) await page.mouse.wheel(0, 600);
+    expect(await option.isVisible()).toBe(true);
+  }).toPass({ intervals: [100] });
+  await option.click();
+}
+
 /** From the sign-in screen, enters `email` and the code that is mailed to it. */
 export async function enterEmailAndCode(page: Page, email: string): Promise<void> {
   await getTextbox(page, 'E-mail').fill(email);

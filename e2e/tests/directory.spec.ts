@@ -4,7 +4,15 @@ import { expect } from '@playwright/test';
 
 import { setFaults } from '../support/dev-server';
 import { openFacility, searchDirectory, waitForStoredDirectory } from '../support/directory';
-import { getTextbox, getVisibleText, goOffline, launchAs, listDeviceCalls, pressButton } from '../support/phone';
+import {
+  getTextbox,
+  getVisibleText,
+  goOffline,
+  launchAs,
+  listDeviceCalls,
+  pressButton,
+  selectOption,
+} from '../support/phone';
 import { test } from '../support/test';
 
 test('calls a facility and shares it with its license number', async ({ page }) => {
@@ -52,7 +60,7 @@ test('searches, filters and opens facilities and contacts after a cold start off
   await expect(getVisibleText(page, '5 facilities')).toBeVisible();
   await expect(getVisibleText(page, /^Last synced/)).toBeVisible();
   await pressButton(page, 'County');
-  await page.getByRole('radio', { name: /^Miami-Dade \d+ facilities/ }).click();
+  await selectOption(page, /^Miami-Dade \d+ facilities/);
   await openFacility(page, 'Casa Mirasol');
   await expect(getVisibleText(page, '90412')).toBeVisible();
   await page.goto('/contacts');
@@ -97,6 +105,29 @@ test('a pending save does not mark the facility that replaces it in the results'
   await pressButton(page, 'Save contact: Marlin Court');
 
   await searchDirectory(page, '90412');
+
+  await expect(page.getByRole('button', { name: 'Save contact: Casa Mirasol' })).toBeVisible();
+});
+
+test('marks each of two facilities while both saves are pending', async ({ page }) => {
+  await launchAs(page, 'learner', { path: '/directory' });
+  await setFaults({ path: '/saved-contacts', method: 'PUT', delayMs: 60_000 });
+  await searchDirectory(page, 'mirasol');
+
+  await pressButton(page, 'Save contact: Casa Mirasol');
+  await pressButton(page, 'Save contact: Mirasol Gardens');
+
+  await expect(page.getByRole('button', { name: /^Remove contact: / })).toHaveCount(2);
+});
+
+test('unmarks a facility when its save fails', async ({ page }) => {
+  await launchAs(page, 'learner', { path: '/directory' });
+  await setFaults({ path: '/saved-contacts', method: 'PUT', outcome: 500 });
+  await searchDirectory(page, 'mirasol');
+  const failure = page.waitForResponse((response) => response.status() === 500);
+
+  await pressButton(page, 'Save contact: Casa Mirasol');
+  await failure;
 
   await expect(page.getByRole('button', { name: 'Save contact: Casa Mirasol' })).toBeVisible();
 });

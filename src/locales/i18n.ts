@@ -18,6 +18,8 @@ void i18n.init({
   resources: { en: { translation: en }, es: { translation: es } },
   lng: 'en',
   initAsync: false,
+  // There is one namespace. With the default, each lookup tests whether its key is a sentence that holds a colon.
+  nsSeparator: false,
   // React Native renders strings as text, so nothing needs HTML escaping.
   interpolation: { escapeValue: false },
 });

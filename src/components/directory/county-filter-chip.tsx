@@ -4,7 +4,7 @@ import { CountySchema } from '@/api/generated/schemas.gen';
 import type { County, CountyCount } from '@/api/generated/types.gen';
 import { OptionFilterChip } from '@/components/ui/option-filter-chip';
 
-interface CountyFilterChipProps {
+export interface CountyFilterChipProps {
   value: County | undefined;
   onChange: (county: County | undefined) => void;
   /** Shows the number of facilities under each county, and leaves out the counties with none. */

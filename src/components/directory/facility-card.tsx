@@ -14,7 +14,10 @@ import { useAppearance } from '@/providers/appearance-provider';
 import { LicenseBadge } from './license-badge';
 import { SaveContactButton } from './save-contact-button';
 
-/** `children` go under the part that opens the facility, so they may hold controls. */
+/**
+ * `children` go under the part that opens the facility, so they may hold controls. Each keystroke of a search renders
+ * every view around the texts again, so margins position them.
+ */
 export const FacilityCard = memo(function FacilityCard({
   facility,
   children,
@@ -25,32 +28,34 @@ export const FacilityCard = memo(function FacilityCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isLargeText } = useAppearance();
+  const { licenseDisplayCode, ahcaStatus } = facility;
+  const textClassName = isLargeText ? 'me-10' : 'me-10 ms-[52px]';
   return (
     <Card className="gap-3">
       <Touchable
-        className="-m-4 gap-3 p-4"
+        className="-m-4 p-4"
         onPress={() => navigation.navigate('FacilityDetail', { facilityId: facility.id })}
       >
-        <View className="flex-row gap-3 pe-10">
-          {!isLargeText && <IconSquare icon="facility" />}
-          <View className="flex-1">
-            <Text variant="label">{facility.name}</Text>
-            <Text variant="caption" color="muted">
-              {[facility.city, facility.county].join(' · ')}
-            </Text>
+        {!isLargeText && (
+          <View className="absolute start-4 top-4">
+            <IconSquare icon="facility" />
           </View>
-        </View>
-        <View className="flex-row flex-wrap gap-1.5">
-          <LicenseBadge facility={facility} />
+        )}
+        <Text variant="label" className={textClassName}>
+          {facility.name}
+        </Text>
+        <Text variant="caption" color="muted" className={textClassName}>
+          {[facility.city, facility.county].join(' · ')}
+        </Text>
+        <View className="mt-3 flex-row flex-wrap gap-1.5">
+          <LicenseBadge facility={{ licenseDisplayCode, ahcaStatus }} />
           <Badge label={t('common.beds', { count: facility.beds })} />
           {facility.specialties?.map((specialty) => (
             <Badge key={specialty} label={t(`directory.specialtyShortNames.${specialty}`)} />
           ))}
         </View>
       </Touchable>
-      <View className="absolute end-2 top-2">
-        <SaveContactButton facility={facility} variant="plain" />
-      </View>
+      <SaveContactButton facility={facility} variant="plain" className="absolute end-2 top-2" />
       {children}
     </Card>
   );

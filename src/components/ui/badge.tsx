@@ -15,18 +15,21 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps) {
+  const pillClassName = joinClassNames(
+    'max-w-full shrink-0 rounded-[13px] px-2.5 py-1',
+    TINT_CLASS_NAMES[tone],
+    className,
+  );
+  const text = (
+    <Text variant="micro" color={tone} className={icon ? 'shrink' : pillClassName}>
+      {label}
+    </Text>
+  );
+  if (!icon) return text;
   return (
-    <View
-      className={joinClassNames(
-        'max-w-full flex-row items-center gap-1 rounded-[13px] px-2.5 py-1',
-        TINT_CLASS_NAMES[tone],
-        className,
-      )}
-    >
-      {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="micro" color={tone} className="shrink">
-        {label}
-      </Text>
+    <View className={joinClassNames('flex-row items-center gap-1', pillClassName)}>
+      <Icon name={icon} size={14} color={tone} />
+      {text}
     </View>
   );
 }

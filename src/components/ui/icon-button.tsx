@@ -23,9 +23,19 @@ interface IconButtonProps {
   /** Shows a red dot. `label` must say what it means. */
   hasDot?: boolean;
   isDisabled?: boolean;
+  className?: string;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'surface', color, hasDot, isDisabled }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'surface',
+  color,
+  hasDot,
+  isDisabled,
+  className,
+}: IconButtonProps) {
   const style = VARIANTS[variant];
   return (
     <Touchable
@@ -36,6 +46,7 @@ export function IconButton({ icon, label, onPress, variant = 'surface', color, h
         'h-11 w-11 items-center justify-center rounded-full',
         style.className,
         isDisabled && 'opacity-40',
+        className,
       )}
     >
       <Icon name={icon} color={color ?? style.color} />

@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,8 +11,11 @@ import { LIST_KEYBOARD_PROPS } from './list-keyboard-props';
 import { getVisibleData, QueryFallback, RefreshFailureBanner, type QueryState } from './query-content';
 import { Spinner } from './spinner';
 
-/** In points beyond the screen; the default is 250. A recycled row is ready sooner, and new results render fewer. */
-const RECYCLED_DRAW_DISTANCE = 100;
+/**
+ * In points beyond the screen, until a recycled list scrolls and gets the default of 250. New results then render only
+ * the rows in view. It exceeds the gap between rows, so a screen reader always reaches a row that scrolls the list.
+ */
+const UNSCROLLED_DRAW_DISTANCE = 16;
 
 interface ListQueryState<Item> extends QueryState<{ items: Item[] }> {
   hasNextPage?: boolean;
@@ -21,7 +24,7 @@ interface ListQueryState<Item> extends QueryState<{ items: Item[] }> {
   fetchNextPage?: () => unknown;
 }
 
-interface QueryListProps<Item> {
+export interface QueryListProps<Item> {
   /** A plain or paged query whose data has `items`. */
   query: ListQueryState<Item>;
   renderItem: (item: Item) => ReactNode;
@@ -55,22 +58,25 @@ export function QueryList<Item>({
   const { t } = useTranslation();
   const padding = useContentPadding();
   const refreshControl = useRefreshControl();
+  const [isScrolled, setIsScrolled] = useState(false);
   const items = getVisibleData(query)?.items;
+  const { hasNextPage, isFetching, fetchNextPage } = query;
 
-  function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
+  function requestNextPage() {
+    if (hasNextPage && !isFetching) fetchNextPage?.();
   }
 
   return (
     <LegendList
       data={items ?? []}
       keyExtractor={getKey}
-      renderItem={({ item }) => <View className={isContiguous ? undefined : 'pb-3'}>{renderItem(item)}</View>}
+      renderItem={({ item }) => (isContiguous ? renderItem(item) : <View className="pb-3">{renderItem(item)}</View>)}
       extraData={renderItem}
       estimatedItemSize={estimatedItemSize}
       recycleItems={isRecycled}
-      drawDistance={isRecycled ? RECYCLED_DRAW_DISTANCE : undefined}
-      onEndReached={fetchNextPage}
+      drawDistance={isRecycled && !isScrolled ? UNSCROLLED_DRAW_DISTANCE : undefined}
+      onScroll={isRecycled ? ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0) : undefined}
+      onEndReached={requestNextPage}
       refreshControl={refreshControl}
       {...LIST_KEYBOARD_PROPS}
       style={{ flex: 1 }}
@@ -84,11 +90,11 @@ export function QueryList<Item>({
       ListEmptyComponent={items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={
         <View className="gap-3">
-          {query.hasNextPage &&
-            (query.isFetching ? (
+          {hasNextPage &&
+            (isFetching ? (
               <Spinner />
             ) : (
-              <Button variant="surface" label={t('common.showMore')} onPress={fetchNextPage} />
+              <Button variant="surface" label={t('common.showMore')} onPress={requestNextPage} />
             ))}
           {footer}
         </View>

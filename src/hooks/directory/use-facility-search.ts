@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { searchFacilitiesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { searchFacilities } from '@/api/generated/sdk.gen';
@@ -15,6 +15,14 @@ import { useStoredDirectory } from './use-stored-directory';
 
 const PAGE_SIZE = 30;
 
+interface SearchState {
+  search: DirectorySearch;
+  /** The number of matches to show from the phone's copy. */
+  itemCount: number;
+}
+
+const INITIAL_STATE: SearchState = { search: {}, itemCount: PAGE_SIZE };
+
 function useServerSearch(search: DirectorySearch, isEnabled: boolean) {
   const client = useApiClient();
   const query = { ...search, query: useDebouncedValue(search.query?.trim()) };
@@ -27,9 +35,7 @@ function useServerSearch(search: DirectorySearch, isEnabled: boolean) {
   });
 }
 
-function useStoredSearch(search: DirectorySearch, directory: StoredDirectory | undefined) {
-  const [paging, setPaging] = useState({ search, itemCount: PAGE_SIZE });
-  const itemCount = paging.search === search ? paging.itemCount : PAGE_SIZE;
+function useStoredSearch(search: DirectorySearch, itemCount: number, directory: StoredDirectory | undefined) {
   const facilities = directory?.facilities;
   const matches = useMemo(() => (facilities ? searchDirectory(facilities, search) : []), [facilities, search]);
   const data: FacilitySearchResult = {
@@ -43,24 +49,40 @@ function useStoredSearch(search: DirectorySearch, directory: StoredDirectory | u
     data,
     error: null,
     hasNextPage: itemCount < matches.length,
-    fetchNextPage: () => setPaging({ search, itemCount: itemCount + PAGE_SIZE }),
   };
 }
 
 /** Searches the server, and the phone's copy while offline or while the server has given no result. */
-export function useFacilitySearch(search: DirectorySearch) {
+export function useFacilitySearch() {
+  const [{ search, itemCount }, setState] = useState(INITIAL_STATE);
   const isOnline = useIsOnline();
   const directory = useStoredDirectory(true);
   const serverQuery = useServerSearch(search, isOnline || directory === null);
   const shownDirectory = directory && (!isOnline || !serverQuery.data) ? directory : undefined;
-  // Rendering new cards costs far more than the search, so a typed character paints first.
-  const storedQuery = useStoredSearch(useDeferredValue(search), shownDirectory);
+  const storedQuery = useStoredSearch(search, itemCount, shownDirectory);
   const hasServerFailed = isOnline && serverQuery.isError;
+
+  function updateSearch(changes: DirectorySearch) {
+    setState((state) => ({ search: { ...state.search, ...changes }, itemCount: PAGE_SIZE }));
+  }
+
+  function showNextPage() {
+    setState((state) => ({ ...state, itemCount: state.itemCount + PAGE_SIZE }));
+  }
+
   return {
-    query: shownDirectory ? { ...storedQuery, refetch: serverQuery.refetch } : serverQuery,
+    search,
+    updateSearch,
+    clearSearch: () => setState(INITIAL_STATE),
+    query: shownDirectory ? { ...storedQuery, fetchNextPage: showNextPage, refetch: serverQuery.refetch } : serverQuery,
     isLoadingNewResults: isOnline && serverQuery.isPlaceholderData,
     isFallback: Boolean(shownDirectory) && hasServerFailed,
     /** 0 unless the phone's copy stands in for an unreachable server. */
     syncedAtMs: shownDirectory && (!isOnline || hasServerFailed) ? shownDirectory.syncedAtMs : 0,
   };
+}
+
+/** The date of the state's list. Every search result carries the same one. */
+export function useListDate() {
+  return useFacilitySearch().query.data?.listAsOf;
 }

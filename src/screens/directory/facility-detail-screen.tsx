@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FacilityClaimSection } from '@/components/claims/facility-claim-section';
+import { ContactToggleProvider } from '@/components/directory/contact-toggle-provider';
 import { FacilityActions } from '@/components/directory/facility-actions';
 import { FacilitySummary } from '@/components/directory/facility-summary';
 import { LicenseSection } from '@/components/directory/license-section';
@@ -39,7 +40,9 @@ export function FacilityDetailScreen({ route }: RouteProps<'FacilityDetail'>) {
         shownFacility && (
           <>
             <IconButton icon="share" label={t('common.share')} onPress={shareSheet.open} />
-            <SaveContactButton facility={shownFacility} variant="surface" />
+            <ContactToggleProvider>
+              <SaveContactButton facility={shownFacility} variant="surface" />
+            </ContactToggleProvider>
           </>
         )
       }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ContactCard } from '@/components/directory/contact-card';
+import { ContactToggleProvider } from '@/components/directory/contact-toggle-provider';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { LastSyncedText } from '@/components/ui/last-synced-text';
@@ -31,24 +32,26 @@ export function SavedContactsScreen() {
         )
       }
     >
-      <QueryList
-        query={query}
-        getKey={({ id }) => id}
-        renderItem={(contact) => <ContactCard contact={contact} />}
-        estimatedItemSize={220}
-        header={!isOnline && <LastSyncedText syncedAtMs={query.dataUpdatedAt} />}
-        emptyState={
-          <EmptyState
-            illustration="house"
-            title={t('directory.noContactsTitle')}
-            message={t('directory.noContactsMessage')}
-            action={{
-              label: t('directory.browse'),
-              onPress: () => openTab('Directory'),
-            }}
-          />
-        }
-      />
+      <ContactToggleProvider>
+        <QueryList
+          query={query}
+          getKey={({ id }) => id}
+          renderItem={(contact) => <ContactCard contact={contact} />}
+          estimatedItemSize={220}
+          header={!isOnline && <LastSyncedText syncedAtMs={query.dataUpdatedAt} />}
+          emptyState={
+            <EmptyState
+              illustration="house"
+              title={t('directory.noContactsTitle')}
+              message={t('directory.noContactsMessage')}
+              action={{
+                label: t('directory.browse'),
+                onPress: () => openTab('Directory'),
+              }}
+            />
+          }
+        />
+      </ContactToggleProvider>
     </Screen>
   );
 }
