@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { MemberList, OwnMembership } from '@/api/generated/types.gen';
+import type { Invite, Member, MemberList, OwnMembership } from '@/api/generated/types.gen';
 import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconSquare } from '@/components/ui/icon-square';
+import { getVisibleData } from '@/components/ui/query-content';
+import { QuerySectionList } from '@/components/ui/query-section-list';
 import { Row } from '@/components/ui/row';
-import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
+import { CardsSkeleton } from '@/components/ui/skeleton';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
+import { useMembers } from '@/hooks/members/use-members';
 
 import { InviteRow } from './invite-row';
 import { LeaveFacilitySheet } from './leave-facility-sheet';
@@ -43,38 +45,46 @@ function ExitRow({ membership }: { membership: OwnMembership }) {
   );
 }
 
-export function MemberSections({ list, membership }: { list: MemberList; membership: OwnMembership }) {
+function MembersFooter({ list: { members, invites }, membership }: { list: MemberList; membership: OwnMembership }) {
   const { t } = useTranslation();
-  const { members, invites } = list;
+  if (members.length > 1) {
+    return (
+      <RowGroup>
+        <ExitRow membership={membership} />
+      </RowGroup>
+    );
+  }
+  if (invites.length > 0) return null;
+  return <EmptyState illustration="people" title={t('members.emptyTitle')} message={t('members.emptyMessage')} />;
+}
+
+export function MemberSections({ membership }: { membership: OwnMembership }) {
+  const { t } = useTranslation();
+  const query = useMembers(membership.workspaceId);
+  const list = getVisibleData(query);
+  const { members = [], invites = [] } = list ?? {};
   return (
-    <>
-      <Section title={t('members.team')} detail={t('members.peopleCount', { count: members.length })}>
-        <RowGroup>
-          {members.map((member) => (
-            <MemberRow key={member.id} member={member} ownMembership={membership} />
-          ))}
-        </RowGroup>
-      </Section>
-      {invites.length > 0 && (
-        <Section title={t('members.pending')}>
-          <RowGroup>
-            {invites.map((invite) => (
-              <InviteRow key={invite.id} invite={invite} workspaceId={membership.workspaceId} />
-            ))}
-          </RowGroup>
-          <Text variant="caption" color="muted">
-            {t('members.pendingHint')}
-          </Text>
-        </Section>
-      )}
-      {members.length > 1 && (
-        <RowGroup>
-          <ExitRow membership={membership} />
-        </RowGroup>
-      )}
-      {members.length === 1 && invites.length === 0 && (
-        <EmptyState illustration="people" title={t('members.emptyTitle')} message={t('members.emptyMessage')} />
-      )}
-    </>
+    <QuerySectionList<Member | Invite>
+      query={query}
+      sections={[
+        {
+          key: 'members',
+          title: t('members.team'),
+          detail: t('members.peopleCount', { count: members.length }),
+          items: members,
+        },
+        { key: 'invites', title: t('members.pending'), note: t('members.pendingHint'), items: invites },
+      ]}
+      renderItem={(item) =>
+        'user' in item ? (
+          <MemberRow member={item} ownMembership={membership} />
+        ) : (
+          <InviteRow invite={item} workspaceId={membership.workspaceId} />
+        )
+      }
+      estimatedItemSize={65}
+      skeleton={<CardsSkeleton lineCount={0} />}
+      footer={list && <MembersFooter list={list} membership={membership} />}
+    />
   );
 }

@@ -1,20 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { JoinedFacilities } from '@/components/members/joined-facilities';
 import { Button } from '@/components/ui/button';
-import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconSquare } from '@/components/ui/icon-square';
+import { LastSyncedText } from '@/components/ui/last-synced-text';
 import { ProgressCard } from '@/components/ui/progress-card';
-import { Section } from '@/components/ui/section';
+import { getVisibleData } from '@/components/ui/query-content';
+import { QuerySectionList } from '@/components/ui/query-section-list';
 import { useDateFormat } from '@/hooks/common/use-date-format';
 import { useFacilityName } from '@/hooks/members/use-facility-name';
 import { useMemberships } from '@/hooks/members/use-memberships';
+import { useOwnTraining } from '@/hooks/training/use-own-training';
 import { countCompletedLessons, findNextLesson, type LocalAssignment } from '@/lib/assignment-progress';
 import { useLanguage } from '@/providers/language-provider';
 
 import { AssignmentRow } from './assignment-row';
 import { QueuedBadge } from './lesson-rows';
+import { TrainingNotice } from './training-notice';
 
 function OwnAssignmentRow({ assignment }: { assignment: LocalAssignment }) {
   const { t } = useTranslation();
@@ -61,31 +65,33 @@ function NextStepCard({ assignment }: { assignment: LocalAssignment | undefined 
   );
 }
 
-/** `assignments` is ordered by due date, earliest first. */
-export function OwnAssignmentSections({ assignments }: { assignments: LocalAssignment[] }) {
+export function OwnAssignmentSections() {
   const { t } = useTranslation();
-  if (assignments.length === 0) {
-    return (
-      <EmptyState illustration="study" title={t('training.ownEmptyTitle')} message={t('training.ownEmptyMessage')} />
-    );
-  }
+  const query = useOwnTraining();
+  // Ordered by due date, earliest first.
+  const assignments = getVisibleData(query)?.assignments ?? [];
   const unfinishedAssignments = assignments.filter(({ status }) => status !== 'complete');
-  const sections = [
-    { title: t('training.toDo'), items: unfinishedAssignments },
-    { title: t('training.finished'), items: assignments.filter(({ status }) => status === 'complete').reverse() },
-  ].filter(({ items }) => items.length > 0);
+  const finishedAssignments = assignments.filter(({ status }) => status === 'complete').reverse();
   return (
-    <>
-      <NextStepCard assignment={unfinishedAssignments[0]} />
-      {sections.map(({ title, items }) => (
-        <Section key={title} title={title}>
-          <RowGroup>
-            {items.map((assignment) => (
-              <OwnAssignmentRow key={assignment.id} assignment={assignment} />
-            ))}
-          </RowGroup>
-        </Section>
-      ))}
-    </>
+    <QuerySectionList
+      query={query}
+      sections={[
+        { key: 'unfinished', title: t('training.toDo'), items: unfinishedAssignments },
+        { key: 'finished', title: t('training.finished'), items: finishedAssignments },
+      ]}
+      renderItem={(assignment) => <OwnAssignmentRow assignment={assignment} />}
+      estimatedItemSize={84}
+      header={assignments.length > 0 && <NextStepCard assignment={unfinishedAssignments[0]} />}
+      emptyState={
+        <EmptyState illustration="study" title={t('training.ownEmptyTitle')} message={t('training.ownEmptyMessage')} />
+      }
+      footer={
+        <>
+          <JoinedFacilities />
+          <TrainingNotice />
+          <LastSyncedText syncedAtMs={query.dataUpdatedAt} />
+        </>
+      }
+    />
   );
 }

@@ -1,37 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { JoinedFacilities } from '@/components/members/joined-facilities';
 import { OwnAssignmentSections } from '@/components/training/own-assignment-sections';
-import { TrainingNotice } from '@/components/training/training-notice';
 import { IconButton } from '@/components/ui/icon-button';
-import { LastSyncedText } from '@/components/ui/last-synced-text';
-import { QueryContent } from '@/components/ui/query-content';
 import { RootScreen, Screen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
 import { useProfile } from '@/hooks/account/use-profile';
-import { useOwnTraining } from '@/hooks/training/use-own-training';
 import { getFirstName } from '@/lib/person-name';
-
-function MyTrainingContent() {
-  const training = useOwnTraining();
-  return (
-    <ScrollContent>
-      <QueryContent query={training}>
-        {({ assignments }) => <OwnAssignmentSections assignments={assignments} />}
-      </QueryContent>
-      <JoinedFacilities />
-      <TrainingNotice />
-      <LastSyncedText syncedAtMs={training.dataUpdatedAt} />
-    </ScrollContent>
-  );
-}
 
 export function MyTrainingScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('training.myTraining')}>
-      <MyTrainingContent />
+      <OwnAssignmentSections />
     </Screen>
   );
 }
@@ -49,7 +29,7 @@ export function TrainingOnlyScreen() {
         <IconButton icon="settings" label={t('account.settings')} onPress={() => navigation.navigate('Settings')} />
       }
     >
-      <MyTrainingContent />
+      <OwnAssignmentSections />
     </RootScreen>
   );
 }
