@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { captureScreen } from '../support/capture-screen';
 import { setFaults } from '../support/dev-server';
 import { openFacility, searchDirectory, waitForStoredDirectory } from '../support/directory';
-import { getTextbox, getVisibleText, goOffline, launchAs, pressButton } from '../support/phone';
+import { getTextbox, getVisibleText, goOffline, launchAs, pressButton, selectOption } from '../support/phone';
 import { test } from '../support/test';
 
 test('the directory, its filters and saved contacts', async ({ page }) => {
@@ -12,7 +12,7 @@ test('the directory, its filters and saved contacts', async ({ page }) => {
   await pressButton(page, 'County');
   await expect(page.getByRole('radio', { name: 'Broward' })).toBeInViewport();
   await captureScreen(page, 'directory-counties');
-  await page.getByRole('radio', { name: 'Miami-Dade' }).click();
+  await selectOption(page, 'Miami-Dade');
   await searchDirectory(page, 'hialeah');
   await expect(getVisibleText(page, '13 facilities')).toBeVisible();
   await captureScreen(page, 'directory');

@@ -9,12 +9,13 @@ import {
   launchAs,
   listDeviceCalls,
   pressButton,
+  selectOption,
 } from '../support/phone';
 import { test } from '../support/test';
 
 async function filterByCounty(page: Page, county: string): Promise<void> {
   await pressButton(page, /^County/);
-  await page.getByRole('radio', { name: county }).click();
+  await selectOption(page, county);
 }
 
 test('acceptance 2: without a confirmed claim, New room post is disabled with the reason', async ({ page }) => {
@@ -97,4 +98,15 @@ test('Message opens a chat with the author of a post', async ({ page }) => {
   await page.getByRole('button', { name: 'Message Egret Pointe' }).first().click();
 
   await expect(page.getByRole('heading', { name: 'Walter Brandt' })).toBeVisible();
+});
+
+test('the county sheet renders its last county only after scrolling', async ({ page }) => {
+  await launchAs(page, 'agent', { path: '/rooms' });
+  await pressButton(page, 'County');
+  await expect(page.getByRole('radio', { name: 'Alachua' })).toBeInViewport();
+  await expect(page.getByRole('radio', { name: 'Washington' })).toHaveCount(0);
+
+  await selectOption(page, 'Washington');
+
+  await expect(page.getByRole('button', { name: 'County: Washington' })).toBeVisible();
 });

@@ -1,7 +1,5 @@
-import { View } from 'react-native';
-
 import { ChoiceRow } from './choice-row';
-import { Sheet, type SheetProps } from './sheet';
+import { ListSheet, type SheetProps } from './sheet';
 import { Text } from './text';
 
 export interface Option<Value> {
@@ -26,23 +24,24 @@ export function OptionSheet<Value extends string | number>({
   ...sheetProps
 }: OptionSheetProps<Value>) {
   return (
-    <Sheet {...sheetProps}>
-      {message ? <Text color="muted">{message}</Text> : null}
-      <View role="radiogroup">
-        {options.map((option) => (
-          <ChoiceRow
-            key={option.value}
-            role="radio"
-            label={option.label}
-            description={option.description}
-            isSelected={option.value === value}
-            onPress={() => {
-              sheetProps.onClose();
-              onChange(option.value);
-            }}
-          />
-        ))}
-      </View>
-    </Sheet>
+    <ListSheet
+      {...sheetProps}
+      role="radiogroup"
+      header={message ? <Text color="muted">{message}</Text> : null}
+      items={options}
+      getKey={(option) => String(option.value)}
+      renderItem={(option) => (
+        <ChoiceRow
+          role="radio"
+          label={option.label}
+          description={option.description}
+          isSelected={option.value === value}
+          onPress={() => {
+            sheetProps.onClose();
+            onChange(option.value);
+          }}
+        />
+      )}
+    />
   );
 }
