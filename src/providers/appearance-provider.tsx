@@ -1,7 +1,7 @@
 import { colorScheme as nativeColorScheme, vars } from 'nativewind';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions, View } from 'react-native';
-import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
+import { ReducedMotionConfig, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 
 import { COLOR_NAMES, COLORS_BY_SCHEME, type Colors, type ColorScheme } from '@/constants/theme';
 import { usePreferences } from '@/stores/preferences';
@@ -35,6 +35,8 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   const { appearance, textScale, isMotionReduced: isReducedInApp } = usePreferences();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const isReducedBySystem = useSystemReducedMotion();
+  // Reanimated applies the system's setting at launch itself, and warns about every override.
+  const isReducedAtLaunch = useReducedMotion();
   const { width, fontScale: systemFontScale } = useWindowDimensions();
 
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
@@ -47,7 +49,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
 
   return (
     <AppearanceContext value={{ colorScheme, colors, textScale, systemFontScale, isLargeText, isMotionReduced }}>
-      {isMotionReduced && <ReducedMotionConfig mode={ReduceMotion.Always} />}
+      {isMotionReduced && !isReducedAtLaunch && <ReducedMotionConfig mode={ReduceMotion.Always} />}
       <View className="flex-1 bg-background" style={buildColorVariables(colors)}>
         {children}
       </View>
