@@ -5,8 +5,13 @@ const { withNativeWind } = require('nativewind/metro');
 const rootDirectory = path.dirname(__dirname);
 const watchFolders = ['src', 'test', 'assets', 'node_modules'].map((name) => path.join(rootDirectory, name));
 
+const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = withNativeWind(
-  { ...getDefaultConfig(__dirname), watchFolders },
+  { ...config, watchFolders },
   {
     input: path.join(rootDirectory, 'src/global.css'),
     configPath: path.join(rootDirectory, 'tailwind.config.ts'),

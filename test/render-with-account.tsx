@@ -43,7 +43,7 @@ function AccountScreen({ element, guestElement }: { element: ReactElement; guest
     return <View testID="account-screen">{element}</View>;
   }
   return useSession().account ? (
-    <StackNavigator screens={{ Root: RootScreen }} />
+    <StackNavigator screens={{ Root: () => RootScreen }} />
   ) : (
     <View testID="signed-out">{guestElement}</View>
   );

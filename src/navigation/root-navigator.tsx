@@ -18,11 +18,11 @@ function AccountNavigator() {
   const profile = useProfile();
 
   if (profile.deletionRequestedAt) {
-    return <StackNavigator key="deletion" screens={{ Root: DeletionPendingScreen }} />;
+    return <StackNavigator key="deletion" screens={{ Root: () => DeletionPendingScreen }} />;
   }
 
   if (profile.isTrainingOnly) {
-    const screens = { Root: TrainingOnlyScreen, ...ACCOUNT_SCREENS };
+    const screens = { Root: () => TrainingOnlyScreen, ...ACCOUNT_SCREENS };
     return (
       <StackNavigator key="training-only" screens={screens} linking={TRAINING_ONLY_LINKS}>
         <AccountTasks />
@@ -31,11 +31,11 @@ function AccountNavigator() {
   }
 
   if (profile.mode === null) {
-    return <StackNavigator key="onboarding" screens={{ Root: OnboardingScreen }} />;
+    return <StackNavigator key="onboarding" screens={{ Root: () => OnboardingScreen }} />;
   }
 
   return (
-    <StackNavigator key="tabs" screens={{ Root: TabNavigator, ...ACCOUNT_SCREENS }} linking={DEEP_LINKS}>
+    <StackNavigator key="tabs" screens={{ Root: () => TabNavigator, ...ACCOUNT_SCREENS }} linking={DEEP_LINKS}>
       <AccountTasks />
     </StackNavigator>
   );

@@ -106,6 +106,7 @@ export interface RouteProps<Name extends keyof StackParamList> {
   route: RouteProp<StackParamList, Name>;
 }
 
+/** Metro inlines imports, so a screen's modules are evaluated when its function is first called. */
 export type ScreenTable<Params> = {
-  [Name in keyof Params & keyof StackParamList]: React.ComponentType<RouteProps<Name>>;
+  [Name in keyof Params & keyof StackParamList]: () => React.ComponentType<RouteProps<Name>>;
 };

@@ -53,8 +53,12 @@ export function StackNavigator({ screens, linking, children }: StackNavigatorPro
       <BottomSheetModalProvider>
         <SheetUnderlay>
           <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
-            {Object.entries(screens).map(([name, component]) => (
-              <Stack.Screen key={name} name={name as keyof StackParamList} component={component as ComponentType} />
+            {Object.entries(screens).map(([name, getComponent]) => (
+              <Stack.Screen
+                key={name}
+                name={name as keyof StackParamList}
+                getComponent={getComponent as () => ComponentType}
+              />
             ))}
           </Stack.Navigator>
         </SheetUnderlay>

@@ -9,8 +9,8 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {Object.entries(TAB_SCREENS).map(([name, component]) => (
-        <Tabs.Screen key={name} name={name as keyof TabParamList} component={component} />
+      {Object.entries(TAB_SCREENS).map(([name, getComponent]) => (
+        <Tabs.Screen key={name} name={name as keyof TabParamList} getComponent={getComponent} />
       ))}
     </Tabs.Navigator>
   );
