@@ -3,8 +3,10 @@ import type { LoggerService } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { FastifyError, FastifyReply, FastifyRequest, HookHandlerDoneFunction, RouteOptions } from 'fastify';
+import { z } from 'zod';
 import { AppModule } from './app.module.js';
 import { sendProblem } from './common/problem.filter.js';
+import { addRateLimit } from './common/rate-limit.js';
 import { logRequest } from './common/request-log.hook.js';
 import type { Config } from './config/config.js';
 import type { ServerDependencies } from './core.module.js';
@@ -23,6 +25,12 @@ function raiseClaimBodyLimit(route: RouteOptions): void {
 function disableCaching(_request: FastifyRequest, reply: FastifyReply, done: HookHandlerDoneFunction): void {
   reply.header('Cache-Control', 'no-store');
   done();
+}
+
+/** `schema` is that of the route's `@Returns`. */
+function compileSerializer({ schema }: { schema: z.ZodType }): (body: unknown) => string {
+  const compiledSchema = z.compile(schema);
+  return (body) => JSON.stringify(compiledSchema.parse(body));
 }
 
 function createHttpAdapter(config: Config): FastifyAdapter {
@@ -54,8 +62,10 @@ export async function createServer(
     threshold: COMPRESSION_THRESHOLD_BYTES,
     globalDecompression: false,
   });
-  adapter
-    .getInstance()
+  const server = adapter.getInstance();
+  await addRateLimit(server, dependencies.config);
+  server
+    .setSerializerCompiler(compileSerializer)
     .addHook('onRoute', raiseClaimBodyLimit)
     .addHook('onRequest', disableCaching)
     .addHook('onResponse', logRequest);

@@ -1,15 +1,14 @@
-import { applyDecorators, HttpCode, Param, SerializeOptions, SetMetadata } from '@nestjs/common';
+import { applyDecorators, HttpCode, Param } from '@nestjs/common';
+import { RouteConfig, RouteSchema } from '@nestjs/platform-fastify';
 import { ApiResponse } from '@nestjs/swagger';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { contentIdSchema, idSchema } from './schemas.js';
-
-export const STRICT_RATE_LIMIT_KEY = Symbol('STRICT_RATE_LIMIT');
 
 /** Documents the 200 response and strips every property that `schema` does not name. */
 export function Returns(schema: z.ZodType) {
   return applyDecorators(
     HttpCode(200),
-    SerializeOptions({ schema: z.compile(schema) }),
+    RouteSchema({ response: { 200: schema } }),
     ApiResponse({ status: 200, description: 'Success', standardSchema: schema }),
   );
 }
@@ -28,5 +27,5 @@ export function ContentIdParam(name: string) {
 
 /** Applies STRICT_RATE_LIMIT_PER_MINUTE, for routes that send mail or do costly work. */
 export function StrictRateLimit() {
-  return SetMetadata(STRICT_RATE_LIMIT_KEY, true);
+  return RouteConfig({ hasStrictRateLimit: true });
 }

@@ -1,5 +1,5 @@
 import { Controller, Get } from '@nestjs/common';
-import { SkipThrottle } from '@nestjs/throttler';
+import { RouteConfig } from '@nestjs/platform-fastify';
 import { EntityManager } from 'typeorm';
 import { z } from 'zod';
 import { Access } from '../auth/access.decorators.js';
@@ -13,7 +13,7 @@ export class HealthController {
 
   @Get()
   @Access('public')
-  @SkipThrottle()
+  @RouteConfig({ rateLimit: false })
   @Returns(healthSchema)
   async getHealth(): Promise<z.infer<typeof healthSchema>> {
     await this.manager.query('SELECT 1');

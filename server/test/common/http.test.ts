@@ -1,9 +1,13 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { DirectoryService } from '../../src/directory/directory.service.js';
 import { createFacility } from '../factories/facilities.js';
 import { createUser } from '../factories/users.js';
-import { createClient, useTestServer } from '../support/test-server.js';
+import { createClient, getApp, useTestServer } from '../support/test-server.js';
 
-useTestServer({ getEnvironment: () => ({ STRICT_RATE_LIMIT_PER_MINUTE: '1', TRUSTED_PROXY_COUNT: '1' }) });
+useTestServer({
+  logger: { log: vi.fn(), warn: vi.fn(), error: vi.fn() },
+  getEnvironment: () => ({ STRICT_RATE_LIMIT_PER_MINUTE: '1', TRUSTED_PROXY_COUNT: '1' }),
+});
 
 function requestCode(forwardedAddresses: string) {
   return createClient()
@@ -17,6 +21,24 @@ describe('responses', () => {
     const response = await createClient().get(path);
 
     expect(response.headers).toMatchObject({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+  });
+
+  it('omit a property that their schema does not name', async () => {
+    const version = { version: 'v1', listAsOf: null, secret: 'private' };
+    vi.spyOn(getApp().get(DirectoryService), 'getDirectoryVersion').mockResolvedValueOnce(version);
+
+    const response = await createClient(await createUser()).get('/directory/version');
+
+    expect(response.body).toEqual({ version: 'v1', listAsOf: null });
+  });
+
+  it('become a 500 problem when they violate their schema', async () => {
+    const version = { version: 'v1', listAsOf: 'not a date' };
+    vi.spyOn(getApp().get(DirectoryService), 'getDirectoryVersion').mockResolvedValueOnce(version);
+
+    const response = await createClient(await createUser()).get('/directory/version');
+
+    expect(response.body).toMatchObject({ status: 500, code: 'internal_error' });
   });
 
   it('are compressed above 32 KB', async () => {
@@ -43,6 +65,12 @@ describe('the rate limit behind one proxy', () => {
     await requestCode('192.0.2.1');
 
     expect((await requestCode('192.0.2.2')).status).toBe(204);
+  });
+
+  it('counts each route separately', async () => {
+    await requestCode('192.0.2.4');
+
+    expect((await createClient().post('/auth/sessions').set('X-Forwarded-For', '192.0.2.4')).status).toBe(422);
   });
 
   it('ignores an address that the client wrote', async () => {
