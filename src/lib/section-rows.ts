@@ -3,6 +3,9 @@ export interface ListSection<Item> {
   title: string;
   /** Short text at the end of the heading. */
   detail?: string;
+  onDetailPress?: () => void;
+  /** A field error under the heading. */
+  error?: string;
   /** A caption under the section's card. */
   note?: string;
   items: Item[];

@@ -3,41 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssignmentFilter } from '@/api/generated/types.gen';
-import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { LastSyncedText } from '@/components/ui/last-synced-text';
-import { QueryList } from '@/components/ui/query-list';
-import { Section } from '@/components/ui/section';
+import { QuerySectionList } from '@/components/ui/query-section-list';
 import { useDateFormat } from '@/hooks/common/use-date-format';
 import { useAssignments } from '@/hooks/training/use-assignments';
-import { groupAssignments, type AssignmentGroup } from '@/lib/assignment-progress';
+import { groupAssignments } from '@/lib/assignment-progress';
 import { useLanguage } from '@/providers/language-provider';
 
 import { AssigneeRow } from './assignee-row';
 import { TrainingNotice } from './training-notice';
-
-function GroupSection({ group }: { group: AssignmentGroup }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const language = useLanguage();
-  const { formatDate } = useDateFormat();
-  return (
-    <Section title={group.moduleTitle[language]} detail={t('training.dueOn', { date: formatDate(group.dueDate) })}>
-      <RowGroup>
-        {group.assignments.map((assignment) => {
-          const params = { workspaceId: assignment.workspaceId, assignmentId: assignment.id };
-          return (
-            <AssigneeRow
-              key={assignment.id}
-              assignment={assignment}
-              onPress={() => navigation.navigate('AssignmentDetail', params)}
-            />
-          );
-        })}
-      </RowGroup>
-    </Section>
-  );
-}
 
 interface ProgressListProps {
   workspaceId: string;
@@ -48,7 +23,16 @@ interface ProgressListProps {
 
 export function ProgressList({ workspaceId, filter, onClearFilter, header }: ProgressListProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const { formatDate } = useDateFormat();
   const query = useAssignments(workspaceId, filter);
+  const sections = groupAssignments(query.data?.items ?? []).map(({ key, moduleTitle, dueDate, assignments }) => ({
+    key,
+    title: moduleTitle[language],
+    detail: t('training.dueOn', { date: formatDate(dueDate) }),
+    items: assignments,
+  }));
   const emptyState = filter ? (
     <EmptyState
       illustration={filter === 'overdue' ? 'done' : 'search'}
@@ -60,13 +44,18 @@ export function ProgressList({ workspaceId, filter, onClearFilter, header }: Pro
     <EmptyState illustration="people" title={t('training.emptyTitle')} message={t('training.emptyMessage')} />
   );
   return (
-    <QueryList
-      query={{ ...query, data: query.data && { items: groupAssignments(query.data.items) } }}
-      getKey={({ key }) => key}
-      renderItem={(group) => <GroupSection group={group} />}
+    <QuerySectionList
+      query={query}
+      sections={sections}
+      renderItem={(assignment) => (
+        <AssigneeRow
+          assignment={assignment}
+          onPress={() => navigation.navigate('AssignmentDetail', { workspaceId, assignmentId: assignment.id })}
+        />
+      )}
       header={header}
       emptyState={emptyState}
-      estimatedItemSize={220}
+      estimatedItemSize={68}
       footer={
         <>
           <TrainingNotice />

@@ -1,7 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type Role } from 'react-native';
 
 import { useContentPadding } from '@/hooks/common/use-content-padding';
 import { useRefreshControl } from '@/hooks/common/use-refresh-control';
@@ -17,7 +17,7 @@ import { Spinner } from './spinner';
  */
 const UNSCROLLED_DRAW_DISTANCE = 16;
 
-interface ListQueryState<Item> extends QueryState<{ items: Item[] }> {
+export interface PagedQueryState<Data> extends QueryState<Data> {
   hasNextPage?: boolean;
   isFetching?: boolean;
   isFetchNextPageError?: boolean;
@@ -26,7 +26,7 @@ interface ListQueryState<Item> extends QueryState<{ items: Item[] }> {
 
 export interface QueryListProps<Item> {
   /** A plain or paged query whose data has `items`. */
-  query: ListQueryState<Item>;
+  query: PagedQueryState<{ items: Item[] }>;
   renderItem: (item: Item) => ReactNode;
   getKey: (item: Item) => string;
   /** Scrolls with the list, and stays through its loading, empty and failure states. */
@@ -40,6 +40,7 @@ export interface QueryListProps<Item> {
   isContiguous?: boolean;
   /** Gives a mounted row another item, which is much faster than a new row. No state of a row may outlive its item. */
   isRecycled?: boolean;
+  role?: Role;
 }
 
 /** A virtualized list with pull to refresh, paging, and the loading, empty and failure states. */
@@ -54,6 +55,7 @@ export function QueryList<Item>({
   estimatedItemSize = 120,
   isContiguous = false,
   isRecycled = false,
+  role,
 }: QueryListProps<Item>) {
   const { t } = useTranslation();
   const padding = useContentPadding();
@@ -68,6 +70,7 @@ export function QueryList<Item>({
 
   return (
     <LegendList
+      role={role}
       data={items ?? []}
       keyExtractor={getKey}
       renderItem={({ item }) => (isContiguous ? renderItem(item) : <View className="pb-3">{renderItem(item)}</View>)}

@@ -4,8 +4,8 @@ import { joinClassNames } from '@/lib/class-names';
 import { buildSectionRows, type ListSection, type SectionRow } from '@/lib/section-rows';
 
 import { CardSlice, Divider } from './card';
-import type { QueryState } from './query-content';
-import { QueryList, type QueryListProps } from './query-list';
+import { FieldErrorText } from './field';
+import { QueryList, type PagedQueryState, type QueryListProps } from './query-list';
 import { Section } from './section';
 import { Text } from './text';
 
@@ -13,21 +13,31 @@ interface QuerySectionListProps<Item> extends Pick<
   QueryListProps<Item>,
   'renderItem' | 'header' | 'footer' | 'emptyState' | 'skeleton' | 'estimatedItemSize'
 > {
-  query: QueryState<unknown>;
+  query: PagedQueryState<unknown>;
   /** Shown once `query` has data. */
   sections: ListSection<Item>[];
 }
 
 /** A virtualized list of sections, each a heading above a card of rows. */
 export function QuerySectionList<Item extends { id: string }>({
-  query: { data, error, refetch },
+  query,
   sections,
   renderItem,
   ...listProps
 }: QuerySectionListProps<Item>) {
   function renderRow(row: SectionRow<Item>) {
-    const { title, detail, note } = row.section;
-    if (row.type === 'heading') return <Section title={title} detail={detail} />;
+    const { title, detail, onDetailPress, error, note } = row.section;
+    if (row.type === 'heading') {
+      return (
+        <Section title={title} detail={detail} onDetailPress={onDetailPress}>
+          {error ? (
+            <View className="pb-3">
+              <FieldErrorText message={error} />
+            </View>
+          ) : null}
+        </Section>
+      );
+    }
     const { item, isFirst, isLast } = row;
     return (
       <View className={isLast ? 'gap-1 pb-1' : undefined}>
@@ -51,7 +61,7 @@ export function QuerySectionList<Item extends { id: string }>({
   return (
     <QueryList
       {...listProps}
-      query={{ data: data === undefined ? undefined : { items: buildSectionRows(sections) }, error, refetch }}
+      query={{ ...query, data: query.data === undefined ? undefined : { items: buildSectionRows(sections) } }}
       getKey={({ key }) => key}
       renderItem={renderRow}
       isContiguous

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Member } from '@/api/generated/types.gen';
 import { Avatar } from '@/components/ui/avatar';
@@ -10,9 +9,9 @@ import { Button } from '@/components/ui/button';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { EmptyState } from '@/components/ui/empty-state';
-import { QueryContent } from '@/components/ui/query-content';
+import type { QueryState } from '@/components/ui/query-content';
+import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { useTransferOwnership } from '@/hooks/claims/use-transfer-ownership';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
@@ -22,44 +21,50 @@ import { useMembers } from '@/hooks/members/use-members';
 import type { RouteProps } from '@/navigation/route-params';
 
 interface CandidateListProps {
+  query: QueryState<unknown>;
   candidates: Member[];
   selectedId: string | undefined;
   onSelect: (membershipId: string) => void;
   onInvite: () => void;
 }
 
-function CandidateList({ candidates, selectedId, onSelect, onInvite }: CandidateListProps) {
+function CandidateList({ query, candidates, selectedId, onSelect, onInvite }: CandidateListProps) {
   const { t } = useTranslation();
-  if (candidates.length === 0) {
-    return (
-      <EmptyState
-        illustration="people"
-        title={t('claims.transfer.emptyTitle')}
-        message={t('claims.transfer.emptyMessage')}
-        action={{ label: t('members.invite'), onPress: onInvite }}
-      />
-    );
-  }
+  const hasCandidates = candidates.length > 0;
   return (
-    <>
-      <Banner tone="warning" icon="swap" message={t('claims.transfer.consequences')} />
-      <Section title={t('claims.transfer.choose')}>
-        <View role="radiogroup" className="gap-2.5">
-          {candidates.map(({ id, user, role }) => (
-            <ChoiceRow
-              key={id}
-              role="radio"
-              variant="card"
-              label={user.displayName}
-              description={t(`common.roles.${role}`)}
-              leading={<Avatar name={user.displayName} />}
-              isSelected={id === selectedId}
-              onPress={() => onSelect(id)}
-            />
-          ))}
-        </View>
-      </Section>
-    </>
+    <QueryList
+      query={{ ...query, data: query.data === undefined ? undefined : { items: candidates } }}
+      role={hasCandidates ? 'radiogroup' : undefined}
+      getKey={({ id }) => id}
+      estimatedItemSize={80}
+      renderItem={({ id, user, role }) => (
+        <ChoiceRow
+          role="radio"
+          variant="card"
+          label={user.displayName}
+          description={t(`common.roles.${role}`)}
+          leading={<Avatar name={user.displayName} />}
+          isSelected={id === selectedId}
+          onPress={() => onSelect(id)}
+        />
+      )}
+      header={
+        hasCandidates && (
+          <>
+            <Banner tone="warning" icon="swap" message={t('claims.transfer.consequences')} />
+            <Section title={t('claims.transfer.choose')} />
+          </>
+        )
+      }
+      emptyState={
+        <EmptyState
+          illustration="people"
+          title={t('claims.transfer.emptyTitle')}
+          message={t('claims.transfer.emptyMessage')}
+          action={{ label: t('members.invite'), onPress: onInvite }}
+        />
+      }
+    />
   );
 }
 
@@ -86,18 +91,13 @@ export function TransferOwnershipScreen({ route }: RouteProps<'TransferOwnership
         )
       }
     >
-      <ScrollContent>
-        <QueryContent query={query}>
-          {() => (
-            <CandidateList
-              candidates={candidates}
-              selectedId={selectedId}
-              onSelect={setSelectedId}
-              onInvite={() => navigation.navigate('InviteMember', { workspaceId })}
-            />
-          )}
-        </QueryContent>
-      </ScrollContent>
+      <CandidateList
+        query={query}
+        candidates={candidates}
+        selectedId={selectedId}
+        onSelect={setSelectedId}
+        onInvite={() => navigation.navigate('InviteMember', { workspaceId })}
+      />
       {successor && (
         <ConfirmSheet
           isOpen={sheet.isOpen}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { addWeeks } from 'date-fns/addWeeks';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import type { AssignModuleResult } from '@/api/generated/types.gen';
@@ -10,10 +11,7 @@ import { DueDateField } from '@/components/training/due-date-field';
 import { ModuleField } from '@/components/training/module-field';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
-import { Text } from '@/components/ui/text';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
 import { useRequestId } from '@/hooks/common/use-request-id';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
@@ -62,7 +60,7 @@ export function AssignModuleScreen({ route }: RouteProps<'AssignModule'>) {
   });
 
   const fields = (
-    <>
+    <View className="gap-[18px]">
       <ModuleField
         workspaceId={workspaceId}
         value={moduleField.value}
@@ -70,16 +68,7 @@ export function AssignModuleScreen({ route }: RouteProps<'AssignModule'>) {
         error={errors.moduleId?.message}
       />
       <DueDateField value={dueDateField.value} onChange={dueDateField.onChange} error={errors.dueDate?.message} />
-      <AssigneeChoices
-        members={candidates}
-        value={userIdsField.value}
-        onChange={userIdsField.onChange}
-        error={errors.userIds?.message}
-      />
-      <Text variant="caption" color="muted">
-        {t('training.assignHint')}
-      </Text>
-    </>
+    </View>
   );
   const emptyState = (
     <EmptyState
@@ -102,9 +91,15 @@ export function AssignModuleScreen({ route }: RouteProps<'AssignModule'>) {
         )
       }
     >
-      <ScrollContent isForm>
-        <QueryContent query={members}>{() => (candidates.length > 0 ? fields : emptyState)}</QueryContent>
-      </ScrollContent>
+      <AssigneeChoices
+        query={members}
+        members={candidates}
+        value={userIdsField.value}
+        onChange={userIdsField.onChange}
+        error={errors.userIds?.message}
+        header={candidates.length > 0 && fields}
+        emptyState={emptyState}
+      />
       <UnsavedChangesGuard isDirty={isDirty} isSaved={assignModule.isSuccess} />
     </Screen>
   );
