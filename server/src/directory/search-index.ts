@@ -58,14 +58,16 @@ export class SearchIndex {
     return words.filter((word) => word.startsWith(prefix));
   }
 
-  /** Returns, by row index, the first segment that has one of `words`. */
-  findFirstSegments(words: string[]): Uint8Array {
+  /** Returns the unordered indexes of the rows that have one of `words` and, by row index, the first segment with one. */
+  findOccurrences(words: string[]): { rowIndexes: number[]; segments: Uint8Array } {
+    const rowIndexes: number[] = [];
     const segments = new Uint8Array(this.rows.length).fill(SEGMENTS.none);
     for (const word of words) {
       for (const { rowIndex, segment } of this.postingsByWord.get(word) ?? []) {
+        if (segments[rowIndex] === SEGMENTS.none) rowIndexes.push(rowIndex);
         segments[rowIndex] = Math.min(segments[rowIndex] ?? segment, segment);
       }
     }
-    return segments;
+    return { rowIndexes, segments };
   }
 }

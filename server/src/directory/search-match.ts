@@ -39,9 +39,9 @@ function getTier(row: SearchRow, lastSegment: number, phrase: string, city: stri
 
 function matchTerm(index: SearchIndex, { prefix, corrections }: SearchTerm) {
   const words = index.findWordsWithPrefix(prefix);
-  const exactSegments = index.findFirstSegments(words);
-  const segments = corrections.length > 0 ? index.findFirstSegments([...words, ...corrections]) : exactSegments;
-  return { exactSegments, segments };
+  const exactOccurrences = index.findOccurrences(words);
+  const occurrences = corrections.length > 0 ? index.findOccurrences([...words, ...corrections]) : exactOccurrences;
+  return { ...occurrences, exactSegments: exactOccurrences.segments };
 }
 
 /** Returns the rows that pass the filters of `search`, all with one rank. */
@@ -56,14 +56,13 @@ export function findFilteredRows(index: SearchIndex, search: FacilitySearchQuery
 export function findMatchingRows(index: SearchIndex, search: FacilitySearchQuery, terms: SearchTerm[]): RankedRows {
   const distinctTerms = new Map(terms.map((term) => [term.prefix, term])).values();
   const matches = Array.from(distinctTerms, (term) => matchTerm(index, term));
-  const firstSegments = matches[0]?.segments;
-  if (!firstSegments) return [];
+  const [rarestMatch] = matches.toSorted((left, right) => left.rowIndexes.length - right.rowIndexes.length);
+  if (!rarestMatch) return [];
 
   const phrase = terms.map(({ prefix }) => prefix).join(' ');
   const city = formatCityName(phrase);
   const rankedRows: RankedRows = Array.from({ length: (matches.length + 1) * TIER_COUNT }, () => []);
-  for (let rowIndex = 0; rowIndex < firstSegments.length; rowIndex++) {
-    if (firstSegments[rowIndex] === SEGMENTS.none) continue;
+  for (const rowIndex of new Uint32Array(rarestMatch.rowIndexes).sort()) {
     let typoCount = 0;
     let lastSegment = SEGMENTS.name;
     for (const { exactSegments, segments } of matches) {
