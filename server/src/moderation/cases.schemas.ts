@@ -29,7 +29,7 @@ export const casePageSchema = createPageSchema(
 
 export const caseCountsSchema = z
   .object({ claim: z.int(), license_check: z.int(), listing_request: z.int(), report: z.int() })
-  .meta({ id: 'CaseCounts' });
+  .meta({ id: 'CaseCounts', description: 'Each count stops at 100.' });
 
 const accountSchema = z
   .object({

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { EntityManager } from 'typeorm';
+import { EntityManager, IsNull } from 'typeorm';
 import { acquireOwnershipLock } from '../claims/ownership-lock.js';
 import { ForbiddenError, NotFoundError } from '../common/api-error.js';
 import { Facility } from '../directory/facility.entity.js';
@@ -37,7 +37,10 @@ export class ListingGrantsService {
       relations: { user: true },
       order: { reviewedAt: 'ASC', id: 'ASC' },
     });
-    const memberships = await this.manager.findBy(Membership, { status: 'active', workspace: { facilityId } });
+    const memberships = await this.manager.findBy(Membership, {
+      status: 'active',
+      workspace: { facilityId, archivedAt: IsNull() },
+    });
     const [listing] = await this.manager.find(Listing, { where: { facilityId }, relations: { accessRequest: true } });
     const isRecused = authority === 'moderator' && (await isPartyToFacility(this.manager, facilityId, user.id));
 

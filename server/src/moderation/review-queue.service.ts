@@ -5,10 +5,12 @@ import type { CaseCounts, CaseKind, CasePage, CaseQuery } from './cases.schemas.
 
 type CaseRow = Omit<CasePage['items'][number], 'createdAt'> & { createdAt: Date };
 
+const MAX_CASE_COUNT = 100;
+
 interface CaseSource {
   /** SQL for the open submissions. */
   submissionsSql: string;
-  /** Submissions with equal values in these columns form one case. */
+  /** Submissions with equal values in these columns form one case. An index starts with them. */
   groupColumns: string[];
 }
 
@@ -20,8 +22,11 @@ function buildOpenRequestsSql(tableName: string): string {
 
 const CASE_SOURCES: Record<CaseKind, CaseSource> = {
   claim: { submissionsSql: buildOpenRequestsSql('claims'), groupColumns: ['facility_id'] },
-  license_check: { submissionsSql: buildOpenRequestsSql('license_checks'), groupColumns: ['id'] },
-  listing_request: { submissionsSql: buildOpenRequestsSql('listing_access_requests'), groupColumns: ['id'] },
+  license_check: { submissionsSql: buildOpenRequestsSql('license_checks'), groupColumns: ['created_at', 'id'] },
+  listing_request: {
+    submissionsSql: buildOpenRequestsSql('listing_access_requests'),
+    groupColumns: ['created_at', 'id'],
+  },
   report: {
     submissionsSql: `SELECT id, created_at, NULL::uuid AS facility_id, author_id AS user_id, target_type, target_id, reason
       FROM reports WHERE status = 'open'`,
@@ -49,6 +54,7 @@ export class ReviewQueueService {
     const columns = Object.entries(CASE_SOURCES).map(
       ([kind, { submissionsSql, groupColumns }]) => `(SELECT count(*)::int FROM (
         SELECT DISTINCT ${groupColumns.join()} FROM (${submissionsSql}) submission
+        ORDER BY ${groupColumns.join()} LIMIT ${MAX_CASE_COUNT}
       ) cases) AS ${kind}`,
     );
     const [counts] = await this.manager.query<[CaseCounts]>(`SELECT ${columns.join()}`);

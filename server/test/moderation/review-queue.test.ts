@@ -29,6 +29,13 @@ describe('the review queue', () => {
     expect(await getAsModerator('case-counts')).toEqual({ claim: 1, license_check: 1, listing_request: 2, report: 1 });
   });
 
+  it('stops counting at 100', async () => {
+    const reporter = await createUser();
+    await Promise.all(Array.from({ length: 101 }, () => createReport({ reporter })));
+
+    expect((await getAsModerator('case-counts')).report).toBe(100);
+  });
+
   it('lists competing claims as one case, at the position of the oldest', async () => {
     const contestedFacility = await createFacility({ name: 'Contested' });
     for (const facility of [contestedFacility, await createFacility({ name: 'Other' }), contestedFacility]) {

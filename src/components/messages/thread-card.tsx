@@ -9,10 +9,9 @@ import { Text } from '@/components/ui/text';
 import { useAccountStore } from '@/hooks/common/use-account-store';
 import { useTimeLabel } from '@/hooks/common/use-time-label';
 import { useThreadDraft } from '@/hooks/messages/use-thread-draft';
+import { formatCappedCount } from '@/lib/format-number';
 import { useAppearance } from '@/providers/appearance-provider';
 import { OUTBOX } from '@/stores/outbox';
-
-const MAX_SHOWN_COUNT = 99;
 
 function UnreadBadge({ count }: { count: number }) {
   const { t } = useTranslation();
@@ -23,7 +22,7 @@ function UnreadBadge({ count }: { count: number }) {
       className="min-h-6 min-w-6 items-center justify-center rounded-full bg-accent px-1.5"
     >
       <Text variant="micro" weight="bold" color="on-accent">
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatCappedCount(count)}
       </Text>
     </View>
   );

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useCaseCounts } from '@/hooks/moderation/use-case-counts';
 import { joinClassNames } from '@/lib/class-names';
-import { formatNumber } from '@/lib/format-number';
+import { formatCappedCount } from '@/lib/format-number';
 import { useAppearance } from '@/providers/appearance-provider';
 
 /** The number of open cases of each kind. Each figure selects its list. */
@@ -33,7 +33,7 @@ export function CaseKindTabs({ value, onChange }: { value: CaseKind; onChange: (
             )}
           >
             <Text variant="title" color={color}>
-              {counts ? formatNumber(counts[kind]) : '–'}
+              {counts ? formatCappedCount(counts[kind]) : '–'}
             </Text>
             <Text variant="micro" color={color}>
               {t(`moderation.kinds.${kind}`)}
